@@ -1,0 +1,12 @@
+// The stable entry point to the rules. Inside the app, import from each module directly.
+export { deleteOccurrence, editOccurrence } from './edits';
+export { occurrencesBetween } from './occurrences';
+export type {
+  Category,
+  Context,
+  Occurrence,
+  Plan,
+  PlannerEvent,
+  Scope,
+  SeriesException,
+} from './plan';

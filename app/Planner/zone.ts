@@ -1,0 +1,22 @@
+import moment from 'moment-timezone';
+
+import { MS_PER_MINUTE } from './time';
+
+function zoneNamed(timeZone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timeZone);
+  if (!zone) throw new Error(`The time zone "${timeZone}" is not known.`);
+  return zone;
+}
+
+/** What the wall clock in a zone reads at an instant, in minutes since 1970. */
+export const wallMinuteAt = (instantMs: number, timeZone: string): number =>
+  Math.floor(instantMs / MS_PER_MINUTE - zoneNamed(timeZone).utcOffset(instantMs));
+
+/**
+ * The instant at which a zone's wall clock reads `minute`. A time that a clock change repeats is
+ * its first reading; one that it skips moves forward by the length of the change.
+ */
+export function instantOf(minute: number, timeZone: string): number {
+  const wallMs = minute * MS_PER_MINUTE;
+  return wallMs + zoneNamed(timeZone).parse(wallMs) * MS_PER_MINUTE;
+}
