@@ -1,0 +1,44 @@
+import type { ClockFormat } from '@Planner/format';
+import { reminderSchema } from '@Planner/plan';
+import { showFailure } from '@Services/messages';
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { storedValue } from './storedValue';
+
+const settingsSchema = z.object({
+  clockFormat: z.enum(['12', '24']),
+  theme: z.enum(['dark', 'light', 'system']),
+  defaultReminder: reminderSchema.nullable(),
+  onboarded: z.boolean(),
+  upcomingFolded: z.boolean(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+const stored = storedValue('settings', settingsSchema, {
+  clockFormat: '24',
+  theme: 'system',
+  defaultReminder: null,
+  onboarded: false,
+  upcomingFolded: false,
+});
+
+export const useSettings = create<Settings>(stored.read);
+
+export const useClockFormat = (): ClockFormat => useSettings((settings) => settings.clockFormat);
+
+export const reloadSettings = (): void => useSettings.setState(stored.read());
+
+export const areSettingsUnreadable = stored.isUnreadable;
+
+export function updateSettings(changes: Partial<Settings>): void {
+  // From storage rather than memory, so that another tab's choices are kept.
+  const settings = { ...stored.read(), ...changes };
+  try {
+    stored.write(settings);
+    useSettings.setState(settings);
+  } catch (error) {
+    showFailure(error);
+  }
+}

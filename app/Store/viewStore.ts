@@ -1,0 +1,45 @@
+import { type Half, halfOf } from '@Planner/halves';
+import { dayOf } from '@Planner/time';
+import { create } from 'zustand';
+
+import { useClock } from './clockStore';
+import { useSettings } from './settingsStore';
+
+interface ViewState {
+  /** The selected date, which the Clock draws and the Agenda starts from. */
+  day: number;
+  half: Half;
+  /** The `occurrenceKey` of the arc that shows its handles. */
+  selectedKey: string | null;
+}
+
+const viewAt = (minute: number): Pick<ViewState, 'day' | 'half'> => ({
+  day: dayOf(minute),
+  half: halfOf(minute),
+});
+
+export const useView = create<ViewState>(() => ({
+  ...viewAt(useClock.getState().minute),
+  selectedKey: null,
+}));
+
+export const showDay = (day: number): void => useView.setState({ day, selectedKey: null });
+
+export const showHalf = (half: Half): void => useView.setState({ half, selectedKey: null });
+
+/** Turns to the day and the half that hold `minute`. */
+export const showMinute = (minute: number, selectedKey: string | null = null): void =>
+  useView.setState({ ...viewAt(minute), selectedKey });
+
+export const showNow = (): void => showMinute(useClock.getState().minute);
+
+export const selectArc = (selectedKey: string | null): void => useView.setState({ selectedKey });
+
+// The view follows the clock past noon and midnight only for someone who was looking at now.
+useClock.subscribe((now, before) => {
+  const { day, half } = useView.getState();
+  const was = viewAt(before.minute);
+  const wasOnNow =
+    day === was.day && (half === was.half || useSettings.getState().clockFormat === '24');
+  if (wasOnNow) useView.setState(viewAt(now.minute));
+});

@@ -1,0 +1,10 @@
+/** Runs writes, and turns a failure into an error that a user can act on. */
+export function writeToStorage<Result>(write: () => Result): Result {
+  try {
+    return write();
+  } catch (cause) {
+    throw new Error("Couldn't save: the device's storage may be full. Nothing was changed.", {
+      cause,
+    });
+  }
+}
