@@ -1,0 +1,58 @@
+import { MessageHost } from '@Components/MessageHost';
+import { PromptHost } from '@Components/PromptHost';
+import { SystemChrome } from '@Components/SystemChrome';
+import { FONT_FILES } from '@Constants/Fonts';
+import { SIZE } from '@Constants/Theme';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
+import { Routes } from '@Routes/Routes';
+import { startClock } from '@Store/clockStore';
+import { followOtherTabs } from '@Store/planStore';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App(): ReactNode {
+  const theme = useChosenTheme();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+
+  useEffect(() => startClock(), []);
+  useEffect(() => followOtherTabs(), []);
+
+  if (!fontsLoaded && !fontError) return null;
+  return (
+    <ThemeContext value={theme}>
+      <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.background }]}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <KeyboardProvider>
+            <SystemChrome />
+            <View style={styles.column}>
+              <BottomSheetModalProvider>
+                <Routes onReady={SplashScreen.hide} />
+                <MessageHost />
+                <PromptHost />
+              </BottomSheetModalProvider>
+            </View>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flex: 1 },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: SIZE.column,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
+});

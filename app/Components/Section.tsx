@@ -1,0 +1,18 @@
+import { SPACE } from '@Constants/Theme';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="label" tone="muted">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ section: { gap: SPACE.sm } });

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Agenda } from '@Screens/Agenda/Agenda';
+import { Clock } from '@Screens/Clock/Clock';
+import { Settings } from '@Screens/Settings/Settings';
+import type { ReactNode } from 'react';
+
+import { TabBar } from './Components/TabBar';
+import type { TabParams } from './params';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Clock" component={Clock} />
+      <Tab.Screen name="Agenda" component={Agenda} />
+      <Tab.Screen name="Settings" component={Settings} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,10 @@
+import { Screen } from '@Components/Screen';
+import type { ReactNode } from 'react';
+
+export function Agenda(): ReactNode {
+  return (
+    <Screen testID="agenda-screen" title="Agenda">
+      {null}
+    </Screen>
+  );
+}
