@@ -1,0 +1,31 @@
+const { compilerOptions } = require('./tsconfig.json');
+
+const moduleNameMapper = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([alias, [folder]]) => [
+    `^${alias.replace('*', '(.*)')}$`,
+    `<rootDir>/${folder.replace('*', '$1')}`,
+  ]),
+);
+
+const shared = { roots: ['<rootDir>/app', '<rootDir>/test'], moduleNameMapper };
+const RULES = '<rootDir>/app/(Planner|Ics)/';
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: [RULES],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...shared, displayName: 'rules', testMatch: ['<rootDir>/app/{Planner,Ics}/**/*.test.ts'] },
+    phone('android'),
+    phone('ios'),
+  ],
+};
