@@ -1,10 +1,25 @@
+import { MissingEvent } from '@Components/MissingEvent';
 import { Screen } from '@Components/Screen';
-import type { ReactNode } from 'react';
+import type { StackScreenProps } from '@Routes/params';
+import { hideNotice } from '@Services/messages';
+import { type ReactNode, useEffect, useState } from 'react';
 
-export function Editor(): ReactNode {
+import { EventForm } from './Components/EventForm';
+import { startSession } from './session';
+
+const TITLES = { new: 'New event', edit: 'Edit event', duplicate: 'Duplicate event' } as const;
+
+export function Editor({ navigation, route }: StackScreenProps<'Editor'>): ReactNode {
+  // Read once: what is being typed must not follow the plan.
+  const [session] = useState(() => startSession(route.params));
+  const close = (): void => navigation.goBack();
+
+  // The last change's message would float over the form.
+  useEffect(hideNotice, []);
+
   return (
-    <Screen testID="editor-screen" title="Editor">
-      {null}
+    <Screen testID="editor-screen" title={TITLES[route.params.mode]} onBack={close} isModal>
+      {session ? <EventForm session={session} /> : <MissingEvent onLeave={close} />}
     </Screen>
   );
 }

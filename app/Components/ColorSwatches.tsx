@@ -1,0 +1,58 @@
+import { inkOn } from '@Constants/Ink';
+import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { EVENT_COLORS, isSameColor } from '@Planner/categories';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  value: string;
+  onChange: (color: string) => void;
+}
+
+const PALETTE = Object.entries<string>(EVENT_COLORS);
+
+export function ColorSwatches({ value, onChange }: Props): ReactNode {
+  // A colour from a calendar file stays on offer after another is tried.
+  const [original] = useState(value);
+  const isInPalette = PALETTE.some(([, color]) => isSameColor(color, original));
+  const swatches = isInPalette ? PALETTE : [...PALETTE, ['Original colour', original] as const];
+  return (
+    <Field label="Colour">
+      <View role="radiogroup" aria-label="Colour" style={styles.group}>
+        {swatches.map(([name, color]) => {
+          const isChosen = isSameColor(color, value);
+          return (
+            <Touchable
+              key={name}
+              role="radio"
+              aria-label={name}
+              aria-checked={isChosen}
+              onPress={() => onChange(color)}
+              style={styles.target}
+            >
+              <View style={[styles.swatch, { backgroundColor: color }]}>
+                {isChosen && <Icon name="checkmark" color={inkOn(color)} />}
+              </View>
+            </Touchable>
+          );
+        })}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
+  target: { alignItems: 'center' },
+  swatch: {
+    width: SIZE.touch - SPACE.sm,
+    height: SIZE.touch - SPACE.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+});

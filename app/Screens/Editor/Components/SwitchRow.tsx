@@ -1,0 +1,53 @@
+import { Text } from '@Components/Text';
+import { Touchable } from '@Components/Touchable';
+import { SPACE } from '@Constants/Theme';
+import { useTheme } from '@Hooks/useTheme';
+import type { ReactNode } from 'react';
+import { StyleSheet, Switch, View } from 'react-native';
+
+interface Props {
+  label: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** The system's switch, with its whole row as the target. */
+export function SwitchRow({ label, value, onChange }: Props): ReactNode {
+  const theme = useTheme();
+  return (
+    <View>
+      <Touchable
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onChange(!value)}
+        style={styles.words}
+      >
+        <Text aria-hidden>{label}</Text>
+      </Touchable>
+      <View style={styles.control}>
+        <Switch
+          aria-label={label}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ false: theme.hairline, true: theme.accent }}
+          thumbColor={theme.onTabBar}
+          // The browser's switch has a second name for this.
+          {...{ activeThumbColor: theme.onTabBar }}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { paddingRight: SPACE.xxl * 2 },
+  control: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+});

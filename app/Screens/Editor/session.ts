@@ -1,0 +1,32 @@
+import { blankDraft, draftOf, duplicateOf, type EditTarget } from '@Planner/drafts';
+import { findOccurrence } from '@Planner/occurrences';
+import type { EventDraft } from '@Planner/plan';
+import { locate } from '@Planner/seriesParts';
+import type { EditorParams } from '@Routes/params';
+import { usePlanStore } from '@Store/planStore';
+import { useSettings } from '@Store/settingsStore';
+
+/** What the editor opened with. */
+export interface EditorSession {
+  mode: EditorParams['mode'];
+  initial: EventDraft;
+  /** Null when saving adds an event. */
+  target: EditTarget | null;
+}
+
+/** Null if the occurrence to edit or copy is gone. */
+export function startSession(params: EditorParams): EditorSession | null {
+  const { mode } = params;
+  if (mode === 'new') {
+    const initial = blankDraft(params.span, useSettings.getState().defaultReminder);
+    return { mode, initial, target: null };
+  }
+  const { plan } = usePlanStore.getState();
+  if (!findOccurrence(plan, params.occurrence)) return null;
+  if (mode === 'duplicate') {
+    return { mode, initial: duplicateOf(plan, params.occurrence), target: null };
+  }
+  const { occurrence, series } = locate(plan, params.occurrence);
+  const target = { occurrence, seriesStartAt: series.event.startAt };
+  return { mode, initial: draftOf(occurrence), target };
+}
