@@ -1,0 +1,61 @@
+import { IconRow } from '@Components/IconRow';
+import { Text } from '@Components/Text';
+import { RADIUS, SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
+import { formatDuration, formatLongDate, formatRange } from '@Planner/format';
+import type { Occurrence } from '@Planner/plan';
+import { describeReminder } from '@Planner/reminderText';
+import { describeRepeat } from '@Planner/repeatText';
+import { dayOf, durationOf, isAllDay } from '@Planner/time';
+import { useToday } from '@Store/clockStore';
+import { usePlanStore } from '@Store/planStore';
+import { useClockFormat } from '@Store/settingsStore';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+export function Facts({ occurrence }: { occurrence: Occurrence }): ReactNode {
+  const { eventId, startMinute, endMinute, recurrence, reminder, location, notes } = occurrence;
+  const styles = useStyles();
+  const today = useToday();
+  const seriesStartAt = usePlanStore(
+    ({ plan }) => plan.events.find(({ id }) => id === eventId)?.startAt ?? occurrence.originalStart,
+  );
+  const times = [
+    formatRange(occurrence, useClockFormat()),
+    !isAllDay(occurrence) && formatDuration(durationOf(occurrence)),
+    dayOf(endMinute - 1) > dayOf(startMinute) && 'ends next day',
+  ];
+
+  return (
+    <View style={styles.facts}>
+      <IconRow
+        icon="calendar-outline"
+        title={formatLongDate(dayOf(startMinute), today)}
+        subtitle={times.filter(Boolean).join(' · ')}
+      />
+      {recurrence && (
+        <IconRow icon="repeat" title={describeRepeat(recurrence, seriesStartAt, today)} />
+      )}
+      {reminder && <IconRow icon="notifications-outline" title={describeReminder(reminder)} />}
+      {location !== '' && <IconRow icon="location-outline" title={location} />}
+      {notes !== '' && (
+        <View style={styles.notes}>
+          <Text role="heading" variant="label" tone="muted">
+            Notes
+          </Text>
+          <Text selectable>{notes}</Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  facts: { gap: SPACE.sm },
+  notes: {
+    gap: SPACE.xs,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.card,
+  },
+}));
