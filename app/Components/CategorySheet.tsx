@@ -12,7 +12,7 @@ import { changePlan } from '@Store/planActions';
 import { usePlanStore } from '@Store/planStore';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Banner } from './Banner';
@@ -83,7 +83,8 @@ function CategoryForm({ category, onSaved, onDelete }: Omit<Props, 'onDismiss'>)
         value={name.field.value}
         onChangeText={name.field.onChange}
         error={name.fieldState.error?.message}
-        autoFocus={!category}
+        // A browser would scroll to the field while the sheet is still off the screen.
+        autoFocus={!category && Platform.OS !== 'web'}
         returnKeyType="done"
         onSubmitEditing={() => void save()}
       />

@@ -5,6 +5,7 @@ import { FormLayout } from '@Components/FormLayout';
 import { ReminderField } from '@Components/Reminders/ReminderField';
 import { TextField } from '@Components/TextField';
 import { SPACE } from '@Constants/Theme';
+import { ThemeContext } from '@Hooks/useTheme';
 import { toSpan, toTimes } from '@Planner/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
@@ -12,17 +13,18 @@ import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { useDraftForm } from '../hooks/useDraftForm';
 import { useFieldScroll } from '../hooks/useFieldScroll';
 import { useSaving } from '../hooks/useSaving';
+import { useTintedTheme } from '../hooks/useTintedTheme';
 import type { EditorSession } from '../session';
 import { CategoryField } from './CategoryField';
 import { RepeatFields } from './RepeatFields';
 import { TimeFields } from './TimeFields';
-import { Tint } from './Tint';
 
 export function EventForm({ session }: { session: EditorSession }): ReactNode {
   const { mode, target } = session;
   const { draft, change, errorOf, submit } = useDraftForm(session);
   const { save, remove, failure } = useSaving(session, draft);
   const { scrollRef, contentRef, anchor, revealFirst } = useFieldScroll();
+  const theme = useTintedTheme(draft.color);
 
   const textField = (
     field: 'title' | 'location' | 'notes',
@@ -46,13 +48,13 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
       <Button
         label="Save"
         onPress={() => void submit(save, revealFirst)}
-        style={{ backgroundColor: draft.color }}
+        style={{ backgroundColor: theme.accent }}
       />
     </>
   );
 
   return (
-    <Tint color={draft.color}>
+    <ThemeContext value={theme}>
       <FormLayout scrollRef={scrollRef} footer={footer}>
         <View ref={contentRef} collapsable={false} style={styles.fields}>
           {textField('title', 'Title', {
@@ -96,7 +98,7 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
           )}
         </View>
       </FormLayout>
-    </Tint>
+    </ThemeContext>
   );
 }
 
