@@ -21,7 +21,8 @@ export type StackParams = {
   Details: OccurrenceRef;
   Upcoming: undefined;
   Categories: undefined;
-  Account: undefined;
+  /** With `deleting`, it asks for that account's password instead of signing in. */
+  Account: { deleting: { userId: string; email: string } } | undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
