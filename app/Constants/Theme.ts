@@ -43,8 +43,9 @@ const LIGHT: Theme = {
 
 export const THEMES = { dark: DARK, light: LIGHT };
 
-/** Text on an event's colour is whichever of these contrasts more. */
-export const INKS = { dark: '#151616', light: '#FFFFFF' } as const;
+/** Text on an event's colour is the first of these that reads well on it. */
+export const INKS = ['#151616', '#FFFFFF'] as const;
+export const LAST_RESORT_INK = '#000000';
 
 // A browser falls back to a serif for scripts that the typeface lacks, unless told otherwise.
 const family = (name: string): string => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
@@ -85,6 +86,6 @@ export const SIZE = {
   addButtonRise: 26,
 } as const;
 
-export const OPACITY = { pressed: 0.6, disabled: 0.4, scrim: 0.55 } as const;
+export const OPACITY = { pressed: 0.6, disabled: 0.4, scrim: 0.55, veil: 0.5 } as const;
 
-export const MOTION = { quickMs: 150, fadeMs: 300 } as const;
+export const MOTION = { quickMs: 150, settleMs: 220, fadeMs: 300 } as const;

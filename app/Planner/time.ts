@@ -107,3 +107,6 @@ export const toTimes = (span: Span): Times => ({
 /** An all-day event runs from 00:00 to 23:59. */
 export const isAllDay = (span: Span): boolean =>
   minuteOfDay(span.startMinute) === 0 && durationOf(span) === MINUTES_PER_DAY - 1;
+
+export const isSameSpan = (a: Span, b: Span): boolean =>
+  a.startMinute === b.startMinute && a.endMinute === b.endMinute;

@@ -1,0 +1,127 @@
+import { clamp, isAllDay, overlaps } from '../time';
+import { type Arc, MAX_LANES } from './arcs';
+import { clearOfMarks } from './continuesMarks';
+import {
+  degreesOf,
+  lengthOf,
+  middleAngle,
+  middleRadius,
+  type Sector,
+  sweepOf,
+  thicknessOf,
+  toRadians,
+} from './geometry';
+import { isMeasured, shortenedTo, widthInEms } from './textWidth';
+
+const FONT_SIZES = [13, 11];
+const PADDING = 4;
+/** How tall the letters stand, in ems. */
+const INK_HEIGHT = 1.1;
+const LEAST_ROOM_EMS = 2;
+/** How far a curved title may bend past the vertical before it would read upside down. */
+const BEND_DEGREES = 12;
+
+export interface Title {
+  key: string;
+  /**
+   * `curved` follows the arc. SVG lays such text out letter by letter, which breaks joined scripts
+   * and emoji, so those run `along` it in a straight line. `across` runs like a spoke.
+   */
+  run: 'curved' | 'along' | 'across';
+  /** Curved text is already shortened; straight text is cut to `room` by its view. */
+  text: string;
+  fontSize: number;
+  angle: number;
+  radius: number;
+  room: number;
+  /** About how much of the room the text fills. */
+  length: number;
+}
+
+type Place = Pick<Title, 'run' | 'angle' | 'radius' | 'room'>;
+
+const halfTangent = (sector: Sector): number =>
+  Math.tan(toRadians(Math.min(sweepOf(sector) / 2, 89)));
+
+function curvedPlace(sector: Sector, width: number): Place {
+  const radius = middleRadius(sector);
+  const middle = middleAngle(sector);
+  const halfMiddle = Math.round(middle / 180) * 180;
+  const padding = degreesOf(PADDING, radius);
+  const from = Math.max(sector.from + padding, halfMiddle - 90 - BEND_DEGREES);
+  const to = Math.min(sector.to - padding, halfMiddle + 90 + BEND_DEGREES);
+  const reach = Math.min(degreesOf(width, radius), to - from) / 2;
+  const angle = clamp(middle, from + reach, to - reach);
+  return { run: 'curved', angle, radius, room: lengthOf(to - from, radius) };
+}
+
+function alongPlace(sector: Sector, height: number): Place {
+  const radius = middleRadius(sector);
+  const withinRim = Math.sqrt(sector.outer ** 2 - (radius + height / 2) ** 2);
+  const withinEnds = (radius - height / 2) * halfTangent(sector);
+  const room = 2 * (Math.min(withinRim, withinEnds) - PADDING);
+  return { run: 'along', angle: middleAngle(sector), radius, room };
+}
+
+function acrossPlace(sector: Sector, height: number, width: number): Place {
+  const inner = Math.max(sector.inner + PADDING, height / 2 / halfTangent(sector));
+  const outer = sector.outer - PADDING;
+  // A narrow arc is roomiest at the rim, so its title sits there.
+  const isNarrow = inner > sector.inner + PADDING;
+  const room = isNarrow ? Math.min(outer - inner, width + PADDING) : outer - inner;
+  return { run: 'across', angle: middleAngle(sector), radius: outer - room / 2, room };
+}
+
+function titleOf(arc: Arc, fontSizes: number[]): Title | null {
+  const words = arc.occurrence.title.normalize('NFC').replace(/\s+/g, ' ').trim();
+  const text = isAllDay(arc.occurrence) ? `All day · ${words}` : words;
+  const ems = widthInEms(text);
+  const canCurve = isMeasured(text);
+  const sector = clearOfMarks(arc);
+
+  const options = fontSizes.flatMap((fontSize) => {
+    const [height, width] = [fontSize * INK_HEIGHT, fontSize * ems];
+    const places = [acrossPlace(sector, height, width)];
+    if (thicknessOf(sector) >= height + PADDING) {
+      places.unshift(canCurve ? curvedPlace(sector, width) : alongPlace(sector, height));
+    }
+    return places.map((place) => ({ ...place, fontSize, roomEms: place.room / fontSize }));
+  });
+  const { roomEms, ...best } =
+    options.find((option) => option.roomEms >= ems) ??
+    options.reduce((a, b) => (b.roomEms > a.roomEms ? b : a));
+  if (roomEms < Math.min(ems, LEAST_ROOM_EMS)) return null;
+
+  return {
+    ...best,
+    key: arc.key,
+    text: best.run === 'curved' ? shortenedTo(text, roomEms) : text,
+    length: Math.min(best.room, ems * best.fontSize),
+  };
+}
+
+/** A title for each arc that has room for one and is not painted over. `arcs` are in paint order. */
+export function titlesFor(arcs: readonly Arc[], textScale: number): Title[] {
+  const fontSizes = [...FONT_SIZES.map((size) => size * textScale), Math.min(...FONT_SIZES)];
+  const isCovered = (arc: Arc, index: number): boolean =>
+    arc.lane === MAX_LANES &&
+    arcs.some((other, above) => above > index && other.lane === MAX_LANES && overlaps(other, arc));
+  return arcs.flatMap((arc, index) =>
+    isCovered(arc, index) ? [] : (titleOf(arc, fontSizes) ?? []),
+  );
+}
+
+/** Whether a title would be upside down unless it is turned half round. */
+export function isFlipped({ run, angle }: Title): boolean {
+  return run === 'across' ? angle > 180 : angle > 90 && angle < 270;
+}
+
+/** The part of the dial that a title covers. */
+export function titleSector({ run, angle, radius, length, fontSize }: Title): Sector {
+  const height = fontSize * INK_HEIGHT;
+  const [radial, around] = run === 'across' ? [length, height] : [height, length];
+  const inner = radius - radial / 2;
+  const reach = degreesOf(around / 2, inner);
+  const outer = Math.hypot(radius + radial / 2, run === 'along' ? around / 2 : 0);
+  return { from: angle - reach, to: angle + reach, inner, outer };
+}
