@@ -3,7 +3,7 @@ const expo = require('eslint-config-expo/flat');
 const importSort = require('eslint-plugin-simple-import-sort');
 const typescript = require('typescript-eslint');
 
-const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'server/test/**'];
 
 // Imports run one way: each layer names the layers that it may reach.
 const MAY_IMPORT = {

@@ -60,7 +60,7 @@ export function Sheet({ title, onDismiss, hasOwnGestures, children }: Props): Re
       containerComponent={Platform.OS === 'ios' ? AboveNativeModals : undefined}
       onDismiss={() => isMounted.current && onDismiss()}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Dialog title={title} onDismiss={onDismiss}>
           {children}
         </Dialog>

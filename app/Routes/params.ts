@@ -22,7 +22,7 @@ export type StackParams = {
   Upcoming: undefined;
   Categories: undefined;
   /** With `deleting`, it asks for that account's password instead of signing in. */
-  Account: { deleting: { userId: string; email: string } } | undefined;
+  Account: { deleting: { email: string } } | undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<

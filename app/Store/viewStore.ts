@@ -11,6 +11,8 @@ interface ViewState {
   half: Half;
   /** The `occurrenceKey` of the arc that shows its handles. */
   selectedKey: string | null;
+  /** Counts requests to show a time, each of which brings the dial back into sight. */
+  reveals: number;
 }
 
 const viewAt = (minute: number): Pick<ViewState, 'day' | 'half'> => ({
@@ -21,6 +23,7 @@ const viewAt = (minute: number): Pick<ViewState, 'day' | 'half'> => ({
 export const useView = create<ViewState>(() => ({
   ...viewAt(useClock.getState().minute),
   selectedKey: null,
+  reveals: 0,
 }));
 
 export const showDay = (day: number): void => useView.setState({ day, selectedKey: null });
@@ -29,7 +32,7 @@ export const showHalf = (half: Half): void => useView.setState({ half, selectedK
 
 /** Turns to the day and the half that hold `minute`. */
 export const showMinute = (minute: number, selectedKey: string | null = null): void =>
-  useView.setState({ ...viewAt(minute), selectedKey });
+  useView.setState(({ reveals }) => ({ ...viewAt(minute), selectedKey, reveals: reveals + 1 }));
 
 export const showNow = (): void => showMinute(useClock.getState().minute);
 

@@ -10,6 +10,8 @@ import { updateSettings } from '@Store/settingsStore';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ClockChoice } from './Components/ClockChoice';
+
 export function Setup({ navigation }: StackScreenProps<'Setup'>): ReactNode {
   return (
     <Screen testID="setup-screen">
@@ -34,7 +36,9 @@ export function Setup({ navigation }: StackScreenProps<'Setup'>): ReactNode {
             this device.
           </Text>
         </View>
-        <Section title="Choose your clock">{null}</Section>
+        <Section title="Choose your clock">
+          <ClockChoice />
+        </Section>
         <ThemeChoice />
       </FormLayout>
     </Screen>

@@ -1,0 +1,27 @@
+import type { Sector } from '@Planner/dial/geometry';
+import { roundedSector } from '@Planner/dial/paths';
+import type { ReactNode } from 'react';
+import { Path } from 'react-native-svg';
+
+const OUTLINE = 3;
+
+interface Props {
+  sector: Sector;
+  color: string;
+  /** Sets it off from whatever it lies over. */
+  outline?: string;
+  testID?: string;
+}
+
+export function ArcShape({ sector, color, outline, testID }: Props): ReactNode {
+  const { d, strokeWidth } = roundedSector(sector);
+  const shape = { d, strokeLinejoin: 'round' } as const;
+  return (
+    <>
+      {outline && (
+        <Path {...shape} fill="none" stroke={outline} strokeWidth={strokeWidth + OUTLINE} />
+      )}
+      <Path {...shape} testID={testID} fill={color} stroke={color} strokeWidth={strokeWidth} />
+    </>
+  );
+}

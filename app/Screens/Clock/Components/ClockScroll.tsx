@@ -1,0 +1,34 @@
+import { useTabBarClearance } from '@Hooks/useTabBarClearance';
+import { useView } from '@Store/viewStore';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useDrag } from '../hooks/dragStore';
+
+/** The Clock's page. It holds still during a drag, and returns to the dial when asked to show a time. */
+export function ClockScroll({ children }: { children: ReactNode }): ReactNode {
+  const scroll = useRef<ScrollView>(null);
+  const isDragging = useDrag(({ preview }) => preview !== null);
+  const animated = !useReducedMotion();
+
+  useEffect(
+    () =>
+      useView.subscribe((view, before) => {
+        if (view.reveals !== before.reveals) scroll.current?.scrollTo({ y: 0, animated });
+      }),
+    [animated],
+  );
+
+  return (
+    <ScrollView
+      ref={scroll}
+      testID="clock-scroll"
+      scrollEnabled={!isDragging}
+      showsVerticalScrollIndicator={false}
+      contentContainerStyle={{ paddingBottom: useTabBarClearance() }}
+    >
+      {children}
+    </ScrollView>
+  );
+}

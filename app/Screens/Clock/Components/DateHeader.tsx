@@ -1,0 +1,75 @@
+import { DateTimeButton } from '@Components/DateTimeButton';
+import { Icon } from '@Components/Icon';
+import { IconButton } from '@Components/IconButton';
+import { Text } from '@Components/Text';
+import { SIZE, SPACE } from '@Constants/Theme';
+import { useColumnWidth } from '@Hooks/useColumnWidth';
+import {
+  dateFormatter,
+  formatCount,
+  formatLongDate,
+  formatShortDate,
+  nearDayName,
+} from '@Planner/format';
+import { useToday } from '@Store/clockStore';
+import { showDay } from '@Store/viewStore';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const formatHeaderDate = dateFormatter('ddd, D MMMM');
+/** About what one character of the date takes, in dp. */
+const CHARACTER_WIDTH = 12;
+const ARROWS_WIDTH = 140;
+const TOGGLE_WIDTH = 92;
+
+function relativeDay(day: number, today: number): string {
+  const days = formatCount(Math.abs(day - today), 'day');
+  return nearDayName(day, today) ?? (day > today ? `In ${days}` : `${days} ago`);
+}
+
+/** `toggle` sits between the date and the arrows. */
+export function DateHeader({ day, toggle }: { day: number; toggle: ReactNode }): ReactNode {
+  const today = useToday();
+  const room = useColumnWidth() - ARROWS_WIDTH - (toggle ? TOGGLE_WIDTH : 0);
+  const full = formatHeaderDate(day, today);
+  const date = full.length * CHARACTER_WIDTH <= room ? full : formatShortDate(day, today);
+  const fits = date.length * CHARACTER_WIDTH <= room;
+
+  return (
+    <View style={styles.header}>
+      <DateTimeButton
+        mode="date"
+        value={day}
+        onChange={showDay}
+        label="Go to date"
+        valueText={`${relativeDay(day, today)}, ${formatLongDate(day, today)}`}
+        style={styles.date}
+      >
+        <Text variant="detail" tone="muted">
+          {relativeDay(day, today)}
+        </Text>
+        <View style={styles.row}>
+          <Text testID="selected-date" variant={fits ? 'title' : 'strong'} style={styles.words}>
+            {date}
+          </Text>
+          <Icon name="caret-down" size={SIZE.smallIcon} />
+        </View>
+      </DateTimeButton>
+      {toggle}
+      <IconButton icon="chevron-back" label="Previous day" onPress={() => showDay(day - 1)} />
+      <IconButton icon="chevron-forward" label="Next day" onPress={() => showDay(day + 1)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SIZE.gutter,
+    paddingTop: SPACE.sm,
+  },
+  date: { flex: 1, minHeight: SIZE.touch + SPACE.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
+  words: { flexShrink: 1 },
+});

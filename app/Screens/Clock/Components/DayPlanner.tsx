@@ -1,0 +1,35 @@
+import { occurrencesOnDay } from '@Planner/occurrences';
+import { useToday } from '@Store/clockStore';
+import { usePlan } from '@Store/planStore';
+import { useClockFormat } from '@Store/settingsStore';
+import { useView } from '@Store/viewStore';
+import { type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { DateHeader } from './DateHeader';
+import { Dial } from './Dial/Dial';
+import { HalfToggle } from './HalfToggle';
+import { LetGoArea } from './LetGoArea';
+import { TodayButton } from './TodayButton';
+import { WeekStrip } from './WeekStrip';
+
+/** Everything on the Clock that follows the selected date. */
+export function DayPlanner(): ReactNode {
+  const plan = usePlan();
+  const day = useView((view) => view.day);
+  const today = useToday();
+  const hasHalves = useClockFormat() === '12';
+  const occurrences = useMemo(() => occurrencesOnDay(plan, day), [plan, day]);
+  return (
+    <>
+      <LetGoArea>
+        <DateHeader day={day} toggle={hasHalves && <HalfToggle occurrences={occurrences} />} />
+        <WeekStrip day={day} />
+      </LetGoArea>
+      <View>
+        <Dial occurrences={occurrences} />
+        {day !== today && <TodayButton />}
+      </View>
+    </>
+  );
+}

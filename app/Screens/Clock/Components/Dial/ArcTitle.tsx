@@ -1,0 +1,61 @@
+import { FONTS } from '@Constants/Theme';
+import { pointAt } from '@Planner/dial/geometry';
+import { curvePath } from '@Planner/dial/paths';
+import { isFlipped, type Title } from '@Planner/dial/titles';
+import { memo, type ReactNode, useId } from 'react';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { Defs, Path, Text, TextPath } from 'react-native-svg';
+
+import { centredOn } from './placement';
+
+/** From the middle of a capital down to the baseline, in ems. */
+const BASELINE_DROP = 0.35;
+const LINE_HEIGHT = 1.4;
+
+interface Props {
+  title: Title;
+  ink: string;
+}
+
+/** Goes inside the dial's drawing. */
+export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): ReactNode {
+  const id = useId().replace(/\W/g, '');
+  const { angle, radius, fontSize, text } = title;
+  const direction = isFlipped(title) ? -1 : 1;
+  const baseline = radius - direction * fontSize * BASELINE_DROP;
+  return (
+    <>
+      <Defs>
+        <Path id={id} d={curvePath(angle - direction * 150, angle + direction * 150, baseline)} />
+      </Defs>
+      <Text textAnchor="middle" fontFamily={FONTS.semiBold} fontSize={fontSize} fill={ink}>
+        <TextPath href={`#${id}`} startOffset="50%">
+          {text}
+        </TextPath>
+      </Text>
+    </>
+  );
+});
+
+/** An ordinary text view, so the system shapes any script and shortens it to fit. */
+export const StraightTitle = memo(function StraightTitle({ title, ink }: Props): ReactNode {
+  const { run, angle, radius, room, fontSize, text } = title;
+  const rotation = angle - (run === 'across' ? 90 : 0) + (isFlipped(title) ? 180 : 0);
+  const box = centredOn(pointAt(angle, radius), room, fontSize * LINE_HEIGHT);
+  return (
+    <View style={[box, styles.box, { transform: [{ rotate: `${rotation}deg` }] }]}>
+      <NativeText
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[styles.text, { fontSize, color: ink }]}
+      >
+        {text}
+      </NativeText>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center', overflow: 'hidden' },
+  text: { fontFamily: FONTS.semiBold, textAlign: 'center', includeFontPadding: false },
+});

@@ -1,0 +1,82 @@
+import { layOutArcs } from '@Planner/dial/arcs';
+import { ringFor } from '@Planner/dial/geometry';
+import type { Occurrence } from '@Planner/plan';
+import { dayOf, durationOf, MINUTES_PER_HOUR } from '@Planner/time';
+import { useNavigation } from '@react-navigation/native';
+import { useView } from '@Store/viewStore';
+import { type ReactNode, useMemo } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import type { DialScene } from '../../hooks/dialTouches';
+import { useDialGesture } from '../../hooks/useDialGesture';
+import { useDialSize } from '../../hooks/useDialSize';
+import { useChosenPeriod, useShownPeriod } from '../../hooks/usePeriod';
+import { useSelectionLifetime } from '../../hooks/useSelectionLifetime';
+import { ArcTargets } from './ArcTargets';
+import { DayLayer } from './DayLayer';
+import { Face } from './Face';
+import { Hub } from './Hub';
+import { LiftLayer } from './LiftLayer';
+import { ContinuesButtons, OverflowBadges } from './RimButtons';
+
+// A browser follows a tap with a click, which would land on the screen that the tap just opened.
+const swallowClick = (event: GestureResponderEvent): void => {
+  if (event.cancelable) event.preventDefault();
+};
+
+/** `occurrences` are the selected day's. */
+export function Dial({ occurrences }: { occurrences: readonly Occurrence[] }): ReactNode {
+  const navigation = useNavigation();
+  const size = useDialSize();
+  const period = useChosenPeriod();
+  const shownPeriod = useShownPeriod();
+
+  const scene = useMemo((): DialScene => {
+    const ring = ringFor(size);
+    return {
+      arcs: layOutArcs(occurrences, period, ring),
+      period,
+      ring,
+      onOpen: ({ eventId, originalStart }) =>
+        navigation.navigate('Details', { eventId, originalStart }),
+      onCreate: (span) => navigation.navigate('Editor', { mode: 'new', span }),
+    };
+  }, [occurrences, period, size, navigation]);
+  const isOnChosen = shownPeriod.startMinute === period.startMinute;
+  const shownArcs = useMemo(
+    () => (isOnChosen ? scene.arcs : layOutArcs(occurrences, shownPeriod, scene.ring)),
+    [isOnChosen, occurrences, shownPeriod, scene],
+  );
+
+  const selectedKey = useView((view) => view.selectedKey);
+  const selected = scene.arcs.find(({ key }) => key === selectedKey);
+  const gesture = useDialGesture(scene, size, selected !== undefined);
+  useSelectionLifetime(selectedKey !== null, selected !== undefined);
+
+  const openHour = (minute: number): void =>
+    navigation.navigate('Tabs', { screen: 'Agenda', params: { minute } });
+
+  return (
+    <View testID="dial" style={[styles.dial, { width: size, height: size }]}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} onTouchEnd={swallowClick} style={StyleSheet.absoluteFill}>
+          <Face size={size} hours={durationOf(period) / MINUTES_PER_HOUR} />
+          <DayLayer size={size} arcs={shownArcs} period={shownPeriod} />
+          <LiftLayer size={size} period={period} selected={selected} />
+          <Hub
+            radius={scene.ring.inner}
+            day={dayOf(period.startMinute)}
+            occurrences={occurrences}
+            selected={selected}
+          />
+          <ArcTargets scene={scene} />
+        </View>
+      </GestureDetector>
+      {isOnChosen && !selected && <OverflowBadges scene={scene} onOpenHour={openHour} />}
+      {selected && <ContinuesButtons arc={selected} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ dial: { alignSelf: 'center' } });

@@ -1,0 +1,40 @@
+import { useTheme } from '@Hooks/useTheme';
+import { pointAt } from '@Planner/dial/geometry';
+import { curvePath } from '@Planner/dial/paths';
+import type { ReactNode } from 'react';
+import { Circle, Path } from 'react-native-svg';
+
+const RADIUS = { idle: 10, held: 13 };
+
+interface Props {
+  testID: string;
+  /** The angle of the end that it moves, and how many degrees from there it sits. */
+  endAngle: number;
+  spread: number;
+  radius: number;
+  isHeld: boolean;
+}
+
+export function Handle({ testID, endAngle, spread, radius, isHeld }: Props): ReactNode {
+  const theme = useTheme();
+  const { x, y } = pointAt(endAngle + spread, radius);
+  return (
+    <>
+      <Path
+        d={curvePath(endAngle, endAngle + spread, radius)}
+        fill="none"
+        stroke={theme.accentText}
+        strokeWidth={2}
+      />
+      <Circle
+        testID={testID}
+        cx={x}
+        cy={y}
+        r={isHeld ? RADIUS.held : RADIUS.idle}
+        fill={theme.onAccent}
+        stroke={theme.accent}
+        strokeWidth={3}
+      />
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { Icon } from '@Components/Icon';
+import { Text } from '@Components/Text';
+import { Touchable } from '@Components/Touchable';
+import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
+import type { Arc } from '@Planner/dial/arcs';
+import { badgesFor } from '@Planner/dial/badges';
+import { degreesOf, middleRadius, pointAt } from '@Planner/dial/geometry';
+import { formatTime } from '@Planner/format';
+import { useClockFormat } from '@Store/settingsStore';
+import { showMinute } from '@Store/viewStore';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { DialScene } from '../../hooks/dialTouches';
+import { useDrag } from '../../hooks/dragStore';
+import { NUMERAL_OFFSET } from './Face';
+import { centredOn } from './placement';
+
+interface BadgesProps {
+  scene: DialScene;
+  onOpenHour: (minute: number) => void;
+}
+
+/** On the rim, where they cover no arc. */
+export function OverflowBadges({ scene, onOpenHour }: BadgesProps): ReactNode {
+  const styles = useStyles();
+  const format = useClockFormat();
+  const radius = scene.ring.outer + NUMERAL_OFFSET - SPACE.xs;
+  return badgesFor(scene.arcs, radius).map(({ count, startMinute, angle }) => (
+    <Touchable
+      key={startMinute}
+      aria-label={`+${count} more at ${formatTime(startMinute, format)}, open in the Agenda`}
+      onPress={() => onOpenHour(startMinute)}
+      style={[centredOn(pointAt(angle, radius), SIZE.touch), styles.target]}
+    >
+      <View style={styles.disc}>
+        <Text variant="caption" tone="onAccent" numberOfLines={1} allowFontScaling={false}>
+          +{count}
+        </Text>
+      </View>
+    </Touchable>
+  ));
+}
+
+/** In place of a handle, just past a selected arc's clipped end: it leads to the other piece. */
+export function ContinuesButtons({ arc }: { arc: Arc }): ReactNode {
+  const styles = useStyles();
+  const isDragging = useDrag(({ preview }) => preview !== null);
+  const radius = middleRadius(arc);
+  const past = degreesOf(SIZE.touch / 2, radius);
+  const ends = [
+    { isClipped: arc.continuesBefore, side: 'back', angle: -past, minute: arc.startMinute - 1 },
+    { isClipped: arc.continuesAfter, side: 'forward', angle: past, minute: arc.endMinute },
+  ] as const;
+  return ends.map(
+    ({ isClipped, side, angle, minute }) =>
+      isClipped &&
+      !isDragging && (
+        <Touchable
+          key={side}
+          aria-label={side === 'back' ? 'Continues from earlier' : 'Continues later'}
+          onPress={() => showMinute(minute, arc.key)}
+          style={[centredOn(pointAt(angle, radius), SIZE.touch), styles.target]}
+        >
+          <View style={styles.disc}>
+            <Icon name={`arrow-${side}`} tone="onAccent" size={SIZE.smallIcon} />
+          </View>
+        </Touchable>
+      ),
+  );
+}
+
+const DISC = 28;
+
+const useStyles = themedStyles((theme) => ({
+  target: { alignItems: 'center', borderRadius: RADIUS.pill },
+  disc: {
+    minWidth: DISC,
+    minHeight: DISC,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.pill,
+    backgroundColor: theme.accent,
+  },
+}));

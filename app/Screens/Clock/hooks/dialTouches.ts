@@ -1,0 +1,138 @@
+import type { Arc } from '@Planner/dial/arcs';
+import { beginDrag, type Drag, draggedSpan, moveDrag } from '@Planner/dial/drag';
+import { periodDuring } from '@Planner/dial/follow';
+import type { Band, Point } from '@Planner/dial/geometry';
+import { gripOnLift, gripOnSelected, isDraggable } from '@Planner/dial/grips';
+import { hitTest } from '@Planner/dial/hitTest';
+import type { Period } from '@Planner/dial/period';
+import { newSlotAt } from '@Planner/newSlot';
+import { occurrenceKey, occurrencesOnDay } from '@Planner/occurrences';
+import type { Occurrence } from '@Planner/plan';
+import { dayOf, isSameSpan, type Span, toTimes } from '@Planner/time';
+import { haptics } from '@Services/haptics';
+import { askEditScope } from '@Store/occurrenceActions';
+import { usePlanStore } from '@Store/planStore';
+import { useSettings } from '@Store/settingsStore';
+import { selectArc, useView } from '@Store/viewStore';
+
+import { showPreview, useDrag } from './dragStore';
+import { retime } from './retime';
+
+/** The share of the hub's radius in which a finger counts as in the centre. */
+const DEAD_SHARE = 0.65;
+
+export interface DialScene {
+  arcs: readonly Arc[];
+  period: Period;
+  ring: Band;
+  onOpen: (occurrence: Occurrence) => void;
+  onCreate: (span: Span) => void;
+}
+
+/** The finger that is down, if one is dragging. It moves far more often than the preview. */
+let finger: { drag: Drag; arc: Arc | null; wasSelected: boolean } | null = null;
+
+const selectedIn = ({ arcs }: DialScene): Arc | undefined =>
+  arcs.find(({ key }) => key === useView.getState().selectedKey);
+
+function publish(drag: Drag, arc: Arc | null): void {
+  const { grip, isParked } = drag;
+  const span = draggedSpan(drag);
+  const { preview } = useDrag.getState();
+  if (preview && isSameSpan(preview.span, span) && preview.isParked === isParked) return;
+  if (preview) haptics.step();
+  else haptics.lift();
+  const period = periodDuring(drag, useSettings.getState().clockFormat);
+  showPreview({ arc, grip, span, period, isParked });
+}
+
+function take(
+  scene: DialScene,
+  arc: Arc | null,
+  hold: Pick<Drag, 'grip' | 'original' | 'point'>,
+): void {
+  // A dropped arc is still waiting for its scope.
+  if (useDrag.getState().preview) return;
+  const drag = beginDrag({
+    ...hold,
+    period: scene.period,
+    deadRadius: scene.ring.inner * DEAD_SHARE,
+  });
+  finger = { drag, arc, wasSelected: arc === selectedIn(scene) };
+  publish(drag, arc);
+}
+
+/** A touch that began at `pressed`, and is now at `point`, may take the selected arc at once. */
+export function grab(scene: DialScene, pressed: Point, point: Point = pressed): boolean {
+  const arc = selectedIn(scene);
+  const grip = arc && isDraggable(arc) && gripOnSelected(arc, pressed);
+  if (grip) take(scene, arc, { grip, original: arc.occurrence, point });
+  else selectArc(null);
+  return Boolean(grip);
+}
+
+export function longPress(scene: DialScene, pressed: Point, point: Point): void {
+  if (grab(scene, pressed, point)) return;
+  const hit = hitTest(pressed, scene.arcs, scene.period, scene.ring);
+  if (hit.kind === 'empty') {
+    take(scene, null, { grip: 'sweep', original: newSlotAt(hit.minute), point });
+  } else if (hit.kind === 'arc' && isDraggable(hit.arc)) {
+    const { arc } = hit;
+    take(scene, arc, { grip: gripOnLift(arc, pressed), original: arc.occurrence, point });
+  } else if (hit.kind === 'arc') {
+    scene.onOpen(hit.arc.occurrence);
+  }
+}
+
+export function tap(scene: DialScene, point: Point): void {
+  const hit = hitTest(point, scene.arcs, scene.period, scene.ring);
+  const selected = selectedIn(scene);
+  if (selected && !(hit.kind === 'arc' && hit.arc === selected)) {
+    if (!gripOnSelected(selected, point)) selectArc(null);
+  } else if (hit.kind === 'arc') {
+    selectArc(null);
+    scene.onOpen(hit.arc.occurrence);
+  } else if (hit.kind === 'empty') {
+    scene.onCreate(newSlotAt(hit.minute));
+  }
+}
+
+export function follow(point: Point): void {
+  if (!finger) return;
+  finger.drag = moveDrag(finger.drag, point);
+  publish(finger.drag, finger.arc);
+}
+
+/** Puts the arc back. */
+export function abandon(): void {
+  if (!finger) return;
+  finger = null;
+  showPreview(null);
+}
+
+// A split or a new date gives the occurrence a new key, so it is found by where it landed.
+function selectLanded({ title }: Occurrence, span: Span): void {
+  const landed = occurrencesOnDay(usePlanStore.getState().plan, dayOf(span.startMinute)).find(
+    (occurrence) => occurrence.title === title && isSameSpan(occurrence, span),
+  );
+  selectArc(landed ? occurrenceKey(landed) : null);
+}
+
+export async function release(scene: DialScene): Promise<void> {
+  const { preview } = useDrag.getState();
+  if (!finger || !preview) return;
+  const { arc, wasSelected } = finger;
+  const { span, period, isParked } = preview;
+  finger = null;
+
+  if (!arc) {
+    if (!isParked) scene.onCreate(span);
+  } else if (isSameSpan(span, arc.occurrence)) {
+    selectArc(arc.key);
+  } else {
+    const scope = await askEditScope(arc.occurrence, toTimes(span));
+    const isSaved = scope !== null && retime(arc.occurrence, span, scope, period);
+    if (isSaved && wasSelected) selectLanded(arc.occurrence, span);
+  }
+  showPreview(null);
+}

@@ -1,0 +1,57 @@
+import type { Point } from '@Planner/dial/geometry';
+import { useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
+
+import { abandon, type DialScene, follow, grab, longPress, release, tap } from './dialTouches';
+
+const LONG_PRESS_MS = 350;
+const TAP_SLOP = 10;
+const GRAB_SLOP = 4;
+
+function dialGesture(scene: DialScene, size: number, hasSelection: boolean): ComposedGesture {
+  const fromCentre = ({ x, y }: Point): Point => ({ x: x - size / 2, y: y - size / 2 });
+
+  // The callbacks run on the JS thread, as they call plain functions that no worklet could.
+  const pan = (testId: string): PanGesture =>
+    Gesture.Pan()
+      .withTestId(testId)
+      .runOnJS(true)
+      .maxPointers(1)
+      .onBegin((event) => void (pressed = fromCentre(event)))
+      .onUpdate((event) => follow(fromCentre(event)))
+      .onEnd((_event, isReleased) => (isReleased ? void release(scene) : abandon()));
+
+  return Gesture.Race(
+    pan('dial-grab')
+      .enabled(hasSelection)
+      .minDistance(GRAB_SLOP)
+      .onStart((event) => grab(scene, pressed) && follow(fromCentre(event))),
+    pan('dial-hold')
+      .activateAfterLongPress(LONG_PRESS_MS)
+      .onStart((event) => longPress(scene, pressed, fromCentre(event))),
+    Gesture.Tap()
+      .withTestId('dial-tap')
+      .runOnJS(true)
+      .maxDistance(TAP_SLOP)
+      .onEnd((event, isTap) => isTap && tap(scene, fromCentre(event))),
+  );
+}
+
+/** Where the current touch began. It outlives a gesture, which a render may rebuild mid-touch. */
+let pressed: Point = { x: 0, y: 0 };
+
+export function useDialGesture(
+  scene: DialScene,
+  size: number,
+  hasSelection: boolean,
+): ComposedGesture {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', abandon);
+    return () => subscription.remove();
+  }, []);
+  // A drag means nothing once the arcs under it have changed.
+  useEffect(() => abandon, [scene.arcs]);
+
+  return useMemo(() => dialGesture(scene, size, hasSelection), [scene, size, hasSelection]);
+}

@@ -1,0 +1,23 @@
+import { type Period, periodHolding, periodOf } from '@Planner/dial/period';
+import { useClockFormat } from '@Store/settingsStore';
+import { useView } from '@Store/viewStore';
+import { useMemo } from 'react';
+
+import { useDrag } from './dragStore';
+
+function usePeriodFrom(startMinute: number): Period {
+  const format = useClockFormat();
+  return useMemo(() => periodHolding(startMinute, format), [startMinute, format]);
+}
+
+/** The day, or the half of it, that the user chose. */
+export function useChosenPeriod(): Period {
+  const format = useClockFormat();
+  return usePeriodFrom(useView(({ day, half }) => periodOf(day, half, format).startMinute));
+}
+
+/** The period on the dial: the chosen one, unless a drag has carried on into the other half. */
+export function useShownPeriod(): Period {
+  const { startMinute } = useChosenPeriod();
+  return usePeriodFrom(useDrag(({ preview }) => preview?.period.startMinute ?? startMinute));
+}

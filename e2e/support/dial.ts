@@ -1,0 +1,80 @@
+const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** Every arc's accessibility label, in the order that a screen reader meets them. */
+export const arcs = (page) => page.getByTestId('dial').getByRole('button', { name: /, lane \d/ });
+
+export const arcLabels = (page) =>
+  arcs(page).evaluateAll((all) => all.map((arc) => arc.getAttribute('aria-label')));
+
+export const arc = (page, label) => page.getByTestId('dial').getByLabel(label);
+
+export async function centreOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** A finger on the dial, through real touch events. Times are `HH:mm`; radii are for a 370 dp dial. */
+export async function fingerOn(page, { hours = 24 } = {}) {
+  const dial = page.getByTestId('dial');
+  const centre = await centreOf(dial);
+  const scale = ((await dial.boundingBox()).width / 2 - 33) / 152;
+  const session = await page.context().newCDPSession(page);
+  const send = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let position = centre;
+
+  const polar = (turns, radius) => ({
+    x: centre.x + radius * Math.sin(turns * 2 * Math.PI),
+    y: centre.y - radius * Math.cos(turns * 2 * Math.PI),
+  });
+  const at = (time, radius = 110) => polar(minutesOf(time) / (hours * 60), radius * scale);
+  const pointOf = (place) => (typeof place === 'string' ? at(place) : place);
+
+  const finger = {
+    at,
+    centre,
+    send,
+    async down(place) {
+      position = pointOf(place);
+      await send('touchStart', [position]);
+    },
+    async hold(place) {
+      await finger.down(place);
+      await page.waitForTimeout(450);
+      await page.getByTestId('lifted-arc').waitFor({ state: 'attached' });
+    },
+    async moveTo(place) {
+      position = pointOf(place);
+      await send('touchMove', [position]);
+    },
+    /** Goes round the dial by so many minutes, keeping its distance from the centre. */
+    async turn(minutes, steps = Math.max(4, Math.ceil(Math.abs(minutes) / 30))) {
+      const [x, y] = [position.x - centre.x, position.y - centre.y];
+      for (let step = 1; step <= steps; step++) {
+        const turns = Math.atan2(x, -y) / (2 * Math.PI) + ((minutes / (hours * 60)) * step) / steps;
+        await finger.moveTo(polar(turns, Math.hypot(x, y)));
+      }
+    },
+    up: () => send('touchEnd', []),
+    async tap(place) {
+      const { x, y } = pointOf(place);
+      await page.touchscreen.tap(x, y);
+    },
+    /** A long-press that goes straight on. */
+    async drag(place, minutes) {
+      await finger.hold(place);
+      await finger.turn(minutes);
+      await finger.up();
+    },
+    async select(place) {
+      await finger.hold(place);
+      await finger.up();
+    },
+    async dragHandle(end, minutes) {
+      await finger.down(await centreOf(page.getByTestId(`${end}-handle`)));
+      await finger.turn(minutes);
+      await finger.up();
+    },
+  };
+  return finger;
+}
