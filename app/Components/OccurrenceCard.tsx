@@ -1,0 +1,141 @@
+import { OPACITY, RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
+import { categoryOf } from '@Planner/categories';
+import { formatRange } from '@Planner/format';
+import { describeCard } from '@Planner/occurrenceText';
+import type { Occurrence } from '@Planner/plan';
+import { usePlanStore } from '@Store/planStore';
+import { useClockFormat } from '@Store/settingsStore';
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, View } from 'react-native';
+
+import { CategoryChip } from './CategoryChip';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  testID: string;
+  occurrence: Occurrence;
+  /** Its day or its countdown, for a screen reader. */
+  when: string;
+  /** Shown opposite the title. */
+  status?: string;
+  note?: string;
+  isWarning?: boolean;
+  progress?: number | null;
+  isDimmed?: boolean;
+  onPress: () => void;
+  /** Controls of their own, beside the card's words and under them. */
+  aside?: ReactNode;
+  footer?: ReactNode;
+}
+
+/** An event in a list: Upcoming and the Agenda draw the same card. */
+export function OccurrenceCard(props: Props): ReactNode {
+  const { occurrence, when, status, note, progress, isDimmed, aside } = props;
+  const { title, color, categoryId, location, recurrence, reminder } = occurrence;
+  const styles = useStyles();
+  const format = useClockFormat();
+  const categoryName = usePlanStore(({ plan }) => categoryOf(plan.categories, categoryId).name);
+  return (
+    <View testID={props.testID} style={[styles.card, isDimmed && styles.dimmedCard]}>
+      <View style={[styles.stripe, { backgroundColor: color }, isDimmed && styles.dimmedStripe]} />
+      <View style={styles.main}>
+        <Touchable
+          aria-label={describeCard(occurrence, { format, when, categoryName, note })}
+          accessibilityActions={props.accessibilityActions}
+          onAccessibilityAction={props.onAccessibilityAction}
+          onPress={props.onPress}
+          style={[styles.body, !aside && styles.bodyAlone]}
+        >
+          <View style={styles.line}>
+            <Text
+              variant="strong"
+              tone={isDimmed ? 'muted' : 'text'}
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            {status !== undefined && (
+              <Text variant="label" tone={isDimmed ? 'muted' : 'accentText'}>
+                {status}
+              </Text>
+            )}
+          </View>
+          <View style={styles.line}>
+            <Text variant="detail" tone="muted">
+              {formatRange(occurrence, format)}
+            </Text>
+            <CategoryChip categoryId={categoryId} />
+            {location !== '' && (
+              <Text variant="detail" tone="muted" numberOfLines={1} style={styles.location}>
+                {location}
+              </Text>
+            )}
+            {(recurrence ?? reminder) && (
+              <View style={styles.marks}>
+                {recurrence && <Icon name="repeat" tone="muted" size={SIZE.smallIcon} />}
+                {reminder && (
+                  <Icon
+                    name={reminder.delivery === 'alarm' ? 'alarm-outline' : 'notifications-outline'}
+                    tone="muted"
+                    size={SIZE.smallIcon}
+                  />
+                )}
+              </View>
+            )}
+          </View>
+          {note !== undefined && (
+            <Text variant="caption" tone={props.isWarning ? 'warning' : 'muted'} numberOfLines={2}>
+              {note}
+            </Text>
+          )}
+          {typeof progress === 'number' && (
+            <View style={styles.track}>
+              <View
+                testID="progress"
+                style={[styles.done, { width: `${progress * 100}%`, backgroundColor: color }]}
+              />
+            </View>
+          )}
+        </Touchable>
+        {aside}
+      </View>
+      {props.footer}
+    </View>
+  );
+}
+
+/** Where a card's words begin, for the rows between cards to line up with. */
+export const CARD_INDENT = SPACE.xl;
+
+const useStyles = themedStyles((theme) => ({
+  card: {
+    marginHorizontal: SIZE.gutter,
+    marginVertical: SPACE.xs,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.card,
+  },
+  // Fading the whole card would take its words below a readable contrast.
+  dimmedCard: { backgroundColor: theme.background, boxShadow: `inset 0 0 0 1px ${theme.hairline}` },
+  stripe: {
+    position: 'absolute',
+    top: SPACE.md,
+    bottom: SPACE.md,
+    left: SPACE.md - SPACE.xxs,
+    width: SPACE.xs,
+    borderRadius: RADIUS.pill,
+  },
+  dimmedStripe: { opacity: OPACITY.disabled },
+  main: { flexDirection: 'row' },
+  body: { flex: 1, gap: SPACE.xxs, paddingLeft: CARD_INDENT, paddingVertical: SPACE.sm + 1 },
+  bodyAlone: { paddingRight: SPACE.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  location: { flexGrow: 1, flexShrink: 1, flexBasis: SIZE.touch },
+  marks: { flexDirection: 'row', gap: SPACE.xs, marginLeft: 'auto' },
+  track: { marginTop: SPACE.xs, borderRadius: RADIUS.pill, backgroundColor: theme.hairline },
+  done: { height: SPACE.xs, borderRadius: RADIUS.pill },
+}));

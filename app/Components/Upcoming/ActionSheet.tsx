@@ -1,0 +1,80 @@
+import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
+import { delayedSpan } from '@Planner/delays';
+import { formatLongDate, formatRange } from '@Planner/format';
+import type { Occurrence } from '@Planner/plan';
+import { dayOf } from '@Planner/time';
+import { useToday } from '@Store/clockStore';
+import { useClockFormat } from '@Store/settingsStore';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { useCardActions } from './useCardActions';
+
+interface Props {
+  occurrence: Occurrence;
+  onClose: () => void;
+}
+
+/** What a card's "⋯" opens. The list holds it, since a card may be reused for another event. */
+export function ActionSheet({ occurrence, onClose }: Props): ReactNode {
+  const styles = useStyles();
+  const format = useClockFormat();
+  const date = formatLongDate(dayOf(occurrence.startMinute), useToday());
+  const actions = useCardActions(occurrence);
+  return (
+    <Sheet title={occurrence.title} onDismiss={onClose}>
+      <Text tone="muted">{`${date} · ${formatRange(occurrence, format)}`}</Text>
+      <View style={styles.grid}>
+        {actions.map(({ name, label, icon, run }) => (
+          <Touchable
+            key={name}
+            aria-label={label}
+            onPress={() => {
+              onClose();
+              run();
+            }}
+            style={styles.tile}
+          >
+            <Icon name={icon} tone={name === 'remove' ? 'error' : 'accentText'} />
+            <View style={styles.words}>
+              <Text variant="label" tone={name === 'remove' ? 'error' : 'text'}>
+                {label}
+              </Text>
+              {(name === 'postpone' || name === 'extend') && (
+                <Text variant="caption" tone="muted">
+                  {formatRange(delayedSpan(occurrence, name), format)}
+                </Text>
+              )}
+            </View>
+          </Touchable>
+        ))}
+      </View>
+      <Button kind="link" label="Cancel" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },
+  // Two to a line, or one where large text needs the width.
+  tile: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    minHeight: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACE.sm,
+    padding: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.card,
+  },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,60 @@
+import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
+import { formatLongDate } from '@Planner/format';
+import { suggestedSlot } from '@Planner/newSlot';
+import type { Occurrence } from '@Planner/plan';
+import { dayOf } from '@Planner/time';
+import { UPCOMING_DAYS } from '@Planner/upcomingWeek';
+import { useNavigation } from '@react-navigation/native';
+import { useClock } from '@Store/clockStore';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { ClearDial } from './ClearDial';
+
+interface Props {
+  today: number;
+  furtherOff: Occurrence | undefined;
+}
+
+export const NothingUpcoming = memo(function NothingUpcoming(props: Props): ReactNode {
+  const { today, furtherOff } = props;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const plan = (): void => {
+    const span = suggestedSlot(today, useClock.getState().minute);
+    navigation.navigate('Editor', { mode: 'new', span });
+  };
+  return (
+    <View style={styles.card}>
+      <ClearDial />
+      <View style={styles.words}>
+        <Text variant="strong">No upcoming events</Text>
+        <Text variant="detail" tone="muted">
+          {furtherOff
+            ? `Next is “${furtherOff.title}” on ${formatLongDate(dayOf(furtherOff.startMinute), today)}.`
+            : `The next ${UPCOMING_DAYS} days are free.`}
+        </Text>
+        <Button label="Plan something" onPress={plan} style={styles.button} />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((theme) => ({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginHorizontal: SIZE.gutter,
+    marginVertical: SPACE.xs,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.card,
+  },
+  words: { flex: 1, gap: SPACE.xxs },
+  button: { alignSelf: 'flex-start', maxWidth: '100%', minHeight: SIZE.touch, marginTop: SPACE.sm },
+}));

@@ -1,0 +1,69 @@
+import { type Delay, DELAY_MINUTES } from '@Planner/delays';
+import { occurrenceKey } from '@Planner/occurrences';
+import type { Occurrence } from '@Planner/plan';
+import { clamp, isAllDay } from '@Planner/time';
+import { useNavigation } from '@react-navigation/native';
+import { useClock } from '@Store/clockStore';
+import { confirmAndDelete } from '@Store/occurrenceActions';
+import { delayOccurrence, skipOccurrence } from '@Store/quickActions';
+import { showMinute } from '@Store/viewStore';
+import type { AccessibilityProps } from 'react-native';
+
+import type { IconName } from '../Icon';
+
+export interface CardAction {
+  name: Delay | 'show' | 'edit' | 'duplicate' | 'remove';
+  label: string;
+  icon: IconName;
+  run: () => void;
+}
+
+/** All that can be done to an occurrence from its card, for the menu and screen readers alike. */
+export function useCardActions(occurrence: Occurrence): CardAction[] {
+  const navigation = useNavigation();
+  const { eventId, originalStart, startMinute, endMinute } = occurrence;
+
+  const showOnClock = (): void => {
+    // An event that is running may have begun in the other half, or yesterday.
+    const minute = clamp(useClock.getState().minute, startMinute, endMinute - 1);
+    showMinute(minute, occurrenceKey(occurrence));
+    navigation.navigate('Tabs', { screen: 'Clock' }, { pop: true });
+  };
+  const openEditor = (mode: 'edit' | 'duplicate') => (): void =>
+    navigation.navigate('Editor', { mode, occurrence: { eventId, originalStart } });
+  const delay = (name: Delay, label: string, icon: IconName): CardAction => {
+    return { name, label, icon, run: () => delayOccurrence(occurrence, name) };
+  };
+
+  const delays = [
+    delay('postpone', `Start ${DELAY_MINUTES} min later`, 'play-forward-outline'),
+    delay('extend', `Extend ${DELAY_MINUTES} min`, 'hourglass-outline'),
+  ];
+  return [
+    ...(isAllDay(occurrence) ? [] : delays),
+    { name: 'show', label: 'Show on clock', icon: 'time-outline', run: showOnClock },
+    { name: 'edit', label: 'Edit', icon: 'create-outline', run: openEditor('edit') },
+    { name: 'duplicate', label: 'Duplicate', icon: 'copy-outline', run: openEditor('duplicate') },
+    occurrence.recurrence
+      ? {
+          name: 'remove',
+          label: 'Skip',
+          icon: 'close-circle-outline',
+          run: () => skipOccurrence(occurrence),
+        }
+      : {
+          name: 'remove',
+          label: 'Delete',
+          icon: 'trash-outline',
+          run: () => void confirmAndDelete(occurrence),
+        },
+  ];
+}
+
+export const screenReaderActions = (
+  actions: readonly CardAction[],
+): Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> => ({
+  accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+  onAccessibilityAction: ({ nativeEvent }) =>
+    actions.find(({ name }) => name === nativeEvent.actionName)?.run(),
+});

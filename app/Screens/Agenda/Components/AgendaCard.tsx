@@ -1,0 +1,28 @@
+import { OccurrenceCard } from '@Components/OccurrenceCard';
+import { useOpenDetails } from '@Hooks/useOpenDetails';
+import { continuationOn } from '@Planner/agenda';
+import { formatLongDate } from '@Planner/format';
+import type { Occurrence } from '@Planner/plan';
+import { memo, type ReactNode } from 'react';
+
+interface Props {
+  occurrence: Occurrence;
+  day: number;
+  today: number;
+  isFinished: boolean;
+}
+
+export const AgendaCard = memo(function AgendaCard(props: Props): ReactNode {
+  const { occurrence, day, today, isFinished } = props;
+  return (
+    <OccurrenceCard
+      testID="agenda-row"
+      occurrence={occurrence}
+      when={`${isFinished ? 'finished, ' : ''}${formatLongDate(day, today)}`}
+      status={isFinished ? 'Finished' : undefined}
+      isDimmed={isFinished}
+      note={continuationOn(occurrence, day)}
+      onPress={useOpenDetails(occurrence)}
+    />
+  );
+});

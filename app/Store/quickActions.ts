@@ -1,0 +1,70 @@
+import { applyMoves, type Delay, delayedSpan, type Move, pushesAfter } from '@Planner/delays';
+import { deleteOccurrence } from '@Planner/edits';
+import { formatCount, formatTime } from '@Planner/format';
+import { findOccurrence, occurrenceKey } from '@Planner/occurrences';
+import type { Occurrence, OccurrenceRef, Plan } from '@Planner/plan';
+import { locate } from '@Planner/seriesParts';
+import { type NoticeAction, showFailure } from '@Services/messages';
+
+import { changePlan } from './planActions';
+import { reloadPlan, usePlanStore } from './planStore';
+import { useSettings } from './settingsStore';
+
+/**
+ * For a plan that a delay made, where that occurrence was due to end. A second delay straight after
+ * counts from there, so that its push still takes in the event that the first one ran into.
+ */
+const dueEnds = new WeakMap<Plan, { key: string; endMinute: number }>();
+
+const currentPlan = (): Plan => usePlanStore.getState().plan;
+
+function pushOffer(pushes: readonly Move[]): NoticeAction {
+  const events = formatCount(pushes.length, 'event');
+  return {
+    label: `Push ${events}`,
+    onPress: () =>
+      changePlan(`Pushed ${events} too`, (plan, context) => applyMoves(plan, pushes, context), {
+        joinsLastUndo: true,
+      }),
+  };
+}
+
+function delayCurrent(ref: OccurrenceRef, delay: Delay): void {
+  const { occurrence } = locate(currentPlan(), ref);
+  const to = delayedSpan(occurrence, delay);
+  const earlier = dueEnds.get(currentPlan());
+  const dueEnd = (earlier?.key === occurrenceKey(occurrence) ? earlier : occurrence).endMinute;
+  const overrun = { startMinute: dueEnd, endMinute: to.endMinute };
+  const pushes = pushesAfter(currentPlan(), occurrence, overrun);
+
+  const { clockFormat } = useSettings.getState();
+  const outcome =
+    delay === 'postpone'
+      ? `starts at ${formatTime(to.startMinute, clockFormat)}`
+      : `ends at ${formatTime(to.endMinute, clockFormat)}`;
+  const clash = pushes[0] ? ` and runs into “${pushes[0].occurrence.title}”` : '';
+  const isSaved = changePlan(
+    `“${occurrence.title}” now ${outcome}${clash}`,
+    (plan, context) => applyMoves(plan, [{ occurrence, to }], context),
+    { offer: pushes.length > 0 ? pushOffer(pushes) : undefined },
+  );
+
+  const delayed = isSaved && findOccurrence(currentPlan(), occurrence);
+  if (delayed) dueEnds.set(currentPlan(), { key: occurrenceKey(delayed), endMinute: dueEnd });
+}
+
+/** Starts one occurrence later or extends it, with no prompt, and offers to push what it runs into. */
+export function delayOccurrence(ref: OccurrenceRef, delay: Delay): void {
+  try {
+    reloadPlan();
+    delayCurrent(ref, delay);
+  } catch (error) {
+    showFailure(error);
+  }
+}
+
+export function skipOccurrence(occurrence: Occurrence): void {
+  changePlan(`Skipped “${occurrence.title}”`, (plan, context) =>
+    deleteOccurrence(plan, occurrence, 'this', context),
+  );
+}
