@@ -88,7 +88,7 @@ export function OccurrenceCard(props: Props): ReactNode {
             )}
           </View>
           {note !== undefined && (
-            <Text variant="caption" tone={props.isWarning ? 'warning' : 'muted'} numberOfLines={2}>
+            <Text variant="caption" tone={props.isWarning ? 'warning' : 'muted'} numberOfLines={1}>
               {note}
             </Text>
           )}

@@ -1,5 +1,6 @@
 import type { FlashListProps } from '@shopify/flash-list';
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 
 import { useTabBarClearance } from './useTabBarClearance';
 
@@ -10,6 +11,7 @@ interface Row {
 
 const keyExtractor = (row: Row): string => row.key;
 const getItemType = (row: Row): string => row.kind;
+const stickyHeaderConfig = { useNativeDriver: Platform.OS !== 'web' };
 
 /** A FlashList's props for rows under sticky days, with its foot clear of the tab bar and messages. */
 export function useDayList<Item extends Row>(
@@ -21,6 +23,7 @@ export function useDayList<Item extends Row>(
       data: rows,
       keyExtractor,
       getItemType,
+      stickyHeaderConfig,
       stickyHeaderIndices: rows.flatMap((row, index) => (row.kind === 'day' ? index : [])),
       contentContainerStyle: { paddingBottom },
     }),

@@ -1,4 +1,4 @@
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { delayedSpan } from '@Planner/delays';
 import { formatLongDate, formatRange } from '@Planner/format';
@@ -42,16 +42,14 @@ export function ActionSheet({ occurrence, onClose }: Props): ReactNode {
             style={styles.tile}
           >
             <Icon name={icon} tone={name === 'remove' ? 'error' : 'accentText'} />
-            <View style={styles.words}>
-              <Text variant="label" tone={name === 'remove' ? 'error' : 'text'}>
-                {label}
+            <Text variant="label" tone={name === 'remove' ? 'error' : 'text'} style={styles.words}>
+              {label}
+            </Text>
+            {(name === 'postpone' || name === 'extend') && (
+              <Text variant="caption" tone="muted" style={styles.words}>
+                {formatRange(delayedSpan(occurrence, name), format)}
               </Text>
-              {(name === 'postpone' || name === 'extend') && (
-                <Text variant="caption" tone="muted">
-                  {formatRange(delayedSpan(occurrence, name), format)}
-                </Text>
-              )}
-            </View>
+            )}
           </Touchable>
         ))}
       </View>
@@ -62,19 +60,15 @@ export function ActionSheet({ occurrence, onClose }: Props): ReactNode {
 
 const useStyles = themedStyles((theme) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },
-  // Two to a line, or one where large text needs the width.
   tile: {
     flexGrow: 1,
-    minWidth: '45%',
-    maxWidth: '100%',
-    minHeight: SIZE.button,
-    flexDirection: 'row',
+    flexBasis: '45%',
     alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: SPACE.sm,
-    padding: SPACE.md,
+    gap: SPACE.xxs,
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
     backgroundColor: theme.card,
   },
-  words: { flexShrink: 1 },
+  words: { maxWidth: '100%', textAlign: 'center' },
 }));

@@ -17,7 +17,7 @@ export const FreeGapRow = memo(function FreeGapRow(gap: Span & { freeMinutes: nu
   const plan = (): void =>
     navigation.navigate('Editor', { mode: 'new', span: clipTo(newSlotAt(gap.startMinute), gap) });
   return (
-    <View testID="upcoming-slim-row" style={styles.row}>
+    <View testID="upcoming-slim-row" style={[styles.row, styles.betweenCards]}>
       <Touchable
         aria-label={`${free}, ${formatSpokenRange(gap, format)}. Plan something`}
         onPress={plan}

@@ -4,15 +4,16 @@ import { StyleSheet } from 'react-native';
 import { CARD_INDENT } from '../OccurrenceCard';
 
 export const slimRowStyles = StyleSheet.create({
+  row: { flexDirection: 'row', marginHorizontal: SIZE.gutter },
   // Its 44 dp reach into the margins of the cards around it.
-  row: { flexDirection: 'row', marginHorizontal: SIZE.gutter, marginVertical: -SPACE.xs },
+  betweenCards: { marginVertical: -SPACE.xs },
   body: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
     paddingLeft: CARD_INDENT,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.xs,
   },
   dot: {
     position: 'absolute',
