@@ -3,7 +3,7 @@ import { PromptHost } from '@Components/PromptHost';
 import { SystemChrome } from '@Components/SystemChrome';
 import { FONT_FILES } from '@Constants/Fonts';
 import { SIZE } from '@Constants/Theme';
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
 import { Routes } from '@Routes/Routes';
 import { startClock } from '@Store/clockStore';
@@ -33,11 +33,11 @@ export function App(): ReactNode {
           <KeyboardProvider>
             <SystemChrome />
             <View style={styles.column}>
-              <BottomSheetModalProvider>
+              <PortalProvider>
                 <Routes onReady={SplashScreen.hide} />
                 <MessageHost />
                 <PromptHost />
-              </BottomSheetModalProvider>
+              </PortalProvider>
             </View>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -1,17 +1,16 @@
 import { MOTION, OPACITY, RADIUS, SIZE, SPACE } from '@Constants/Theme';
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
+import BottomSheet, {
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useBackButton } from '@Hooks/useBackButton';
 import { useModalFocus } from '@Hooks/useModalFocus';
 import { themedStyles } from '@Hooks/useTheme';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Fragment, type ReactNode, useEffect } from 'react';
+import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
@@ -28,44 +27,47 @@ interface Props {
 
 const ANIMATION = { duration: MOTION.fadeMs };
 
-/** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onDismiss, hasOwnGestures, children }: Props): ReactNode {
-  const { top } = useSafeAreaInsets();
-  const sheet = useRef<BottomSheetModal>(null);
-  const isMounted = useRef(false);
+// On iOS a sheet hosted at the root would open behind the editor, which is a native modal.
+const Layer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
-  useEffect(() => {
-    isMounted.current = true;
-    Keyboard.dismiss();
-    sheet.current?.present();
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
+/**
+ * A bottom sheet that is open for as long as it is mounted. It is not the library's modal, which
+ * can be left stuck on the screen if it is unmounted while it opens.
+ */
+export function Sheet({ title, onDismiss, hasOwnGestures, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
   useBackButton(true, onDismiss);
 
   return (
-    <BottomSheetModal
-      ref={sheet}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      enableContentPanningGesture={!hasOwnGestures}
-      stackBehavior="push"
-      topInset={top + SPACE.xl}
-      animationConfigs={ANIMATION}
-      handleComponent={null}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      containerComponent={Platform.OS === 'ios' ? AboveNativeModals : undefined}
-      onDismiss={() => isMounted.current && onDismiss()}
-    >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Dialog title={title} onDismiss={onDismiss}>
-          {children}
-        </Dialog>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+    <Portal>
+      <Layer>
+        <GestureHandlerRootView style={styles.layer}>
+          <Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={StyleSheet.absoluteFill}>
+            <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
+          </Animated.View>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableContentPanningGesture={!hasOwnGestures}
+            topInset={top + SPACE.xl}
+            animationConfigs={ANIMATION}
+            handleComponent={null}
+            backgroundComponent={Background}
+            onClose={onDismiss}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <Dialog title={title} onDismiss={onDismiss}>
+                {children}
+              </Dialog>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </Layer>
+    </Portal>
   );
 }
 
@@ -91,32 +93,14 @@ function Dialog({ title, onDismiss, children }: Props): ReactNode {
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={OPACITY.scrim}
-      accessibilityLabel="Dismiss"
-    />
-  );
-}
-
 function Background({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;
 }
 
-// On iOS a sheet hosted at the root would open behind the editor, which is a native modal.
-function AboveNativeModals({ children }: PropsWithChildren): ReactNode {
-  return (
-    <FullWindowOverlay>
-      <GestureHandlerRootView style={StyleSheet.absoluteFill}>{children}</GestureHandlerRootView>
-    </FullWindowOverlay>
-  );
-}
-
 const useStyles = themedStyles((theme) => ({
+  // Above the message, which its library puts at 99.
+  layer: { ...StyleSheet.absoluteFill, zIndex: 100 },
+  scrim: { flex: 1, backgroundColor: theme.scrim, opacity: OPACITY.scrim },
   background: {
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
