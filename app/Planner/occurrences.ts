@@ -58,21 +58,26 @@ export function occurrenceOn(
   return { ...occurrence, ...override, ...times, ...toSpan(times) };
 }
 
-/** By event and slot, the exceptions that take an occurrence out of the days or bring one in. */
-function exceptionsTouching(
-  exceptions: SeriesException[],
-  earliestStart: DayId,
-  to: DayId,
-): Map<string, Map<number, SeriesException>> {
-  const isNear = (start: string | undefined): boolean =>
-    start !== undefined && start >= earliestStart && start < to;
-  const byEvent = new Map<string, Map<number, SeriesException>>();
+type ExceptionIndex = Map<string, Map<number, SeriesException>>;
+
+export function byEventAndSlot(exceptions: SeriesException[]): ExceptionIndex {
+  const byEvent: ExceptionIndex = new Map();
   for (const exception of exceptions) {
-    if (!isNear(exception.originalStart) && !isNear(exception.override?.startAt)) continue;
     const bySlot = byEvent.get(exception.eventId) ?? new Map<number, SeriesException>();
     byEvent.set(exception.eventId, bySlot.set(toDay(exception.originalStart), exception));
   }
   return byEvent;
+}
+
+/** The exceptions that take an occurrence out of the days, or bring one in. */
+function exceptionsTouching(exceptions: SeriesException[], from: DayId, to: DayId): ExceptionIndex {
+  const isNear = (start: string | undefined): boolean =>
+    start !== undefined && start >= from && start < to;
+  return byEventAndSlot(
+    exceptions.filter(
+      ({ originalStart, override }) => isNear(originalStart) || isNear(override?.startAt),
+    ),
+  );
 }
 
 /** Earlier first; on a tie, the longer. */

@@ -1,10 +1,10 @@
 import { dayOf, MS_PER_MINUTE } from '@Planner/time';
-import { type Now, readNow } from '@Services/deviceTime';
+import { readNow } from '@Services/deviceTime';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 /** The app's one clock. It ticks on the minute, and on return from the background. */
-export const useClock = create<Now>(readNow);
+export const useClock = create(readNow);
 
 export const useToday = (): number => useClock((now) => dayOf(now.minute));
 
