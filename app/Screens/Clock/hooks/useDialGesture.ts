@@ -8,6 +8,11 @@ import { abandon, type DialScene, follow, grab, longPress, release, tap } from '
 const LONG_PRESS_MS = 350;
 const TAP_SLOP = 10;
 const GRAB_SLOP = 4;
+// In a browser, disabling one gesture hands touches on the view back to the page, for all of them.
+const NEVER = 10_000;
+
+/** Where the current touch began. It outlives a gesture, which a render may rebuild mid-touch. */
+let pressed: Point = { x: 0, y: 0 };
 
 function dialGesture(scene: DialScene, size: number, hasSelection: boolean): ComposedGesture {
   const fromCentre = ({ x, y }: Point): Point => ({ x: x - size / 2, y: y - size / 2 });
@@ -24,8 +29,7 @@ function dialGesture(scene: DialScene, size: number, hasSelection: boolean): Com
 
   return Gesture.Race(
     pan('dial-grab')
-      .enabled(hasSelection)
-      .minDistance(GRAB_SLOP)
+      .minDistance(hasSelection ? GRAB_SLOP : NEVER)
       .onStart((event) => grab(scene, pressed) && follow(fromCentre(event))),
     pan('dial-hold')
       .activateAfterLongPress(LONG_PRESS_MS)
@@ -37,9 +41,6 @@ function dialGesture(scene: DialScene, size: number, hasSelection: boolean): Com
       .onEnd((event, isTap) => isTap && tap(scene, fromCentre(event))),
   );
 }
-
-/** Where the current touch began. It outlives a gesture, which a render may rebuild mid-touch. */
-let pressed: Point = { x: 0, y: 0 };
 
 export function useDialGesture(
   scene: DialScene,

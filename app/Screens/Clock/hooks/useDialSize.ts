@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const HEADER_HEIGHT = 122;
 const TWO_CARDS_HEIGHT = 250;
-const MESSAGE_HEIGHT = 86;
+const MESSAGE_HEIGHT = 92;
 const COMFORTABLE = 330;
 const SMALLEST = 280;
 const LARGEST = 560;

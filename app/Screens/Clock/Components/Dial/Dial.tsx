@@ -5,7 +5,7 @@ import { dayOf, durationOf, MINUTES_PER_HOUR } from '@Planner/time';
 import { useNavigation } from '@react-navigation/native';
 import { useView } from '@Store/viewStore';
 import { type ReactNode, useMemo } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import type { DialScene } from '../../hooks/dialTouches';
@@ -13,6 +13,7 @@ import { useDialGesture } from '../../hooks/useDialGesture';
 import { useDialSize } from '../../hooks/useDialSize';
 import { useChosenPeriod, useShownPeriod } from '../../hooks/usePeriod';
 import { useSelectionLifetime } from '../../hooks/useSelectionLifetime';
+import { useTouchSurface } from '../../hooks/useTouchSurface';
 import { ArcTargets } from './ArcTargets';
 import { DayLayer } from './DayLayer';
 import { Face } from './Face';
@@ -20,14 +21,10 @@ import { Hub } from './Hub';
 import { LiftLayer } from './LiftLayer';
 import { ContinuesButtons, OverflowBadges } from './RimButtons';
 
-// A browser follows a tap with a click, which would land on the screen that the tap just opened.
-const swallowClick = (event: GestureResponderEvent): void => {
-  if (event.cancelable) event.preventDefault();
-};
-
 /** `occurrences` are the selected day's. */
 export function Dial({ occurrences }: { occurrences: readonly Occurrence[] }): ReactNode {
   const navigation = useNavigation();
+  const surface = useTouchSurface();
   const size = useDialSize();
   const period = useChosenPeriod();
   const shownPeriod = useShownPeriod();
@@ -60,7 +57,7 @@ export function Dial({ occurrences }: { occurrences: readonly Occurrence[] }): R
   return (
     <View testID="dial" style={[styles.dial, { width: size, height: size }]}>
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} onTouchEnd={swallowClick} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} ref={surface} style={StyleSheet.absoluteFill}>
           <Face size={size} hours={durationOf(period) / MINUTES_PER_HOUR} />
           <DayLayer size={size} arcs={shownArcs} period={shownPeriod} />
           <LiftLayer size={size} period={period} selected={selected} />
