@@ -1,12 +1,31 @@
-import type { Reminder } from '@Planner/plan';
+import { SPACE } from '@Constants/Theme';
+import { useReminders } from '@Store/reminderStore';
 import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 
-interface Props {
-  value: Reminder | null;
-  onChange: (reminder: Reminder | null) => void;
-  error?: string;
+import { Banner } from '../Banner';
+import { Text } from '../Text';
+import { accessWarning, BROWSER_NOTE } from './accessWarning';
+import { ReminderPicker, type ReminderPickerProps } from './ReminderPicker';
+
+/** An event's reminder, with whatever would keep it from firing. */
+export function ReminderField(props: Omit<ReminderPickerProps, 'label'>): ReactNode {
+  const { value } = props;
+  const access = useReminders((state) => state.access);
+  // A permission that can still be asked for is no problem yet: saving will ask.
+  const warning =
+    value && access && access.permission !== 'askable' ? accessWarning(access, [value]) : null;
+  return (
+    <View style={styles.field}>
+      <ReminderPicker label="Reminder" {...props} />
+      {warning && <Banner {...warning} />}
+      {value && !warning && Platform.OS === 'web' && (
+        <Text variant="detail" tone="muted">
+          {BROWSER_NOTE}
+        </Text>
+      )}
+    </View>
+  );
 }
 
-export function ReminderField(_props: Props): ReactNode {
-  return null;
-}
+const styles = StyleSheet.create({ field: { gap: SPACE.sm } });

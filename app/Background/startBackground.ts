@@ -1,0 +1,75 @@
+import type { Plan } from '@Planner/plan';
+import { remindersAhead } from '@Planner/reminders';
+import { dayOf, MINUTES_PER_HOUR } from '@Planner/time';
+import { runDaily } from '@Services/dailyTask';
+import type { Now } from '@Services/deviceTime';
+import { homeWidget } from '@Services/homeWidget';
+import { notificationAccess } from '@Services/notificationAccess';
+import { useClock } from '@Store/clockStore';
+import { usePlanStore } from '@Store/planStore';
+import { askForNotifications, refreshAccess, useReminders } from '@Store/reminderStore';
+import { useSettings } from '@Store/settingsStore';
+import debounce from 'lodash.debounce';
+import { AppState } from 'react-native';
+
+import { attempt } from './attempt';
+import { syncDevice } from './syncDevice';
+
+// Long enough for the first screen to be drawn, and for a dropped arc to settle.
+const QUIET_MS = 1000;
+
+const hourOf = ({ minute }: Now): number => Math.floor(minute / MINUTES_PER_HOUR);
+
+/** At once rather than debounced, since a browser prompts only in answer to a tap. */
+function askIfReminderWasAdded(plan: Plan, before: Plan): void {
+  if ((useReminders.getState().access?.permission ?? 'askable') !== 'askable') return;
+  const today = dayOf(useClock.getState().minute);
+  if (remindersAhead(plan, today).length > remindersAhead(before, today).length) {
+    askForNotifications();
+  }
+}
+
+/** Keeps reminders and the widget in step with the plan, until the returned function is called. */
+export function startBackground(): () => void {
+  const syncSoon = debounce(() => void syncDevice(), QUIET_MS);
+  const onPlanChange = (): void => {
+    syncSoon();
+    // Timers stop in the background, where an import may finish or another tab may write.
+    if (AppState.currentState === 'background') syncSoon.flush();
+  };
+  const onArrival = (): void => {
+    void attempt(refreshAccess);
+    syncSoon();
+  };
+
+  // The daily task needs a network, so the widget's updates refill the reminders as well.
+  homeWidget?.onUpdate(() => syncDevice({ mustRedraw: true }));
+  void attempt(() => runDaily(syncDevice));
+
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') onArrival();
+    else syncSoon.flush();
+  });
+  const stops = [
+    () => appState.remove(),
+    syncSoon.cancel,
+    notificationAccess.onChange?.(onArrival),
+    usePlanStore.subscribe(({ plan, previous }, before) => {
+      // Only a save made here leaves a plan to undo; a reload or another tab's save does not.
+      if (previous) askIfReminderWasAdded(plan, before.plan);
+      onPlanChange();
+    }),
+    useSettings.subscribe((settings, before) => {
+      if (settings.clockFormat !== before.clockFormat) syncSoon();
+    }),
+    useReminders.subscribe(({ access }, before) => {
+      if (access !== before.access) syncSoon();
+    }),
+    // Hourly, so that an app which is left open does not run out of reminders.
+    useClock.subscribe((now, before) => {
+      if (now.timeZone !== before.timeZone || hourOf(now) !== hourOf(before)) syncSoon();
+    }),
+  ];
+  onArrival();
+  return () => stops.forEach((stop) => stop?.());
+}

@@ -1,0 +1,121 @@
+import { z } from 'zod';
+
+import { type ClockFormat, formatRange, formatShortDate } from './format';
+import { occurrenceKey, occurrencesOnDay } from './occurrences';
+import { LIMITS, type Occurrence, type Plan, type Reminder, reminderSchema } from './plan';
+import { nextSlot } from './series';
+import { dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toDay } from './time';
+import { instantOf, wallMinuteAt } from './zone';
+
+export const REMINDER_DAYS = 14;
+/** How long after its time Android may deliver an inexact alarm. */
+export const MAX_LATENESS_MS = 60 * MS_PER_MINUTE;
+
+export type Delivery = Reminder['delivery'];
+
+/** One notification, as it is handed to the system and read back from it. */
+export const alertSchema = z.object({
+  /** The occurrence's key. Scheduling an id again replaces what the system held under it. */
+  id: z.string(),
+  eventId: z.string(),
+  originalStart: z.string(),
+  fireAtMs: z.number(),
+  title: z.string(),
+  body: z.string(),
+  delivery: reminderSchema.shape.delivery,
+});
+
+export type Alert = z.infer<typeof alertSchema>;
+
+export interface AlertOptions {
+  instantMs: number;
+  timeZone: string;
+  clockFormat: ClockFormat;
+  /** The most that the system will hold. */
+  capacity: number;
+  /** Without it an alarm is sent as a notification. */
+  canSoundAlarms: boolean;
+}
+
+export interface AlertSchedule {
+  /** Soonest first. */
+  alerts: Alert[];
+  /** When the first reminder that did not fit is due; null if all of them fit. */
+  cutShortAtMs: number | null;
+}
+
+interface Due {
+  occurrence: Occurrence;
+  fireAtMs: number;
+}
+
+/** Counted in real minutes, so that ten minutes before is ten minutes across a clock change. */
+export const fireInstantOf = (
+  { startMinute, reminder }: Occurrence,
+  timeZone: string,
+): number | null =>
+  reminder && instantOf(startMinute, timeZone) - reminder.offsetMinutes * MS_PER_MINUTE;
+
+function withRemindersOnly(plan: Plan): Plan {
+  const withOwn = new Set(
+    plan.exceptions.filter(({ override }) => override?.reminder).map(({ eventId }) => eventId),
+  );
+  return { ...plan, events: plan.events.filter(({ id, reminder }) => reminder || withOwn.has(id)) };
+}
+
+function toAlert({ occurrence, fireAtMs }: Due, options: AlertOptions): Alert {
+  const { eventId, originalStart, title, location, reminder } = occurrence;
+  const day = dayOf(occurrence.startMinute);
+  const firesOnTheEve = dayOf(wallMinuteAt(fireAtMs, options.timeZone)) < day;
+  const times = formatRange(occurrence, options.clockFormat);
+  return {
+    id: occurrenceKey(occurrence),
+    eventId,
+    originalStart,
+    fireAtMs,
+    title,
+    body: [firesOnTheEve && formatShortDate(day, day), times, location].filter(Boolean).join(' · '),
+    delivery: options.canSoundAlarms && reminder ? reminder.delivery : 'notification',
+  };
+}
+
+/** What the system should hold: the reminders still to fire for the next 14 days' occurrences. */
+export function alertsToSchedule(plan: Plan, options: AlertOptions): AlertSchedule {
+  const { instantMs, timeZone, capacity } = options;
+  const reminding = withRemindersOnly(plan);
+  const nowMinute = wallMinuteAt(instantMs, timeZone);
+  const lastMinute = nowMinute + REMINDER_DAYS * MINUTES_PER_DAY;
+  let due: Due[] = [];
+
+  for (let day = dayOf(nowMinute); day <= dayOf(lastMinute); day++) {
+    const earliestFireMs =
+      instantOf(daySpan(day).startMinute, timeZone) - LIMITS.reminderMinutes * MS_PER_MINUTE;
+    // Once the list is full of sooner reminders, the remaining days need not be expanded.
+    if ((due[capacity]?.fireAtMs ?? Infinity) <= earliestFireMs) break;
+
+    for (const occurrence of occurrencesOnDay(reminding, day)) {
+      if (dayOf(occurrence.startMinute) !== day || occurrence.startMinute > lastMinute) continue;
+      const fireAtMs = fireInstantOf(occurrence, timeZone);
+      if (fireAtMs !== null && fireAtMs > instantMs) due.push({ occurrence, fireAtMs });
+    }
+    due = due.sort((a, b) => a.fireAtMs - b.fireAtMs).slice(0, capacity + 1);
+  }
+  return {
+    alerts: due.slice(0, capacity).map((one) => toAlert(one, options)),
+    cutShortAtMs: due[capacity]?.fireAtMs ?? null,
+  };
+}
+
+/** The reminder of each event and each edited occurrence that falls on `today` or later. */
+export function remindersAhead({ events, exceptions }: Plan, today: number): Reminder[] {
+  const found: Reminder[] = [];
+  for (const event of events) {
+    if (event.reminder && nextSlot(event, today) !== null) found.push(event.reminder);
+  }
+  for (const { override, originalStart } of exceptions) {
+    if (override?.reminder && toDay(override.startAt ?? originalStart) >= today) {
+      found.push(override.reminder);
+    }
+  }
+  return found;
+}

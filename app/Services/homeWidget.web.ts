@@ -1,0 +1,3 @@
+import type { HomeWidget } from './homeWidget';
+
+export const homeWidget: HomeWidget | null = null;

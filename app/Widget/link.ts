@@ -1,0 +1,3 @@
+import identity from '@Constants/identity.json';
+
+export const TODAY_LINK = `${identity.scheme}://today`;
