@@ -1,20 +1,43 @@
 import type { ExpoConfig } from 'expo/config';
+import type { WithAndroidWidgetsParams } from 'react-native-android-widget';
 
-const APP_ID = 'app.radialdailyplanner';
+import identity from './app/Constants/identity.json';
+
 // The splash is the accent in both themes, since it shows before the user's choice can be read.
 const ACCENT = '#405DF0';
+
+const font = (weight: string): `./${string}` =>
+  `./node_modules/@expo-google-fonts/space-grotesk/${weight}/SpaceGrotesk_${weight}.ttf`;
+
+const widget: WithAndroidWidgetsParams = {
+  fonts: [font('500Medium'), font('600SemiBold')],
+  widgets: [
+    {
+      name: identity.widgetName,
+      label: 'Today',
+      description: 'The time, your next event and how many there are today',
+      minWidth: '180dp',
+      minHeight: '110dp',
+      targetCellWidth: 3,
+      targetCellHeight: 2,
+      resizeMode: 'horizontal|vertical',
+      // The shortest that Android allows. It backs up the alarm in modules/widget-support.
+      updatePeriodMillis: 30 * 60_000,
+    },
+  ],
+};
 
 const config: ExpoConfig = {
   name: 'Radial Daily Planner',
   slug: 'radial-daily-planner',
-  scheme: 'radialplanner',
+  scheme: identity.scheme,
   version: '1.0.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: { bundleIdentifier: identity.appId, supportsTablet: true },
   android: {
-    package: APP_ID,
+    package: identity.appId,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
@@ -24,6 +47,8 @@ const config: ExpoConfig = {
   },
   web: { favicon: './assets/icon.png', output: 'single' },
   plugins: [
+    // The first plugin listed is the last to edit the files, so it can undo the libraries' additions.
+    './plugins/withPermissions.ts',
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: ACCENT },
@@ -32,6 +57,18 @@ const config: ExpoConfig = {
     'expo-localization',
     '@react-native-community/datetimepicker',
     'react-native-edge-to-edge',
+    ['react-native-permissions', { iosPermissions: ['Notifications'] }],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification.png',
+        color: ACCENT,
+        sounds: [`./assets/${identity.alarmSound}`],
+      },
+    ],
+    'expo-background-task',
+    ['react-native-android-widget', widget],
+    './plugins/withWidget.ts',
   ],
 };
 
