@@ -1,8 +1,8 @@
 import type { Plan } from '@Planner/plan';
+import type { ClockReading } from '@Planner/realTime';
 import { remindersAhead } from '@Planner/reminders';
 import { dayOf, MINUTES_PER_HOUR } from '@Planner/time';
 import { runDaily } from '@Services/dailyTask';
-import type { Now } from '@Services/deviceTime';
 import { homeWidget } from '@Services/homeWidget';
 import { notificationAccess } from '@Services/notificationAccess';
 import { useClock } from '@Store/clockStore';
@@ -18,7 +18,7 @@ import { syncDevice } from './syncDevice';
 // Long enough for the first screen to be drawn, and for a dropped arc to settle.
 const QUIET_MS = 1000;
 
-const hourOf = ({ minute }: Now): number => Math.floor(minute / MINUTES_PER_HOUR);
+const hourOf = ({ minute }: ClockReading): number => Math.floor(minute / MINUTES_PER_HOUR);
 
 /** At once rather than debounced, since a browser prompts only in answer to a tap. */
 function askIfReminderWasAdded(plan: Plan, before: Plan): void {

@@ -1,7 +1,8 @@
 import { findOccurrence } from '@Planner/occurrences';
 import type { Plan } from '@Planner/plan';
+import type { ClockReading } from '@Planner/realTime';
 import { type Alert, alertsToSchedule, fireInstantOf, MAX_LATENESS_MS } from '@Planner/reminders';
-import { type Now, readNow } from '@Services/deviceTime';
+import { readNow } from '@Services/deviceTime';
 import type { Access } from '@Services/notificationAccess';
 import { type HeldAlerts, notifications } from '@Services/notifications';
 import { usePlanStore } from '@Store/planStore';
@@ -18,7 +19,7 @@ const isSameAlert = (alert: Alert, held: Alert | undefined): boolean =>
   (Object.keys(alert) as (keyof Alert)[]).every((field) => alert[field] === held?.[field]);
 
 /** Those whose time has just passed but which the system has yet to deliver. */
-function runningLate(held: HeldAlerts, plan: Plan, { instantMs, timeZone }: Now): Alert[] {
+function runningLate(held: HeldAlerts, plan: Plan, { instantMs, timeZone }: ClockReading): Alert[] {
   return [...held.values()].filter((alert): alert is Alert => {
     if (!alert || alert.fireAtMs > instantMs) return false;
     if (alert.fireAtMs < instantMs - MAX_LATENESS_MS) return false;

@@ -1,4 +1,3 @@
-import { findOccurrence } from '@Planner/occurrences';
 import type { OccurrenceRef } from '@Planner/plan';
 import {
   type NavigationContainerRef,
@@ -7,10 +6,8 @@ import {
   StackActions,
   TabActions,
 } from '@react-navigation/native';
-import { showNotice } from '@Services/messages';
 import { notifications } from '@Services/notifications';
 import { onWidgetTap, wasOpenedByWidget } from '@Services/widgetLink';
-import { usePlanStore } from '@Store/planStore';
 import { showNow } from '@Store/viewStore';
 import { type ReactNode, useContext, useEffect } from 'react';
 
@@ -20,12 +17,7 @@ const FORMS = ['Editor', 'Account'];
 
 /** Goes on top of whatever is open, so that going back finds a form as it was left. */
 function openOccurrence(navigation: Navigation, { eventId, originalStart }: OccurrenceRef): void {
-  const occurrence = { eventId, originalStart };
-  if (findOccurrence(usePlanStore.getState().plan, occurrence)) {
-    navigation.navigate('Details', occurrence);
-  } else {
-    showNotice('That event is no longer in your plan.');
-  }
+  navigation.navigate('Details', { eventId, originalStart });
 }
 
 /** An open form stays in front, with today's Clock waiting behind it. */

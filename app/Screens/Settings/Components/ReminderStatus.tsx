@@ -76,8 +76,8 @@ function Reach(): ReactNode {
   let subtitle = `For the next ${REMINDER_DAYS} days`;
   if (cutShortAtMs !== null) {
     const minute = wallMinuteAt(cutShortAtMs, timeZone);
-    const when = `${formatShortDate(dayOf(minute), today)}, ${formatTime(minute, clockFormat)}`;
-    subtitle = `No more fit, so they run out at ${when}. Open the app before then to set the next.`;
+    const when = `${formatShortDate(dayOf(minute), today)} at ${formatTime(minute, clockFormat)}`;
+    subtitle = `No more fit, so they run out on ${when}. Open the app before then to set the next.`;
   }
   return (
     <IconRow
