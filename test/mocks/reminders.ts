@@ -30,7 +30,7 @@ jest.mock('expo-background-task', () => ({
 }));
 
 // The widget library's own JavaScript runs; only its native half is replaced.
-jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
+jest.mock('react-native-android-widget/lib/commonjs/AndroidWidget', () => ({
   AndroidWidget: {
     getWidgetInfo: async (widgetName) => [{ widgetName, widgetId: 1 }],
     drawWidgetById(trees) {
