@@ -27,7 +27,8 @@ export function SwitchRow({ label, value, onChange }: Props): ReactNode {
       </Touchable>
       <View style={styles.control}>
         <Switch
-          aria-label={label}
+          accessible
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           trackColor={{ false: theme.hairline, true: theme.accent }}
