@@ -35,6 +35,13 @@ export async function pick(label, value) {
   return picker;
 }
 
+/** The scope is asked for only after validation, so its sheet needs a second turn to open. */
+export async function saveAs(scope) {
+  await press('Save');
+  await settle();
+  await press(scope);
+}
+
 export const expectValue = (label, text) =>
   expect(screen.getByRole('button', { name: label })).toHaveAccessibilityValue({ text });
 

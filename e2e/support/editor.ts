@@ -1,8 +1,22 @@
 import { answer, button, choose, expect } from './app';
+import { fingerOn } from './dial';
 
 export const editor = (page) => page.getByTestId('editor-screen');
 
 export const field = (page, label) => editor(page).getByLabel(label, { exact: true });
+
+export const details = (page) => page.getByTestId('details-screen');
+
+/** Taps the arc at `HH:mm` on the 24-hour dial. */
+export async function openDetails(page, time) {
+  await (await fingerOn(page)).tap(time);
+  await expect(details(page)).toBeVisible();
+}
+
+export async function openEditor(page, time, action = 'Edit') {
+  await openDetails(page, time);
+  await button(details(page), action).tap();
+}
 
 const chooseIn = (page, group, name) =>
   choose(editor(page).getByRole('radiogroup', { name: group, exact: true }), name);

@@ -1,4 +1,4 @@
-import { failNextWrite, openScreen, pick, type } from '@test/editor';
+import { failNextWrite, openScreen, pick, saveAs, type } from '@test/editor';
 import { anEvent, aPlan, repeat } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
 import { screen } from '@testing-library/react-native';
@@ -45,8 +45,7 @@ test.each(['This event', 'This and following', 'All'])(
     await openThird();
     await press('Edit');
     await pick('Date', '2027-01-07');
-    await press('Save');
-    await press(scope);
+    await saveAs(scope);
     expect(details()).toHaveTextContent(/Thursday, 7 January/);
 
     await press('Undo');
@@ -70,8 +69,7 @@ test('closes when an edit ends the series before its occurrence', async () => {
   await openThird();
   await press('Edit');
   await type('Number of times', '2');
-  await press('Save');
-  await press('All');
+  await saveAs('All');
   expect(screen.getByTestId('clock-screen')).toBeOnTheScreen();
   expect(storedPlan().events).toMatchObject([{ recurrence: { count: 2 } }]);
 });

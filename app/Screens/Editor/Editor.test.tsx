@@ -1,6 +1,6 @@
 import { toDay } from '@Planner/time';
 import { useView } from '@Store/viewStore';
-import { expectValue, failNextWrite, flip, openScreen, pick, type } from '@test/editor';
+import { expectValue, failNextWrite, flip, openScreen, pick, saveAs, type } from '@test/editor';
 import { anEvent, aPlan, repeat } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -165,10 +165,8 @@ test('saving a series that was not changed asks for no scope', async () => {
 test('backing out of the scope keeps the edit, and one occurrence may pass "until"', async () => {
   await openRun(repeat('daily', { until: '2027-01-08' }), '2027-01-08');
   await pick('Date', '2027-02-01');
-  await press('Save');
-  await press('Cancel');
-  await press('Save');
-  await press('This event');
+  await saveAs('Cancel');
+  await saveAs('This event');
   expect(storedPlan().exceptions).toMatchObject([{ override: { startAt: '2027-02-01T07:00' } }]);
 });
 

@@ -5,10 +5,8 @@ import { confirm } from '@Store/promptStore';
 import { useRef, useState } from 'react';
 
 interface Leaving {
-  /** Closes the editor without asking. */
-  leave: () => void;
-  /** Closes the editor, and the details beneath it, whose event is gone. */
-  leaveDetailsToo: () => void;
+  /** Closes the editor without asking, and perhaps the details that opened it. */
+  leave: (options: { closesDetails: boolean }) => void;
   /** Makes the details that opened the editor, while they are open, show this occurrence. */
   pointDetailsAt: (ref: OccurrenceRef) => void;
 }
@@ -31,14 +29,12 @@ export function useLeaving(hasChanges: boolean): Leaving {
   const areDetailsOpen = (): boolean =>
     opener?.name === 'Details' &&
     navigation.getState().routes.some(({ key }) => key === opener.key);
-  const pop = (count: number): void => {
-    isDone.current = true;
-    navigation.pop(count);
-  };
 
   return {
-    leave: () => pop(1),
-    leaveDetailsToo: () => pop(areDetailsOpen() ? 2 : 1),
+    leave: ({ closesDetails }) => {
+      isDone.current = true;
+      navigation.pop(closesDetails && areDetailsOpen() ? 2 : 1);
+    },
     pointDetailsAt: ({ eventId, originalStart }) => {
       if (!areDetailsOpen()) return;
       const setParams = CommonActions.setParams({ eventId, originalStart });

@@ -17,47 +17,46 @@ interface Saving {
 }
 
 export function useSaving({ initial, target }: EditorSession, current: EventDraft): Saving {
-  const { leave, leaveDetailsToo, pointDetailsAt } = useLeaving(changesAnything(initial, current));
+  const { leave, pointDetailsAt } = useLeaving(changesAnything(initial, current));
   const [failure, setFailure] = useState<string | null>(null);
   const onFailure = (error: unknown): void => setFailure(messageOf(error));
   const isTaken = useRef(false);
 
   /** Ignores presses while `attempt` runs, and for good once it has succeeded. */
-  const once = async (attempt: () => Promise<boolean>): Promise<void> => {
+  const once = async (attempt: () => boolean | Promise<boolean>): Promise<void> => {
     if (isTaken.current) return;
     isTaken.current = true;
     setFailure(null);
     isTaken.current = await attempt();
   };
 
-  const store = async (draft: EventDraft): Promise<boolean> => {
-    if (!target || !changesAnything(initial, draft)) {
-      if (!target && !saveNewEvent(draft, { onFailure })) return false;
-      leave();
-      return true;
-    }
-    const saved = await saveChanges(target.occurrence, changesBetween(initial, draft), {
-      onFailure,
-      onUndo: () => pointDetailsAt(target.occurrence),
-    });
-    if (!saved) return false;
-    if (saved.edited) {
-      pointDetailsAt(saved.edited);
-      leave();
-    } else {
-      leaveDetailsToo();
-    }
-    return true;
+  // Each of these leaves the editor if it succeeds, and returns whether it did.
+  const add = (draft: EventDraft): boolean => {
+    const isAdded = saveNewEvent(draft, { onFailure });
+    // After a duplicate, the original's details would hide the copy.
+    if (isAdded) leave({ closesDetails: true });
+    return isAdded;
+  };
+  const update = async (occurrence: Occurrence, draft: EventDraft): Promise<boolean> => {
+    const saved = changesAnything(initial, draft)
+      ? await saveChanges(occurrence, changesBetween(initial, draft), {
+          onFailure,
+          onUndo: () => pointDetailsAt(occurrence),
+        })
+      : { edited: occurrence };
+    if (saved?.edited) pointDetailsAt(saved.edited);
+    if (saved) leave({ closesDetails: !saved.edited });
+    return saved !== null;
+  };
+  const remove = async (occurrence: Occurrence): Promise<boolean> => {
+    const isDeleted = await confirmAndDelete(occurrence, { onFailure });
+    if (isDeleted) leave({ closesDetails: true });
+    return isDeleted;
   };
 
   return {
     failure,
-    save: (draft) => once(() => store(draft)),
-    remove: (occurrence) =>
-      once(async () => {
-        const isDeleted = await confirmAndDelete(occurrence, { onFailure });
-        if (isDeleted) leaveDetailsToo();
-        return isDeleted;
-      }),
+    save: (draft) => once(() => (target ? update(target.occurrence, draft) : add(draft))),
+    remove: (occurrence) => once(() => remove(occurrence)),
   };
 }
