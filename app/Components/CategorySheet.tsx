@@ -10,7 +10,7 @@ import { deviceContext } from '@Services/deviceContext';
 import { messageOf } from '@Services/messages';
 import { changePlan } from '@Store/planActions';
 import { usePlanStore } from '@Store/planStore';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -66,14 +66,18 @@ function CategoryForm({ category, onSaved, onDelete }: Omit<Props, 'onDismiss'>)
   });
   const color = useController({ control, name: 'color' });
 
-  const save = handleSubmit((draft) => {
-    const isSaved = changePlan(
+  // The sheet still takes taps while it slides away.
+  const isSaved = useRef(false);
+  const store = (draft: CategoryDraft): void => {
+    if (isSaved.current) return;
+    isSaved.current = changePlan(
       `${category ? 'Saved' : 'Added'} the category “${draft.name.trim()}”`,
       (plan) => saveCategory(plan, draft),
       { onFailure: (error) => setError('root', { message: messageOf(error) }) },
     );
-    if (isSaved) onSaved(draft.id);
-  });
+    if (isSaved.current) onSaved(draft.id);
+  };
+  const save = (): void => void handleSubmit(store)();
   const failure = formState.errors.root?.message;
 
   return (
@@ -86,11 +90,11 @@ function CategoryForm({ category, onSaved, onDelete }: Omit<Props, 'onDismiss'>)
         // A browser would scroll to the field while the sheet is still off the screen.
         autoFocus={!category && Platform.OS !== 'web'}
         returnKeyType="done"
-        onSubmitEditing={() => void save()}
+        onSubmitEditing={save}
       />
       <ColorSwatches value={color.field.value} onChange={color.field.onChange} />
       {failure && <Banner tone="error" message={failure} />}
-      <Button label={category ? 'Save category' : 'Add category'} onPress={() => void save()} />
+      <Button label={category ? 'Save category' : 'Add category'} onPress={save} />
       {onDelete && <Button kind="destructive" label="Delete category" onPress={onDelete} />}
     </>
   );

@@ -1,5 +1,5 @@
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR, MS_PER_MINUTE, type Span } from './time';
-import { instantOf } from './zone';
+import { realMinuteOf, realSpanOf } from './realTime';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR, type Span } from './time';
 
 export interface TimeLeft {
   /** What is being counted down to. */
@@ -10,10 +10,10 @@ export interface TimeLeft {
 
 /** In real minutes, which a clock change does not stretch. Null once the event is over. */
 export function timeLeft(span: Span, nowMs: number, timeZone: string): TimeLeft | null {
-  const minutesTo = (minute: number): number =>
-    Math.ceil((instantOf(minute, timeZone) - nowMs) / MS_PER_MINUTE);
-  const to = minutesTo(span.startMinute) > 0 ? 'start' : 'end';
-  const minutes = minutesTo(to === 'start' ? span.startMinute : span.endMinute);
+  const { startMinute, endMinute } = realSpanOf(span, timeZone);
+  const now = realMinuteOf(nowMs);
+  const to = now < startMinute ? 'start' : 'end';
+  const minutes = (to === 'start' ? startMinute : endMinute) - now;
   if (minutes <= 0) return null;
 
   const parts: TimeLeft['parts'] = [

@@ -1,7 +1,7 @@
-import { failNextWrite, openScreen, type } from '@test/editor';
+import { answer, failNextWrite, openScreen, type } from '@test/editor';
 import { anEvent, aPlan } from '@test/plans';
-import { press, renderApp, storedPlan } from '@test/renderApp';
-import { screen } from '@testing-library/react-native';
+import { press, renderApp, settle, storedPlan } from '@test/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 const names = () => storedPlan().categories.map(({ name }) => name);
@@ -38,11 +38,23 @@ test('a rename that fails to be written can be tried again, and undone', async (
   expect(names()[0]).toBe('Work');
 });
 
+test('a double tap leaves the change undoable', async () => {
+  await press('New category');
+  await type('Name', 'Music');
+  const add = screen.getByRole('button', { name: 'Add category' });
+  fireEvent.press(add);
+  fireEvent.press(add);
+  await settle();
+  expect(names()).toHaveLength(6);
+  await press('Undo');
+  expect(names()).toHaveLength(5);
+});
+
 test('deleting says where the events go, and can be called off', async () => {
   await press(/Work/);
   await press('Delete category');
   expect(screen.getByText('Its 1 event will move to Uncategorised.')).toBeOnTheScreen();
-  await press('Cancel');
+  await answer('Cancel');
   expect(names()).toContain('Work');
 });
 
