@@ -20,7 +20,7 @@ export function Headline({ occurrence }: { occurrence: Occurrence }): ReactNode 
   const { title, color, categoryId } = occurrence;
   return (
     <View style={styles.headline}>
-      <View testID="event-tile" style={[styles.tile, { backgroundColor: color }]}>
+      <View style={[styles.tile, { backgroundColor: color }]}>
         <Icon
           name={ICONS.get(categoryId) ?? 'time-outline'}
           size={SIZE.touch}
