@@ -1,6 +1,7 @@
 import type { ClockFormat } from '../format';
-import { clamp, clipTo, dayOf, daySpan, overlaps, type Span } from '../time';
+import { clamp, clipTo, dayOf, daySpan, modulo, overlaps, type Span } from '../time';
 import { type Drag, draggedSpan, travelMinutes } from './drag';
+import { FULL_TURN } from './geometry';
 import { minutesIn, type Period, periodHolding } from './period';
 
 /** The minute of the dragged event that the finger holds. */
@@ -10,7 +11,8 @@ function heldMinute(drag: Drag, span: Span): number {
   if (grip === 'start') return span.startMinute;
   if (grip === 'end') return span.endMinute - 1;
   const piece = clipTo(drag.original, drag.period);
-  const pressed = drag.period.startMinute + minutesIn(drag.angle - drag.travelDegrees, drag.period);
+  const pressedAngle = modulo(drag.angle - drag.travelDegrees, FULL_TURN);
+  const pressed = drag.period.startMinute + minutesIn(pressedAngle, drag.period);
   const held = clamp(Math.round(pressed), piece.startMinute, piece.endMinute - 1);
   return held + span.startMinute - drag.original.startMinute;
 }
