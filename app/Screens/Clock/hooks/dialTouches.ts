@@ -29,6 +29,8 @@ export interface DialScene {
   onCreate: (span: Span) => void;
 }
 
+/** Where the current touch began. */
+let pressed: Point = { x: 0, y: 0 };
 /** The finger that is down, if one is dragging. It moves far more often than the preview. */
 let finger: { drag: Drag; arc: Arc | null; wasSelected: boolean } | null = null;
 
@@ -62,8 +64,12 @@ function take(
   publish(drag, arc);
 }
 
-/** A touch that began at `pressed`, and is now at `point`, may take the selected arc at once. */
-export function grab(scene: DialScene, pressed: Point, point: Point = pressed): boolean {
+export function press(point: Point): void {
+  pressed = point;
+}
+
+/** Takes the selected arc if the touch began on it, and otherwise lets go of it. */
+function takeSelected(scene: DialScene, point: Point): boolean {
   const arc = selectedIn(scene);
   const grip = arc && isDraggable(arc) && gripOnSelected(arc, pressed);
   if (grip) take(scene, arc, { grip, original: arc.occurrence, point });
@@ -71,8 +77,13 @@ export function grab(scene: DialScene, pressed: Point, point: Point = pressed): 
   return Boolean(grip);
 }
 
-export function longPress(scene: DialScene, pressed: Point, point: Point): void {
-  if (grab(scene, pressed, point)) return;
+/** A touch that moves before it becomes a long-press. */
+export function grab(scene: DialScene, point: Point): void {
+  if (takeSelected(scene, pressed)) follow(point);
+}
+
+export function longPress(scene: DialScene, point: Point): void {
+  if (takeSelected(scene, point)) return;
   const hit = hitTest(pressed, scene.arcs, scene.period, scene.ring);
   if (hit.kind === 'empty') {
     take(scene, null, { grip: 'sweep', original: newSlotAt(hit.minute), point });

@@ -3,16 +3,22 @@ import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
 
-import { abandon, type DialScene, follow, grab, longPress, release, tap } from './dialTouches';
+import {
+  abandon,
+  type DialScene,
+  follow,
+  grab,
+  longPress,
+  press,
+  release,
+  tap,
+} from './dialTouches';
 
 const LONG_PRESS_MS = 350;
 const TAP_SLOP = 10;
 const GRAB_SLOP = 4;
 // In a browser, disabling one gesture hands touches on the view back to the page, for all of them.
 const NEVER = 10_000;
-
-/** Where the current touch began. It outlives a gesture, which a render may rebuild mid-touch. */
-let pressed: Point = { x: 0, y: 0 };
 
 function dialGesture(scene: DialScene, size: number, hasSelection: boolean): ComposedGesture {
   const fromCentre = ({ x, y }: Point): Point => ({ x: x - size / 2, y: y - size / 2 });
@@ -23,17 +29,17 @@ function dialGesture(scene: DialScene, size: number, hasSelection: boolean): Com
       .withTestId(testId)
       .runOnJS(true)
       .maxPointers(1)
-      .onBegin((event) => void (pressed = fromCentre(event)))
+      .onBegin((event) => press(fromCentre(event)))
       .onUpdate((event) => follow(fromCentre(event)))
       .onEnd((_event, isReleased) => (isReleased ? void release(scene) : abandon()));
 
   return Gesture.Race(
     pan('dial-grab')
       .minDistance(hasSelection ? GRAB_SLOP : NEVER)
-      .onStart((event) => grab(scene, pressed) && follow(fromCentre(event))),
+      .onStart((event) => grab(scene, fromCentre(event))),
     pan('dial-hold')
       .activateAfterLongPress(LONG_PRESS_MS)
-      .onStart((event) => longPress(scene, pressed, fromCentre(event))),
+      .onStart((event) => longPress(scene, fromCentre(event))),
     Gesture.Tap()
       .withTestId('dial-tap')
       .runOnJS(true)
