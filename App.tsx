@@ -7,7 +7,7 @@ import { PortalProvider } from '@gorhom/portal';
 import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
 import { Routes } from '@Routes/Routes';
 import { startClock } from '@Store/clockStore';
-import { followOtherTabs } from '@Store/planStore';
+import { followOtherTabs } from '@Store/otherTabs';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';

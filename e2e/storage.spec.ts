@@ -1,5 +1,7 @@
+import { readFileSync } from 'node:fs';
+
 import { anEvent, aPlan, storedEntries } from '../test/plans';
-import { button, expect, openApp, storedPlan, test } from './support/app';
+import { button, expect, openApp, openTab, storedPlan, test } from './support/app';
 import { arc, arcLabels, arcs, fingerOn } from './support/dial';
 import { fillEditor, save } from './support/editor';
 
@@ -56,4 +58,17 @@ test('unreadable data is reported and kept, and the rest still opens', async ({ 
   expect(await page.evaluate(() => Object.values(localStorage))).toContain(
     entries['plan.events.seed'],
   );
+});
+
+test('unreadable settings are reported, and what is set aside can be saved', async ({ page }) => {
+  await openApp(page, { entries: { ...storedEntries(aPlan([GYM])), settings: '{"theme":' } });
+  await expect(page.getByRole('alert')).toContainText("settings couldn't be read");
+  await button(page, 'Continue as guest').tap();
+  await expect(arc(page, 'Gym')).toBeVisible();
+
+  await openTab(page, 'Settings');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: /^Save set-aside data/ }).tap();
+  const saved = JSON.parse(readFileSync(await (await download).path(), 'utf8'));
+  expect(Object.values(saved)).toEqual(['{"theme":']);
 });

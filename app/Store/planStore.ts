@@ -1,7 +1,6 @@
 import type { Context, Plan } from '@Planner/plan';
 import { deviceContext } from '@Services/deviceContext';
 import { hideNotice } from '@Services/messages';
-import { onOtherTabWrite } from '@Services/otherTabs';
 import { create } from 'zustand';
 
 import { isCurrent, readPlan, type StoredPlan, writePlan } from './planStorage';
@@ -23,8 +22,6 @@ export function reloadPlan(): void {
   if (usePlanStore.getState().previous) hideNotice();
   usePlanStore.setState({ ...readPlan(), previous: null });
 }
-
-export const followOtherTabs = (): (() => void) => onOtherTabWrite(reloadPlan);
 
 function store(plan: Plan, previous: Plan | null): void {
   usePlanStore.setState({ ...writePlan(plan, usePlanStore.getState()), previous });

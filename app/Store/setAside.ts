@@ -11,3 +11,10 @@ export function setAside(keys: string[]): void {
     if (raw !== undefined) storage.set(`${PREFIX}${batch}.${key}`, raw);
   }
 }
+
+export const setAsideKeys = (): string[] =>
+  storage.getAllKeys().filter((key) => key.startsWith(PREFIX));
+
+/** Everything that was set aside, as a JSON object of the raw values by key. */
+export const setAsideText = (): string =>
+  JSON.stringify(Object.fromEntries(setAsideKeys().map((key) => [key, storage.getString(key)])));

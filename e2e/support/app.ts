@@ -18,16 +18,20 @@ export const test = base.extend({
   },
 });
 
-/** Opens the app at the instant `now`. What is seeded is stored once, so a reload keeps changes. */
-export async function openApp(page, options = {}) {
-  const { plan = aPlan(), settings = {}, now = '2027-01-06T10:10Z' } = options;
-  const { entries = storedEntries(plan, settings) } = options;
-  await page.clock.install({ time: new Date(now) });
-  await page.addInitScript((seed) => {
+/** Stores the entries before the first load only, so that a reload keeps changes. */
+export const seedStorage = (page, entries) =>
+  page.addInitScript((seed) => {
     if (localStorage.getItem('seeded')) return;
     localStorage.setItem('seeded', 'yes');
     for (const [key, value] of Object.entries(seed)) localStorage.setItem(`planner\\${key}`, value);
   }, entries);
+
+/** Opens the app at the instant `now`. */
+export async function openApp(page, options = {}) {
+  const { plan = aPlan(), settings = {}, now = '2027-01-06T10:10Z' } = options;
+  const { entries = storedEntries(plan, settings) } = options;
+  await page.clock.install({ time: new Date(now) });
+  await seedStorage(page, entries);
   await page.goto('/');
   await expect(page.getByTestId(/-screen$/).first()).toBeVisible();
 }

@@ -15,6 +15,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { AccountSection } from './Components/AccountSection';
 import { CalendarFileSection } from './Components/CalendarFileSection';
 import { ReminderSection } from './Components/ReminderSection';
+import { SetAsideRow } from './Components/SetAsideRow';
 
 const CLOCK_CHOICES: Choice<ClockFormat>[] = [
   { value: '12', label: '12-hour' },
@@ -47,6 +48,7 @@ export function Settings({ navigation }: TabScreenProps<'Settings'>): ReactNode 
         />
         <ReminderSection />
         <CalendarFileSection />
+        <SetAsideRow />
         <AccountSection />
       </KeyboardAwareScrollView>
     </Screen>

@@ -1,3 +1,4 @@
+import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { FormLayout } from '@Components/FormLayout';
 import { Screen } from '@Components/Screen';
@@ -6,13 +7,14 @@ import { Text } from '@Components/Text';
 import { ThemeChoice } from '@Components/ThemeChoice';
 import { SPACE } from '@Constants/Theme';
 import type { StackScreenProps } from '@Routes/params';
-import { updateSettings } from '@Store/settingsStore';
-import type { ReactNode } from 'react';
+import { areSettingsUnreadable, updateSettings } from '@Store/settingsStore';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ClockChoice } from './Components/ClockChoice';
 
 export function Setup({ navigation }: StackScreenProps<'Setup'>): ReactNode {
+  const [hadUnreadableSettings] = useState(areSettingsUnreadable);
   return (
     <Screen testID="setup-screen">
       <FormLayout
@@ -36,6 +38,9 @@ export function Setup({ navigation }: StackScreenProps<'Setup'>): ReactNode {
             this device.
           </Text>
         </View>
+        {hadUnreadableSettings && (
+          <Banner message="Your settings couldn't be read, so they are set aside. Your events are not affected." />
+        )}
         <Section title="Choose your clock">
           <ClockChoice />
         </Section>

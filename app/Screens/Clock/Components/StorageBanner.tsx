@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 const MESSAGES = {
   damaged: "Some of your saved plans couldn't be read. They are set aside, not erased.",
   newer:
-    'Your plans were saved by a newer version. They are set aside: update the app to see them.',
+    'Your plans were saved by a newer version. Update the app to see them. If you plan here first, they are set aside.',
 };
 
 /** Reports stored data that could not be read, until the user has seen it. */
