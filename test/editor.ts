@@ -22,22 +22,16 @@ export async function flip(label) {
   await settle();
 }
 
-/** Presses a button in the newest sheet. With no layout in Jest, closed sheets never slide away. */
-export async function answer(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await settle();
-}
-
 /** Answers the system's picker with a day or `HH:mm`. Returns what the picker was opened with. */
 export async function pick(label, value) {
   await press(label);
   const picker =
     Platform.OS === 'android'
       ? DateTimePickerAndroid.open.mock.lastCall[0]
-      : screen.UNSAFE_getAllByType('DateTimePicker').at(-1).props;
+      : screen.UNSAFE_getByType('DateTimePicker').props;
   const picked = new Date(value.includes(':') ? `1970-01-01T${value}Z` : `${value}T12:00Z`);
   act(() => picker.onValueChange({}, picked));
-  await (Platform.OS === 'android' ? settle() : answer('Done'));
+  await (Platform.OS === 'android' ? settle() : press('Done'));
   return picker;
 }
 
@@ -45,7 +39,7 @@ export async function pick(label, value) {
 export async function saveAs(scope) {
   await press('Save');
   await settle();
-  await answer(scope);
+  await press(scope);
 }
 
 export const expectValue = (label, text) =>

@@ -66,7 +66,7 @@ function CategoryForm({ category, onSaved, onDelete }: Omit<Props, 'onDismiss'>)
   });
   const color = useController({ control, name: 'color' });
 
-  // The sheet still takes taps while it slides away.
+  // A double tap's second commit would replace the first's undo.
   const isSaved = useRef(false);
   const store = (draft: CategoryDraft): void => {
     if (isSaved.current) return;

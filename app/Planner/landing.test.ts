@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { aContext, anEvent, aPlan, repeat } from '../../test/plans';
+import { holdsFor } from '../../test/properties';
 import { editOccurrence } from './edits';
 import { findEdited } from './landing';
 import { findOccurrence, occurrencesBetween } from './occurrences';
@@ -15,27 +16,21 @@ const edit = (plan, ref, changes, scope) =>
   findEdited(plan, editOccurrence(plan, ref, changes, scope, aContext()), ref, changes);
 
 test('finds a moved occurrence in every scope, and never its twin in another series', () => {
-  fc.assert(
-    fc.property(
-      fc.constantFrom(...FREQUENCIES),
-      fc.nat(4),
-      fc.integer({ min: -40, max: 40 }),
-      fc.nat(2),
-      (freq, index, days, scopeIndex) => {
-        const run = series(repeat(freq, { count: 5 }));
-        const occurrence = occurrencesBetween(aPlan([run]), '2027-01-01', '2032-01-01')[index];
-        const changes = toTimes(shiftSpan(occurrence, days * MINUTES_PER_DAY + 30));
-        const { scopes } = scopesFor(occurrence, changes);
-        const plan = aPlan([{ ...run, ...changes, id: 'twin', recurrence: null }, run]);
-        const scope = scopes[scopeIndex % scopes.length];
-        const after = editOccurrence(plan, occurrence, changes, scope, aContext());
+  holdsFor(
+    [fc.constantFrom(...FREQUENCIES), fc.nat(4), fc.integer({ min: -40, max: 40 }), fc.nat(2)],
+    (freq, index, days, scopeIndex) => {
+      const run = series(repeat(freq, { count: 5 }));
+      const occurrence = occurrencesBetween(aPlan([run]), '2027-01-01', '2032-01-01')[index];
+      const changes = toTimes(shiftSpan(occurrence, days * MINUTES_PER_DAY + 30));
+      const { scopes } = scopesFor(occurrence, changes);
+      const plan = aPlan([{ ...run, ...changes, id: 'twin', recurrence: null }, run]);
+      const scope = scopes[scopeIndex % scopes.length];
+      const after = editOccurrence(plan, occurrence, changes, scope, aContext());
 
-        const edited = findEdited(plan, after, occurrence, changes);
-        expect(findOccurrence(after, edited)).toMatchObject(changes);
-        expect(edited.eventId).not.toBe('twin');
-      },
-    ),
-    { seed: 2, numRuns: 300 },
+      const edited = findEdited(plan, after, occurrence, changes);
+      expect(findOccurrence(after, edited)).toMatchObject(changes);
+      expect(edited.eventId).not.toBe('twin');
+    },
   );
 });
 

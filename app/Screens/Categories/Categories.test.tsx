@@ -1,4 +1,4 @@
-import { answer, failNextWrite, openScreen, type } from '@test/editor';
+import { failNextWrite, openScreen, type } from '@test/editor';
 import { anEvent, aPlan } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -54,7 +54,7 @@ test('deleting says where the events go, and can be called off', async () => {
   await press(/Work/);
   await press('Delete category');
   expect(screen.getByText('Its 1 event will move to Uncategorised.')).toBeOnTheScreen();
-  await answer('Cancel');
+  await press('Cancel');
   expect(names()).toContain('Work');
 });
 

@@ -1,15 +1,6 @@
 import { toDay } from '@Planner/time';
 import { useView } from '@Store/viewStore';
-import {
-  answer,
-  expectValue,
-  failNextWrite,
-  flip,
-  openScreen,
-  pick,
-  saveAs,
-  type,
-} from '@test/editor';
+import { expectValue, failNextWrite, flip, openScreen, pick, saveAs, type } from '@test/editor';
 import { anEvent, aPlan, repeat } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -144,7 +135,7 @@ test('Close asks first only when something would be lost', async () => {
   await press('Keep editing');
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Half a thought');
   await press('Close');
-  await answer('Discard');
+  await press('Discard');
   expect(isOpen()).toBe(false);
 });
 
@@ -159,7 +150,7 @@ test("the system's own way back asks too", async () => {
     act(() => modal.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } }));
   }
   await settle();
-  await answer('Discard');
+  await press('Discard');
   expect(isOpen()).toBe(false);
 });
 
