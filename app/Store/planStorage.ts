@@ -46,7 +46,7 @@ export function readPlan(): StoredPlan {
   const keys = headSchema.safeParse(headValue).data;
   let isDamaged = head !== undefined && !keys;
 
-  function read<Item>(name: Collection, schema: ZodType<Item>, fallback: Item[]): Item[] {
+  function read<Item>(name: Collection, schema: ZodType<Item, Item>, fallback: Item[]): Item[] {
     // With no head to say which key is current, the one that is there beats an empty plan.
     const key = keys?.[name] ?? planKeys().find((found) => found.startsWith(`${PREFIX}${name}.`));
     if (key === undefined) return fallback;
@@ -55,7 +55,9 @@ export function readPlan(): StoredPlan {
       isDamaged = true;
       return fallback;
     }
-    const readable = records.flatMap((record) => schema.safeParse(record).data ?? []);
+    // Compiled, and with no copies made: this runs for every record before the first screen.
+    const compiled = z.compile(schema);
+    const readable = records.filter((record: unknown) => z.validate(compiled, record));
     if (readable.length < records.length) isDamaged = true;
     return readable;
   }

@@ -1,11 +1,10 @@
-import { occurrencesOnDay } from '@Planner/occurrences';
 import { useToday } from '@Store/clockStore';
-import { usePlan } from '@Store/planStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { useView } from '@Store/viewStore';
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useDayOccurrences } from '../hooks/useDayOccurrences';
 import { DateHeader } from './DateHeader';
 import { Dial } from './Dial/Dial';
 import { HalfToggle } from './HalfToggle';
@@ -15,11 +14,10 @@ import { WeekStrip } from './WeekStrip';
 
 /** Everything on the Clock that follows the selected date. */
 export function DayPlanner(): ReactNode {
-  const plan = usePlan();
   const day = useView((view) => view.day);
   const today = useToday();
   const hasHalves = useClockFormat() === '12';
-  const occurrences = useMemo(() => occurrencesOnDay(plan, day), [plan, day]);
+  const occurrences = useDayOccurrences(day);
   return (
     <>
       <LetGoArea>

@@ -19,7 +19,7 @@ const DISC = 32;
 const BAR = { least: 4, most: 28, fullAtMinutes: 18 * MINUTES_PER_HOUR };
 
 /** The selected date's week, with a bar under each day for how much of it is planned. */
-export function WeekStrip({ day }: { day: number }): ReactNode {
+export const WeekStrip = memo(function WeekStrip({ day }: { day: number }): ReactNode {
   const styles = useStyles();
   const plan = usePlan();
   const today = useToday();
@@ -42,7 +42,7 @@ export function WeekStrip({ day }: { day: number }): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 interface CellProps {
   day: number;

@@ -6,17 +6,15 @@ import { gripOnLift, gripOnSelected, isDraggable } from '@Planner/dial/grips';
 import { hitTest } from '@Planner/dial/hitTest';
 import type { Period } from '@Planner/dial/period';
 import { newSlotAt } from '@Planner/newSlot';
-import { occurrenceKey, occurrencesOnDay } from '@Planner/occurrences';
 import type { Occurrence } from '@Planner/plan';
-import { dayOf, isSameSpan, type Span, toTimes } from '@Planner/time';
+import { isSameSpan, type Span, toTimes } from '@Planner/time';
 import { haptics } from '@Services/haptics';
 import { askEditScope } from '@Store/occurrenceActions';
-import { usePlanStore } from '@Store/planStore';
 import { useSettings } from '@Store/settingsStore';
 import { selectArc, useView } from '@Store/viewStore';
 
 import { showPreview, useDrag } from './dragStore';
-import { retime } from './retime';
+import { retimeAfterPaint } from './retime';
 
 /** The share of the hub's radius in which a finger counts as in the centre. */
 const DEAD_SHARE = 0.65;
@@ -32,7 +30,7 @@ export interface DialScene {
 /** Where the current touch began. */
 let pressed: Point = { x: 0, y: 0 };
 /** The finger that is down, if one is dragging. It moves far more often than the preview. */
-let finger: { drag: Drag; arc: Arc | null; wasSelected: boolean } | null = null;
+let finger: { drag: Drag; arc: Arc | null } | null = null;
 
 const selectedIn = ({ arcs }: DialScene): Arc | undefined =>
   arcs.find(({ key }) => key === useView.getState().selectedKey);
@@ -60,7 +58,7 @@ function take(
     period: scene.period,
     deadRadius: scene.ring.inner * DEAD_SHARE,
   });
-  finger = { drag, arc, wasSelected: arc === selectedIn(scene) };
+  finger = { drag, arc };
   publish(drag, arc);
 }
 
@@ -121,18 +119,10 @@ export function abandon(): void {
   showPreview(null);
 }
 
-// A split or a new date gives the occurrence a new key, so it is found by where it landed.
-function selectLanded({ title }: Occurrence, span: Span): void {
-  const landed = occurrencesOnDay(usePlanStore.getState().plan, dayOf(span.startMinute)).find(
-    (occurrence) => occurrence.title === title && isSameSpan(occurrence, span),
-  );
-  selectArc(landed ? occurrenceKey(landed) : null);
-}
-
 export async function release(scene: DialScene): Promise<void> {
   const { preview } = useDrag.getState();
   if (!finger || !preview) return;
-  const { arc, wasSelected } = finger;
+  const { arc } = finger;
   const { span, period, isParked } = preview;
   finger = null;
 
@@ -142,8 +132,7 @@ export async function release(scene: DialScene): Promise<void> {
     selectArc(arc.key);
   } else {
     const scope = await askEditScope(arc.occurrence, toTimes(span));
-    const isSaved = scope !== null && retime(arc.occurrence, span, scope, period);
-    if (isSaved && wasSelected) selectLanded(arc.occurrence, span);
+    if (scope) return retimeAfterPaint({ occurrence: arc.occurrence, span, scope, period });
   }
   showPreview(null);
 }

@@ -1,6 +1,7 @@
 import type { Arc } from '@Planner/dial/arcs';
 import type { Drag } from '@Planner/dial/drag';
 import type { Period } from '@Planner/dial/period';
+import type { Occurrence } from '@Planner/plan';
 import type { Span } from '@Planner/time';
 import { create } from 'zustand';
 
@@ -14,6 +15,12 @@ export interface DragPreview {
   isParked: boolean;
 }
 
-export const useDrag = create<{ preview: DragPreview | null }>(() => ({ preview: null }));
+interface DragState {
+  preview: DragPreview | null;
+  /** A dropped occurrence with its new times, for the frame between its drawing and its saving. */
+  landing: Occurrence | null;
+}
+
+export const useDrag = create<DragState>(() => ({ preview: null, landing: null }));
 
 export const showPreview = (preview: DragPreview | null): void => useDrag.setState({ preview });

@@ -2,19 +2,60 @@ import { minuteShowing } from '@Planner/dial/follow';
 import type { Period } from '@Planner/dial/period';
 import { describeDrop } from '@Planner/dial/wording';
 import { editOccurrence } from '@Planner/edits';
+import { findEdited } from '@Planner/landing';
+import { occurrenceKey } from '@Planner/occurrences';
 import type { Occurrence, Scope } from '@Planner/plan';
 import { type Span, toTimes } from '@Planner/time';
 import { changePlan } from '@Store/planActions';
+import { usePlanStore } from '@Store/planStore';
 import { useSettings } from '@Store/settingsStore';
-import { showMinute } from '@Store/viewStore';
+import { selectArc, showMinute, useView } from '@Store/viewStore';
 
-/** Gives an occurrence new times. The view follows it out of `period`, and back on Undo. */
-export function retime(occurrence: Occurrence, span: Span, scope: Scope, period: Period): boolean {
+import { useDrag } from './dragStore';
+
+interface Retiming {
+  occurrence: Occurrence;
+  span: Span;
+  scope: Scope;
+  /** What the dial was showing. The view follows the event out of it, and back on Undo. */
+  period: Period;
+}
+
+function followOnDial({ occurrence, span, period }: Retiming): void {
+  const key = occurrenceKey(occurrence);
+  showMinute(minuteShowing(span, period), useView.getState().selectedKey === key ? key : null);
+}
+
+function save({ occurrence, span, scope, period }: Retiming): void {
+  const changes = toTimes(span);
+  const before = usePlanStore.getState().plan;
+  const goBack = (): void => showMinute(minuteShowing(occurrence, period));
   const isSaved = changePlan(
     describeDrop(occurrence, span, useSettings.getState().clockFormat),
-    (plan, context) => editOccurrence(plan, occurrence, toTimes(span), scope, context),
-    { onUndo: () => showMinute(minuteShowing(occurrence, period)) },
+    (plan, context) => editOccurrence(plan, occurrence, changes, scope, context),
+    { onUndo: goBack },
   );
-  if (isSaved) showMinute(minuteShowing(span, period));
-  return isSaved;
+  if (!isSaved) return goBack();
+  if (useView.getState().selectedKey === null) return;
+  // A split or a new date gives the occurrence a new key.
+  const edited = findEdited(before, usePlanStore.getState().plan, occurrence, changes);
+  selectArc(edited && occurrenceKey(edited));
+}
+
+export function retime(retiming: Retiming): void {
+  followOnDial(retiming);
+  save(retiming);
+}
+
+/** Draws the drop first, since writing years of plans takes longer than a frame. */
+export function retimeAfterPaint(retiming: Retiming): void {
+  const { occurrence, span } = retiming;
+  followOnDial(retiming);
+  useDrag.setState({ preview: null, landing: { ...occurrence, ...span, ...toTimes(span) } });
+  requestAnimationFrame(() =>
+    setTimeout(() => {
+      save(retiming);
+      useDrag.setState({ landing: null });
+    }),
+  );
 }

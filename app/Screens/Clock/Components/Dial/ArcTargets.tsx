@@ -22,7 +22,7 @@ export const ArcTargets = memo(function ArcTargets({ scene }: { scene: DialScene
   const centres = arcs.map(sectorCentre);
 
   const adjust = ({ occurrence }: Arc, grip: Grip, minutes: number): void =>
-    void retime(occurrence, adjustSpan(occurrence, grip, minutes), 'this', period);
+    retime({ occurrence, span: adjustSpan(occurrence, grip, minutes), scope: 'this', period });
 
   return arcs.map((arc, index) => {
     const centre = sectorCentre(arc);

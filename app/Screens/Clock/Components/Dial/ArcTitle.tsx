@@ -5,6 +5,7 @@ import { isFlipped, type Title } from '@Planner/dial/titles';
 import { memo, type ReactNode, useId } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { Defs, Path, Text, TextPath } from 'react-native-svg';
+import { shallow } from 'zustand/shallow';
 
 import { centredOn } from './placement';
 
@@ -16,6 +17,8 @@ interface Props {
   title: Title;
   ink: string;
 }
+
+const isSame = (a: Props, b: Props): boolean => a.ink === b.ink && shallow(a.title, b.title);
 
 /** Goes inside the dial's drawing. */
 export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): ReactNode {
@@ -35,7 +38,7 @@ export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): Rea
       </Text>
     </>
   );
-});
+}, isSame);
 
 /** An ordinary text view, so the system shapes any script and shortens it to fit. */
 export const StraightTitle = memo(function StraightTitle({ title, ink }: Props): ReactNode {
@@ -53,7 +56,7 @@ export const StraightTitle = memo(function StraightTitle({ title, ink }: Props):
       </NativeText>
     </View>
   );
-});
+}, isSame);
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center', overflow: 'hidden' },

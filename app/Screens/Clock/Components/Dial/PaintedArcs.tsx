@@ -4,6 +4,7 @@ import { inkOn } from '@Constants/Ink';
 import { useTheme } from '@Hooks/useTheme';
 import { type Arc, MAX_LANES } from '@Planner/dial/arcs';
 import { continuesMarksPath } from '@Planner/dial/continuesMarks';
+import type { Sector } from '@Planner/dial/geometry';
 import type { Title } from '@Planner/dial/titles';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,18 +13,24 @@ import { Path } from 'react-native-svg';
 import { useSettlingBand } from '../../hooks/useSettlingBand';
 import { CurvedTitle, StraightTitle } from './ArcTitle';
 
-const PaintedArc = memo(function PaintedArc(props: { arc: Arc; color: string }): ReactNode {
-  const { arc, color } = props;
+interface ArcProps extends Sector {
+  color: string;
+  marks: string;
+  isOutlined: boolean;
+}
+
+// Its props are plain values, so that a change redraws only the arcs that it moves.
+const PaintedArc = memo(function PaintedArc(props: ArcProps): ReactNode {
+  const { from, to, color, marks, isOutlined } = props;
   const { track } = useTheme();
-  const band = useSettlingBand(arc);
-  const marks = continuesMarksPath(arc);
+  const band = useSettlingBand(props);
   return (
     <>
       <ArcShape
         testID="arc"
-        sector={{ from: arc.from, to: arc.to, ...band }}
+        sector={{ from, to, ...band }}
         color={color}
-        outline={arc.lane === MAX_LANES ? track : undefined}
+        outline={isOutlined ? track : undefined}
       />
       {marks !== '' && (
         <Path
@@ -59,7 +66,16 @@ export function PaintedArcs({ size, arcs, titles, colorOf }: Props): ReactNode {
     <>
       <DialCanvas size={size}>
         {arcs.map((arc) => (
-          <PaintedArc key={arc.key} arc={arc} color={colorOf(arc)} />
+          <PaintedArc
+            key={arc.key}
+            from={arc.from}
+            to={arc.to}
+            inner={arc.inner}
+            outer={arc.outer}
+            color={colorOf(arc)}
+            marks={continuesMarksPath(arc)}
+            isOutlined={arc.lane === MAX_LANES}
+          />
         ))}
         {drawTitles(true)}
       </DialCanvas>

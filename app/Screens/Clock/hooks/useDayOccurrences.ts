@@ -1,0 +1,19 @@
+import { byStart, occurrenceKey, occurrencesOnDay } from '@Planner/occurrences';
+import type { Occurrence } from '@Planner/plan';
+import { daySpan, overlaps } from '@Planner/time';
+import { usePlan } from '@Store/planStore';
+import { useMemo } from 'react';
+
+import { useDrag } from './dragStore';
+
+/** A day's occurrences, with one that has just been dropped already in its new place. */
+export function useDayOccurrences(day: number): Occurrence[] {
+  const plan = usePlan();
+  const landing = useDrag((state) => state.landing);
+  const stored = useMemo(() => occurrencesOnDay(plan, day), [plan, day]);
+  return useMemo(() => {
+    if (!landing) return stored;
+    const others = stored.filter((other) => occurrenceKey(other) !== occurrenceKey(landing));
+    return overlaps(landing, daySpan(day)) ? [...others, landing].sort(byStart) : others;
+  }, [stored, landing, day]);
+}
