@@ -2,6 +2,7 @@ import { findOccurrence } from '@Planner/occurrences';
 import type { Plan } from '@Planner/plan';
 import type { ClockReading } from '@Planner/realTime';
 import { type Alert, alertsToSchedule, fireInstantOf, MAX_LATENESS_MS } from '@Planner/reminders';
+import { instantOf } from '@Planner/zone';
 import { readNow } from '@Services/deviceTime';
 import type { Access } from '@Services/notificationAccess';
 import { type HeldAlerts, notifications } from '@Services/notifications';
@@ -24,7 +25,9 @@ function runningLate(held: HeldAlerts, plan: Plan, { instantMs, timeZone }: Cloc
     if (!alert || alert.fireAtMs > instantMs) return false;
     if (alert.fireAtMs < instantMs - MAX_LATENESS_MS) return false;
     const occurrence = findOccurrence(plan, alert);
-    return occurrence !== null && fireInstantOf(occurrence, timeZone) === alert.fireAtMs;
+    if (!occurrence?.reminder) return false;
+    const startMs = instantOf(occurrence.startMinute, timeZone);
+    return fireInstantOf(startMs, occurrence.reminder) === alert.fireAtMs;
   });
 }
 

@@ -163,3 +163,14 @@ test('the reminders ahead include distant ones, and leave out those that are ove
   const ahead = remindersAhead(plan, toDay('2027-01-06'));
   expect(ahead.map(({ offsetMinutes }) => offsetMinutes)).toEqual([3, 4]);
 });
+
+test('an occurrence that was moved past the end of its series is still ahead', () => {
+  const recurrence = repeat('daily', { count: 2 });
+  const override = { startAt: '2027-01-08T09:00', endAt: '2027-01-08T10:00' };
+  const plan = aPlan(
+    [anEvent('Class', '2027-01-01T09:00', '10:00', { ...remind(5), recurrence })],
+    [{ eventId: 'Class', originalStart: '2027-01-02T09:00', kind: 'modified', override }],
+  );
+  expect(remindersAhead(plan, toDay('2027-01-06'))).toHaveLength(1);
+  expect(remindersAhead(plan, toDay('2027-01-09'))).toEqual([]);
+});

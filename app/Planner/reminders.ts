@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type ClockFormat, formatRange, formatShortDate } from './format';
 import { occurrenceKey, occurrencesOnDay } from './occurrences';
-import { LIMITS, type Occurrence, type Plan, type Reminder, reminderSchema } from './plan';
+import { type Occurrence, type Plan, type Reminder, reminderSchema } from './plan';
 import { nextSlot } from './series';
 import { dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toDay } from './time';
 import { instantOf, wallMinuteAt } from './zone';
@@ -50,11 +50,18 @@ interface Due {
 }
 
 /** Counted in real minutes, so that ten minutes before is ten minutes across a clock change. */
-export const fireInstantOf = (
-  { startMinute, reminder }: Occurrence,
-  timeZone: string,
-): number | null =>
-  reminder && instantOf(startMinute, timeZone) - reminder.offsetMinutes * MS_PER_MINUTE;
+export const fireInstantOf = (startMs: number, { offsetMinutes }: Reminder): number =>
+  startMs - offsetMinutes * MS_PER_MINUTE;
+
+function longestOffsetMs({ events, exceptions }: Plan): number {
+  const reminders = [
+    ...events.map(({ reminder }) => reminder),
+    ...exceptions.map(({ override }) => override?.reminder),
+  ];
+  return (
+    reminders.reduce((most, one) => Math.max(most, one?.offsetMinutes ?? 0), 0) * MS_PER_MINUTE
+  );
+}
 
 function withRemindersOnly(plan: Plan): Plan {
   const withOwn = new Set(
@@ -85,18 +92,23 @@ export function alertsToSchedule(plan: Plan, options: AlertOptions): AlertSchedu
   const reminding = withRemindersOnly(plan);
   const nowMinute = wallMinuteAt(instantMs, timeZone);
   const lastMinute = nowMinute + REMINDER_DAYS * MINUTES_PER_DAY;
+  const leadMs = longestOffsetMs(reminding);
+  // Looking up a zone's offset is the slow part, and a busy plan's starts coincide.
+  const startInstants = new Map<number, number>();
   let due: Due[] = [];
 
   for (let day = dayOf(nowMinute); day <= dayOf(lastMinute); day++) {
-    const earliestFireMs =
-      instantOf(daySpan(day).startMinute, timeZone) - LIMITS.reminderMinutes * MS_PER_MINUTE;
+    const fullAtMs = due[capacity]?.fireAtMs ?? Infinity;
     // Once the list is full of sooner reminders, the remaining days need not be expanded.
-    if ((due[capacity]?.fireAtMs ?? Infinity) <= earliestFireMs) break;
+    if (fullAtMs <= instantOf(daySpan(day).startMinute, timeZone) - leadMs) break;
 
     for (const occurrence of occurrencesOnDay(reminding, day)) {
-      if (dayOf(occurrence.startMinute) !== day || occurrence.startMinute > lastMinute) continue;
-      const fireAtMs = fireInstantOf(occurrence, timeZone);
-      if (fireAtMs !== null && fireAtMs > instantMs) due.push({ occurrence, fireAtMs });
+      const { startMinute, reminder } = occurrence;
+      if (!reminder || dayOf(startMinute) !== day || startMinute > lastMinute) continue;
+      const startMs = startInstants.get(startMinute) ?? instantOf(startMinute, timeZone);
+      startInstants.set(startMinute, startMs);
+      const fireAtMs = fireInstantOf(startMs, reminder);
+      if (fireAtMs > instantMs && fireAtMs < fullAtMs) due.push({ occurrence, fireAtMs });
     }
     due = due.sort((a, b) => a.fireAtMs - b.fireAtMs).slice(0, capacity + 1);
   }
@@ -108,14 +120,15 @@ export function alertsToSchedule(plan: Plan, options: AlertOptions): AlertSchedu
 
 /** The reminder of each event and each edited occurrence that falls on `today` or later. */
 export function remindersAhead({ events, exceptions }: Plan, today: number): Reminder[] {
-  const found: Reminder[] = [];
-  for (const event of events) {
-    if (event.reminder && nextSlot(event, today) !== null) found.push(event.reminder);
-  }
-  for (const { override, originalStart } of exceptions) {
-    if (override?.reminder && toDay(override.startAt ?? originalStart) >= today) {
-      found.push(override.reminder);
-    }
-  }
-  return found;
+  const edited = exceptions.filter(
+    ({ override, originalStart }) => override && toDay(override.startAt ?? originalStart) >= today,
+  );
+  // An occurrence can be moved past the end of its series.
+  const withEdited = new Set(edited.map(({ eventId }) => eventId));
+  const ofEvents = events.filter(
+    (event) => event.reminder && (withEdited.has(event.id) || nextSlot(event, today) !== null),
+  );
+  return [...ofEvents, ...edited.map(({ override }) => override)].flatMap(
+    (details) => details?.reminder ?? [],
+  );
 }
