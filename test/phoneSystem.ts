@@ -3,7 +3,7 @@
 
 const CAPS = { android: 500, ios: 64 };
 /** How late this phone delivers an inexact alarm. Android allows itself up to an hour. */
-export const INEXACT_DELAY_MS = 20 * 60_000;
+const INEXACT_DELAY_MS = 20 * 60_000;
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
 

@@ -14,10 +14,9 @@ export async function syncWidget({ mustRedraw }: { mustRedraw: boolean }): Promi
   const now = readNow();
   const { clockFormat } = useSettings.getState();
   const snapshot = widgetSnapshot(usePlanStore.getState().plan, { ...now, clockFormat });
-  if (mustRedraw || lookOf(snapshot) !== lookOf(storedWidget.read())) {
-    // Stored only once it is drawn, so that a drawing that fails is tried again.
-    await homeWidget.show(snapshot);
-    storedWidget.write(snapshot);
-  }
+  const isStale = mustRedraw || lookOf(snapshot) !== lookOf(storedWidget.read());
+  if (isStale) await homeWidget.show(snapshot);
   await homeWidget.updateAt(expiryOf(snapshot, now.timeZone));
+  // Last, so that a step which fails is tried again, and a full storage stops neither.
+  if (isStale) storedWidget.write(snapshot);
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { anEvent, aPlan, repeat } from '../../test/plans';
+import { holdsFor } from '../../test/properties';
 import { remind } from '../../test/reminders';
 import { occurrenceKey, occurrencesBetween } from './occurrences';
 import { FREQUENCIES } from './plan';
@@ -123,8 +124,9 @@ test('under any cap, the soonest reminders are kept and the first left out is na
     }),
     { maxLength: 12 },
   );
-  fc.assert(
-    fc.property(events, fc.integer({ min: 0, max: 40 }), (specs, capacity) => {
+  holdsFor(
+    [events, fc.integer({ min: 0, max: 40 })],
+    (specs, capacity) => {
       const plan = aPlan(
         specs.map(({ fromNow, length, offset, freq }, index) =>
           anEvent(
@@ -145,8 +147,8 @@ test('under any cap, the soonest reminders are kept and the first left out is na
       const { alerts, cutShortAtMs } = schedule(plan, undefined, { capacity });
       expect(alerts.map(({ id, fireAtMs }) => [id, fireAtMs])).toEqual(expected.slice(0, capacity));
       expect(cutShortAtMs).toBe(expected[capacity]?.[1] ?? null);
-    }),
-    { seed: 6, numRuns: 200 },
+    },
+    200,
   );
 });
 

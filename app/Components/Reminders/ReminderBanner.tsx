@@ -1,8 +1,10 @@
+import { SIZE, SPACE } from '@Constants/Theme';
 import { remindersAhead } from '@Planner/reminders';
 import { useToday } from '@Store/clockStore';
 import { usePlan } from '@Store/planStore';
 import { useReminders } from '@Store/reminderStore';
 import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../Banner';
 import { accessWarning } from './accessWarning';
@@ -19,6 +21,14 @@ export function ReminderBanner(): ReactNode {
     () => access && accessWarning(access, remindersAhead(plan, today)),
     [access, plan, today],
   );
-  if (warning) return <Banner {...warning} />;
-  return hasFailed && <Banner message={FAILURE} />;
+  if (!warning && !hasFailed) return null;
+  return (
+    <View style={styles.banner}>
+      <Banner message={FAILURE} {...warning} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SIZE.gutter, paddingTop: SPACE.sm },
+});

@@ -121,6 +121,17 @@ test('Settings says how far a full list reaches, and is fresh on return', async 
   expect(screen.queryByText(reach)).toBeNull();
 });
 
+test('a reminder that the system refuses is warned of until it is set', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  phone.refuses = () => true;
+  await launch({ plan: aPlan([anEvent('Call', '2027-01-07T09:00', '10:00', remind(0))]) });
+  expect(clock().getByText(/Some reminders couldn't be updated/)).toBeOnTheScreen();
+
+  await leaveAndReturn(() => (phone.refuses = () => false));
+  expect(screen.queryByText(/couldn't be updated/)).toBeNull();
+  warn.mockRestore();
+});
+
 if (isAndroid) {
   const wake = anEvent('Wake', '2027-01-07T07:00', '07:30', remind(0, 'alarm'));
 

@@ -77,7 +77,7 @@ function Reach(): ReactNode {
   if (cutShortAtMs !== null) {
     const minute = wallMinuteAt(cutShortAtMs, timeZone);
     const when = `${formatShortDate(dayOf(minute), today)} at ${formatTime(minute, clockFormat)}`;
-    subtitle = `No more fit, so they run out on ${when}. Open the app before then to set the next.`;
+    subtitle = `That is the limit. They run out on ${when}, so open the app before then.`;
   }
   return (
     <IconRow
