@@ -117,7 +117,7 @@ test('an end runs on through midnight, and stops at 24 hours', async ({ page }) 
   await finger.select('22:30');
   await finger.down(await centreOf(page.getByTestId('end-handle')));
   await finger.turn(180);
-  await expect(hub(page)).toContainText('22:00–02:004h · ends next day+3h');
+  await expect(hub(page)).toContainText('22:00–02:004h · ends Thu+3h');
   await finger.turn(1400, 20);
   await expect(hub(page)).toContainText('24h');
   await finger.turn(-1400, 20);

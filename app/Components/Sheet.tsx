@@ -114,5 +114,5 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: theme.hairline,
   },
-  content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, outlineWidth: 0 },
+  content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, outlineStyle: 'solid', outlineWidth: 0 },
 }));

@@ -51,6 +51,7 @@ export const formatCount = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 export const formatWeekday = dayFormatter('dddd');
+export const formatShortWeekday = dayFormatter('ddd');
 const formatYear = dayFormatter('YYYY');
 
 /** A date formatter that adds the year when it is not today's. */

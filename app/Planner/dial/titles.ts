@@ -14,6 +14,8 @@ import {
 import { isMeasured, shortenedTo, widthInEms } from './textWidth';
 
 const FONT_SIZES = [13, 11];
+/** Tried only where the others leave an arc with no title at all. */
+const LAST_RESORT_SIZES = [10];
 const PADDING = 4;
 /** How tall the letters stand, in ems. */
 const INK_HEIGHT = 1.1;
@@ -107,7 +109,7 @@ export function titlesFor(arcs: readonly Arc[], textScale: number): Title[] {
     arc.lane === MAX_LANES &&
     arcs.some((other, above) => above > index && other.lane === MAX_LANES && overlaps(other, arc));
   return arcs.flatMap((arc, index) =>
-    isCovered(arc, index) ? [] : (titleOf(arc, fontSizes) ?? []),
+    isCovered(arc, index) ? [] : (titleOf(arc, fontSizes) ?? titleOf(arc, LAST_RESORT_SIZES) ?? []),
   );
 }
 

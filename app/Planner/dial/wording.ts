@@ -3,6 +3,7 @@ import {
   formatDuration,
   formatRange,
   formatShortDate,
+  formatShortWeekday,
   formatSpokenRange,
 } from '../format';
 import type { Occurrence } from '../plan';
@@ -33,12 +34,12 @@ export function describeChange(before: Span, after: Span): string | null {
   return `${formatDuration(Math.abs(later))} ${later > 0 ? 'later' : 'earlier'}`;
 }
 
-/** The duration, and where the span leaves the day in view: "4h · ends next day". */
+/** The duration, and where the span leaves the day in view: "4h · ends Thu". */
 export function describeLength(span: Span, day: number): string {
   const duration = formatDuration(durationOf(span));
   const [firstDay, lastDay] = [dayOf(span.startMinute), dayOf(span.endMinute - 1)];
-  if (firstDay === day) return lastDay === day ? duration : `${duration} · ends next day`;
-  return `${duration} · ${lastDay === firstDay ? 'on' : 'from'} ${formatShortDate(firstDay, firstDay)}`;
+  if (firstDay !== day) return `${duration} · starts ${formatShortWeekday(firstDay)}`;
+  return lastDay === day ? duration : `${duration} · ends ${formatShortWeekday(lastDay)}`;
 }
 
 export function describeClashes(others: readonly Occurrence[]): string | null {

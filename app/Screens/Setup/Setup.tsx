@@ -51,5 +51,5 @@ export function Setup({ navigation }: StackScreenProps<'Setup'>): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  welcome: { gap: SPACE.sm, paddingTop: SPACE.xxl, paddingBottom: SPACE.sm },
+  welcome: { gap: SPACE.sm, paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
 });

@@ -2,8 +2,9 @@ import { DateTimeButton } from '@Components/DateTimeButton';
 import { Icon } from '@Components/Icon';
 import { IconButton } from '@Components/IconButton';
 import { Text } from '@Components/Text';
-import { SIZE, SPACE } from '@Constants/Theme';
+import { SIZE, SPACE, TYPE } from '@Constants/Theme';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
+import { widthInEms } from '@Planner/dial/textWidth';
 import {
   dateFormatter,
   formatCount,
@@ -17,9 +18,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const formatHeaderDate = dateFormatter('ddd, D MMMM');
-/** About what one character of the date takes, in dp. */
-const CHARACTER_WIDTH = 12;
-const ARROWS_WIDTH = 140;
+/** What the margins, the caret and the arrows take, and what the toggle does. */
+const ARROWS_WIDTH = 130;
 const TOGGLE_WIDTH = 92;
 
 function relativeDay(day: number, today: number): string {
@@ -32,8 +32,8 @@ export function DateHeader({ day, toggle }: { day: number; toggle: ReactNode }):
   const today = useToday();
   const room = useColumnWidth() - ARROWS_WIDTH - (toggle ? TOGGLE_WIDTH : 0);
   const full = formatHeaderDate(day, today);
-  const date = full.length * CHARACTER_WIDTH <= room ? full : formatShortDate(day, today);
-  const fits = date.length * CHARACTER_WIDTH <= room;
+  const fits = (text: string): boolean => widthInEms(text) * TYPE.title.fontSize <= room;
+  const date = fits(full) ? full : formatShortDate(day, today);
 
   return (
     <View style={styles.header}>
@@ -49,15 +49,21 @@ export function DateHeader({ day, toggle }: { day: number; toggle: ReactNode }):
           {relativeDay(day, today)}
         </Text>
         <View style={styles.row}>
-          <Text testID="selected-date" variant={fits ? 'title' : 'strong'} style={styles.words}>
+          <Text
+            testID="selected-date"
+            variant={fits(date) ? 'title' : 'strong'}
+            style={styles.words}
+          >
             {date}
           </Text>
           <Icon name="caret-down" size={SIZE.smallIcon} />
         </View>
       </DateTimeButton>
-      {toggle}
-      <IconButton icon="chevron-back" label="Previous day" onPress={() => showDay(day - 1)} />
-      <IconButton icon="chevron-forward" label="Next day" onPress={() => showDay(day + 1)} />
+      <View style={styles.controls}>
+        {toggle}
+        <IconButton icon="chevron-back" label="Previous day" onPress={() => showDay(day - 1)} />
+        <IconButton icon="chevron-forward" label="Next day" onPress={() => showDay(day + 1)} />
+      </View>
     </View>
   );
 }
@@ -65,11 +71,14 @@ export function DateHeader({ day, toggle }: { day: number; toggle: ReactNode }):
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     paddingHorizontal: SIZE.gutter,
     paddingTop: SPACE.sm,
   },
-  date: { flex: 1, minHeight: SIZE.touch + SPACE.xs },
+  // With large text the controls wrap to a line of their own.
+  controls: { flexDirection: 'row', marginLeft: 'auto' },
+  date: { maxWidth: '100%', minHeight: SIZE.touch + SPACE.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
   words: { flexShrink: 1 },
 });

@@ -66,7 +66,7 @@ const useStyles = themedStyles((theme) => ({
     bottom: SPACE.xxs,
     backgroundColor: theme.card,
   },
-  half: { alignItems: 'center' },
+  half: { alignItems: 'center', paddingHorizontal: SPACE.sm },
   thumb: { ...pill, left: 3, right: 3, top: 5, bottom: 5, backgroundColor: theme.accent },
   hint: { ...pill, bottom: 6, width: DOT, height: DOT, backgroundColor: theme.accentText },
 }));

@@ -3,7 +3,7 @@ import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { plannedMinutes } from '@Planner/busyTime';
-import { formatDuration, formatLongDate, formatWeekday } from '@Planner/format';
+import { formatDuration, formatLongDate, formatShortWeekday } from '@Planner/format';
 import { toMonthDate } from '@Planner/months';
 import { occurrencesBetween } from '@Planner/occurrences';
 import { MINUTES_PER_HOUR, toDayId, weekdayOf } from '@Planner/time';
@@ -67,7 +67,7 @@ const DayCell = memo(function DayCell({ day, today, load, isSelected }: CellProp
         tone={isSelected ? 'text' : 'muted'}
         maxFontSizeMultiplier={MAX_DIAL_TEXT_SCALE}
       >
-        {formatWeekday(day).slice(0, 3)}
+        {formatShortWeekday(day)}
       </Text>
       <View style={[styles.disc, day === today && styles.today, isSelected && styles.selected]}>
         <Text

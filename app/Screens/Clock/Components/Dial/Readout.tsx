@@ -1,14 +1,15 @@
 import { Text, type Tone } from '@Components/Text';
 import { clashes } from '@Planner/busyTime';
-import type { Arc } from '@Planner/dial/arcs';
 import { widthInEms } from '@Planner/dial/textWidth';
 import { describeChange, describeClashes, describeLength } from '@Planner/dial/wording';
 import { formatRange } from '@Planner/format';
 import { occurrenceKey, occurrencesBetween } from '@Planner/occurrences';
-import { clamp, dayOf, type Span, toDayId } from '@Planner/time';
+import { clamp, dayOf, toDayId } from '@Planner/time';
 import { usePlan } from '@Store/planStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode, useMemo } from 'react';
+
+import type { DragPreview } from '../../hooks/dragStore';
 
 const LEAST_FONT_SIZE = 10;
 const LINE_HEIGHT = 1.3;
@@ -51,16 +52,11 @@ const Line = memo(function Line({ name, scale, text }: LineProps): ReactNode {
   );
 });
 
-interface Props {
-  scale: number;
-  day: number;
-  arc: Arc | null;
-  span: Span;
-  isParked?: boolean;
-}
+type Props = Pick<DragPreview, 'arc' | 'span'> &
+  Partial<DragPreview> & { scale: number; day: number };
 
 /** The arc in hand: its times, its length, what has changed, and what it would clash with. */
-export function Readout({ scale, day, arc, span, isParked }: Props): ReactNode {
+export function Readout({ scale, day, arc, span, grip, isParked }: Props): ReactNode {
   const plan = usePlan();
   const format = useClockFormat();
   const firstDay = dayOf(span.startMinute);
@@ -72,13 +68,16 @@ export function Readout({ scale, day, arc, span, isParked }: Props): ReactNode {
     (other) => clashes(other, span) && occurrenceKey(other) !== arc?.key,
   );
   const change = isParked ? 'Release to cancel' : arc && describeChange(arc.occurrence, span);
+  const clash = describeClashes(others);
+  // During a drag the lines hold their places, so that the times do not jump about.
+  const keepsRoom = grip !== undefined;
   return (
     <>
       <Line name="title" scale={scale} text={arc?.occurrence.title ?? 'New event'} />
       <Line name="times" scale={scale} text={formatRange(span, format)} />
       <Line name="length" scale={scale} text={describeLength(span, day)} />
-      <Line name="change" scale={scale} text={change} />
-      <Line name="clash" scale={scale} text={describeClashes(others)} />
+      {(change ?? keepsRoom) && <Line name="change" scale={scale} text={change} />}
+      {(clash ?? keepsRoom) && <Line name="clash" scale={scale} text={clash} />}
     </>
   );
 }
