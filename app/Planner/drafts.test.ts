@@ -1,6 +1,13 @@
 import { aContext, anEvent, aPlan, repeat } from '../../test/plans';
 import { EVENT_COLORS, STARTING_CATEGORIES } from './categories';
-import { changesBetween, draftOf, duplicateOf, editorProblems, withCategory } from './drafts';
+import {
+  blankDraft,
+  changesBetween,
+  draftOf,
+  duplicateOf,
+  editorProblems,
+  withCategory,
+} from './drafts';
 import { editOccurrence } from './edits';
 import { findOccurrence } from './occurrences';
 
@@ -8,6 +15,18 @@ const START = '2027-01-04T09:00';
 const series = (recurrence) => aPlan([anEvent('Class', START, '10:00', { recurrence })]);
 const on = (date) => ({ eventId: 'Class', originalStart: `${date}T09:00` });
 const timesOn = (date) => ({ startAt: `${date}T09:00`, endAt: `${date}T10:00` });
+
+test('a new event starts in the category of the last one added by hand, or else in the first', () => {
+  const startsIn = (...events) =>
+    blankDraft(aPlan(events), { startMinute: 0, endMinute: 30 }, null);
+  const added = anEvent('Run', START, '10:00', { categoryId: 'health', color: '#123456' });
+  const imported = anEvent('Talk', START, '10:00', { categoryId: null, icsUid: 'talk' });
+  expect(startsIn()).toMatchObject({ categoryId: 'work', color: EVENT_COLORS.Indigo });
+  expect(startsIn(added, imported)).toMatchObject({
+    categoryId: 'health',
+    color: EVENT_COLORS.Green,
+  });
+});
 
 describe('a duplicate', () => {
   test('of the third of five has the three that remain, and nothing that names the original', () => {

@@ -1,4 +1,4 @@
-import { categoryOf, isSameColor, UNCATEGORISED } from './categories';
+import { categoryOf, isSameColor } from './categories';
 import { differences } from './exceptions';
 import {
   type Category,
@@ -21,16 +21,14 @@ export interface EditTarget {
   seriesStartAt: WallClock;
 }
 
-export const blankDraft = (span: Span, reminder: Reminder | null): EventDraft => ({
-  title: '',
-  ...toTimes(span),
-  categoryId: null,
-  color: UNCATEGORISED.color,
-  location: '',
-  notes: '',
-  recurrence: null,
-  reminder,
-});
+/** A new event starts in the category of the last one that the user added, or else in the first. */
+export function blankDraft(plan: Plan, span: Span, reminder: Reminder | null): EventDraft {
+  const lastAdded = plan.events.findLast(({ icsUid }) => icsUid === null);
+  const likelyId = lastAdded ? lastAdded.categoryId : (plan.categories[0]?.id ?? null);
+  const { id: categoryId, color } = categoryOf(plan.categories, likelyId);
+  const texts = { title: '', location: '', notes: '' };
+  return { ...texts, ...toTimes(span), categoryId, color, recurrence: null, reminder };
+}
 
 export const draftOf = (occurrence: Occurrence): EventDraft => draftSchema.parse(occurrence);
 

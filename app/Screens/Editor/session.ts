@@ -17,11 +17,11 @@ export interface EditorSession {
 /** Null if the occurrence to edit or copy is gone. */
 export function startSession(params: EditorParams): EditorSession | null {
   const { mode } = params;
+  const { plan } = usePlanStore.getState();
   if (mode === 'new') {
-    const initial = blankDraft(params.span, useSettings.getState().defaultReminder);
+    const initial = blankDraft(plan, params.span, useSettings.getState().defaultReminder);
     return { mode, initial, target: null };
   }
-  const { plan } = usePlanStore.getState();
   if (!findOccurrence(plan, params.occurrence)) return null;
   if (mode === 'duplicate') {
     return { mode, initial: duplicateOf(plan, params.occurrence), target: null };
