@@ -1,0 +1,49 @@
+const { authApi, UnauthorisedError } = jest.requireActual('./authApi');
+
+const ADA = { email: 'ada@example.com', password: 'correct horse' };
+const UNREACHABLE = new Error("Couldn't reach the sign-in service");
+const never = () => new Promise(() => undefined);
+
+const answerWith = (status, text) =>
+  fetch.mockResolvedValue({ status, json: async () => JSON.parse(text) });
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  global.fetch = jest.fn();
+});
+
+test.each([400, 401, 409, 429])("a %i gives the service's own message", async (status) => {
+  answerWith(status, '{"message":"Its own words."}');
+  const error = await authApi.register(ADA).catch((thrown) => thrown);
+
+  expect(error.message).toBe('Its own words.');
+  expect(error instanceof UnauthorisedError).toBe(status === 401);
+});
+
+test.each([
+  [500, '{"message":"A stack trace"}'],
+  [404, '{"message":"There is no such call."}'],
+  [401, '<html>Proxy login</html>'],
+  [401, '{}'],
+  [200, '<html>Join our Wi-Fi</html>'],
+  [200, '{"ok":true}'],
+])('a %i with %s neither signs in nor counts as a deletion', async (status, text) => {
+  answerWith(status, text);
+  await expect(authApi.login(ADA)).rejects.toEqual(UNREACHABLE);
+  await expect(authApi.deleteAccount('token')).rejects.toEqual(UNREACHABLE);
+});
+
+test.each([
+  ['no answer', never],
+  ['a body that never ends, even when aborted', async () => ({ status: 200, json: never })],
+])('it gives up after ten seconds on %s', async (_, respond) => {
+  fetch.mockImplementation(respond);
+  const onFailure = jest.fn();
+  authApi.login(ADA).catch(onFailure);
+
+  await jest.advanceTimersByTimeAsync(9_999);
+  expect(onFailure).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(onFailure).toHaveBeenCalledWith(UNREACHABLE);
+  expect(fetch.mock.calls[0][1].signal.aborted).toBe(true);
+});
