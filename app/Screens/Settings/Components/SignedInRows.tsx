@@ -16,8 +16,7 @@ async function signOutAndSaySo(): Promise<void> {
   showNotice('Signed out. Your plan is still on this device.');
 }
 
-export function SignedInRows(account: Props): ReactNode {
-  const { userId, email } = account;
+export function SignedInRows({ userId, email }: Props): ReactNode {
   const navigation = useNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
 
@@ -31,7 +30,7 @@ export function SignedInRows(account: Props): ReactNode {
     setIsDeleting(true);
     try {
       if ((await deleteAccount(userId)) === 'deleted') await offerWipeAfterDeletion();
-      else navigation.navigate('Account', { deleting: account });
+      else navigation.navigate('Account', { deleting: { email } });
     } catch (error) {
       showFailure(error);
     }
