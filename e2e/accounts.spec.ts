@@ -101,6 +101,8 @@ test('deleting the account can wipe the device too', async ({ page, service }) =
 
   await expect(page.getByTestId('setup-screen')).toBeVisible();
   expect(service.storedBytes().includes(ADA.email)).toBe(false);
+  // Long enough for the reminders to have followed the plan.
+  await page.clock.runFor(2000);
   expect(await browserStorage(page)).toEqual({ lasting: '{"seeded":"yes"}', thisTab: '' });
 });
 

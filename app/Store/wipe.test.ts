@@ -2,10 +2,14 @@ import { STARTING_CATEGORIES } from '@Planner/categories';
 import { authApi } from '@Services/authApi';
 import { storage } from '@Services/storage';
 import { answer } from '@test/answer';
+import { armedReminders, launchBackground, synced } from '@test/background';
+import { phone } from '@test/phone';
 import { anEvent, aPlan } from '@test/plans';
+import { remind } from '@test/reminders';
 import { press, renderApp, storedPlan } from '@test/renderApp';
 import { act, screen } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import { signIn } from './accountActions';
@@ -15,7 +19,7 @@ import { usePlanStore } from './planStore';
 import { setAside } from './setAside';
 import { showDay, useView } from './viewStore';
 
-const plan = aPlan([anEvent('Dentist', '2027-01-06T15:00', '16:00')]);
+const plan = aPlan([anEvent('Dentist', '2027-01-06T15:00', '16:00', remind(10))]);
 
 async function answerWipe(choice) {
   await press('Settings', 'tab');
@@ -51,6 +55,21 @@ test('a wipe leaves nothing behind, and returns to first run', async () => {
   expect(useAccount.getState().isGuest).toBe(true);
   expect(keychain.size).toBe(0);
   expect(authApi.logout).toHaveBeenCalledWith('token-1');
+});
+
+test('a wipe cancels the reminders and empties the widget', async () => {
+  const hasWidget = Platform.OS === 'android';
+  await renderApp({ plan });
+  await launchBackground();
+  expect(armedReminders()).toHaveLength(1);
+  expect(phone.widgetLines()?.[0]).toBe(hasWidget ? 'Dentist' : undefined);
+
+  await answerWipe('Wipe local data');
+  await synced();
+  expect(armedReminders()).toEqual([]);
+  expect(phone.widgetLines()?.[0]).toBe(hasWidget ? 'Nothing next' : undefined);
+  const stored = storage.getAllKeys().map((key) => storage.getString(key));
+  expect(stored.join()).not.toContain('Dentist');
 });
 
 test('backing out of a wipe keeps the plan', async () => {
