@@ -1,8 +1,7 @@
 import fc from 'fast-check';
 
-/** Checks a property with a fixed seed, so that a failure repeats. `SEED` tries other inputs. */
+/** Fixed, so that a failure repeats. Set it in the environment to try other inputs. */
+export const SEED = Number(process.env.SEED ?? 2027);
+
 export const holdsFor = (arbitraries, check, numRuns = 300) =>
-  fc.assert(fc.property(...arbitraries, check), {
-    seed: Number(process.env.SEED ?? 2027),
-    numRuns,
-  });
+  fc.assert(fc.property(...arbitraries, check), { seed: SEED, numRuns });

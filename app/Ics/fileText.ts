@@ -1,4 +1,4 @@
-export const MAX_FILE_BYTES = 5 * 1024 * 1024;
+const MAX_FILE_BYTES = 5 * 1024 * 1024;
 
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
@@ -28,12 +28,13 @@ function joinSplitCharacters(bytes: Uint8Array): Uint8Array {
   return joined.subarray(0, length + bytes.length - from);
 }
 
+export const NOT_UTF8 = 'This file is not UTF-8 text. Choose an .ics file that is saved as UTF-8.';
+
 export function decodeCalendar(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(joinSplitCharacters(bytes));
   } catch (cause) {
-    throw new Error('This file is not UTF-8 text. Choose an .ics file that is saved as UTF-8.', {
-      cause,
-    });
+    // Google Calendar's export is a zip, so say that the calendar may be inside.
+    throw new Error(`${NOT_UTF8} If it is a zip, unpack it first.`, { cause });
   }
 }

@@ -34,7 +34,7 @@ export function locate(plan: Plan, ref: OccurrenceRef): Located {
   return { series: { event, exceptions }, occurrence, slot: slotOf(occurrence) };
 }
 
-function hasOccurrences({ event, exceptions }: Series): boolean {
+export function hasOccurrences({ event, exceptions }: Series): boolean {
   const deleted = new Set(exceptions.filter(({ kind }) => kind === 'deleted').map(slotOf));
   let slot = nextSlot(event, toDay(event.startAt));
   while (slot !== null && deleted.has(slot)) slot = nextSlot(event, slot + 1);

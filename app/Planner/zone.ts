@@ -2,8 +2,18 @@ import moment from 'moment-timezone';
 
 import { MS_PER_MINUTE } from './time';
 
+const zones = new Map<string, moment.MomentZone | null>();
+
+// moment normalises the name on each call, which is most of the cost of a conversion.
+function lookUp(timeZone: string): moment.MomentZone | null {
+  if (!zones.has(timeZone)) zones.set(timeZone, moment.tz.zone(timeZone));
+  return zones.get(timeZone) ?? null;
+}
+
+export const isKnownZone = (timeZone: string): boolean => lookUp(timeZone) !== null;
+
 function zoneNamed(timeZone: string): moment.MomentZone {
-  const zone = moment.tz.zone(timeZone);
+  const zone = lookUp(timeZone);
   if (!zone) throw new Error(`The time zone "${timeZone}" is not known.`);
   return zone;
 }

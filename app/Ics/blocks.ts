@@ -1,0 +1,63 @@
+import { checkFileSize, NOT_UTF8 } from './fileText';
+import { OWN_PROPERTY } from './ownProperties';
+
+/** A file's parts, each to be parsed alone so that one broken event cannot spoil the others. */
+export interface Blocks {
+  events: string[];
+  zones: string[];
+  /** The line that lists the categories, in a file that this app wrote. */
+  categoriesLine: string | undefined;
+}
+
+// Anchored on \n, since ^ and $ also match at U+2028, which may be in someone's text.
+const BOUNDARY = /\n(BEGIN|END):(VEVENT|VTIMEZONE|VCALENDAR)(?=\n)/g;
+const CASELESS_VALUE =
+  /\n((?:BEGIN|END|DTSTART|DTEND|DURATION|EXDATE|RDATE|RRULE|RECURRENCE-ID|STATUS|TRIGGER|ACTION)(?:;[^\n]*)?:)([^\n:]*)(?=\n)/gi;
+
+/** One property a line, with the forgivable slips of real exporters and editors put right. */
+const tidied = (text: string): string =>
+  `\n${text.trim()}\n`
+    .replace(/[\r\n]+\ufeff?/g, '\n')
+    .replace(/\n[ \t]/g, '')
+    .replace(CASELESS_VALUE, (_line, head: string, value: string) => {
+      const name = head.includes(';') ? head : head.toUpperCase();
+      return `\n${name}${value.replace(/\s/g, '').toUpperCase()}`;
+    });
+
+function refuseUnreadable(text: string): void {
+  if (!text.includes('\nBEGIN:VCALENDAR\n')) {
+    throw new Error(
+      text.includes('\0') ? NOT_UTF8 : 'This is not a calendar. Choose an .ics file.',
+    );
+  }
+  if (text.lastIndexOf('\nEND:VCALENDAR\n') < text.lastIndexOf('\nBEGIN:V')) {
+    throw new Error('This file is cut short. Export or download it again.');
+  }
+  if (/\nVERSION:1\.0\s*\n/i.test(text)) {
+    throw new Error('This is an old vCalendar (.vcs) file. Export it as iCalendar (.ics) instead.');
+  }
+}
+
+/** Throws, in the user's words, for a file that cannot be imported at all. */
+export function splitIntoBlocks(fileText: string): Blocks {
+  checkFileSize(fileText.length);
+  checkFileSize(new TextEncoder().encode(fileText).length);
+  const text = tidied(fileText);
+  refuseUnreadable(text);
+
+  const found = { VEVENT: [] as string[], VTIMEZONE: [] as string[] };
+  let open: { list: string[]; at: number } | null = null;
+  for (const { 0: line, 1: edge, 2: name, index } of text.matchAll(BOUNDARY)) {
+    // A part whose END is missing runs to the next boundary, and fails to parse on its own.
+    const isOwnEnd = edge === 'END' && name !== 'VCALENDAR';
+    open?.list.push(text.slice(open.at, isOwnEnd ? index + line.length : index));
+    const opens = edge === 'BEGIN' && (name === 'VEVENT' || name === 'VTIMEZONE');
+    open = opens ? { list: found[name], at: index + 1 } : null;
+  }
+  if (found.VEVENT.length === 0) throw new Error('This calendar has no events in it.');
+
+  const categoriesLine = new RegExp(`\n(${OWN_PROPERTY.categories}[;:][^\n]*)`, 'i').exec(
+    text,
+  )?.[1];
+  return { events: found.VEVENT, zones: found.VTIMEZONE, categoriesLine };
+}
