@@ -1,7 +1,3 @@
-import { DateTimeButton } from '@Components/DateTimeButton';
-import { Field } from '@Components/Field';
-import { Icon } from '@Components/Icon';
-import { Text } from '@Components/Text';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { formatLongDate, formatTime } from '@Planner/format';
@@ -9,6 +5,11 @@ import { useToday } from '@Store/clockStore';
 import { useClockFormat } from '@Store/settingsStore';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { DateTimeButton } from './DateTimeButton';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 interface Props {
   label: string;

@@ -1,5 +1,6 @@
 import { type Choice, ChoiceChips } from '@Components/ChoiceChips';
 import { Field } from '@Components/Field';
+import { PickerField } from '@Components/PickerField';
 import { TextField } from '@Components/TextField';
 import { SPACE } from '@Constants/Theme';
 import { type EditTarget, withEnding } from '@Planner/drafts';
@@ -8,7 +9,6 @@ import { toDay, toDayId } from '@Planner/time';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PickerField } from './PickerField';
 import { RepeatSummary } from './RepeatSummary';
 
 const REPEATS: Choice<Frequency | null>[] = [

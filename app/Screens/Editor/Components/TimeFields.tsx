@@ -1,4 +1,5 @@
 import { Banner } from '@Components/Banner';
+import { PickerField } from '@Components/PickerField';
 import { Text } from '@Components/Text';
 import { SPACE } from '@Constants/Theme';
 import {
@@ -17,7 +18,6 @@ import { useClock } from '@Store/clockStore';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PickerField } from './PickerField';
 import { SwitchRow } from './SwitchRow';
 
 interface Props {

@@ -1,0 +1,20 @@
+import { type DateRange, exportCalendar } from '@Ics/exportCalendar';
+import { occurrencesBetween } from '@Planner/occurrences';
+import { shareTextFile } from '@Services/calendarFiles';
+import { deviceContext } from '@Services/deviceContext';
+import { showFailure, showNotice } from '@Services/messages';
+import { usePlanStore } from '@Store/planStore';
+
+/** Says nothing of success, since a cancelled share looks the same. */
+export function shareCalendar(range?: DateRange): void {
+  const { plan } = usePlanStore.getState();
+  const events = range ? occurrencesBetween(plan, range.from, range.to) : plan.events;
+  if (events.length === 0) return showNotice('There are no events to export.');
+
+  const context = deviceContext();
+  shareTextFile({
+    name: `planner-${context.now.slice(0, 10)}.ics`,
+    mimeType: 'text/calendar',
+    text: exportCalendar(plan, context, range),
+  }).catch(showFailure);
+}
