@@ -14,10 +14,15 @@ const BOUNDARY = /\n(BEGIN|END):(VEVENT|VTIMEZONE|VCALENDAR)(?=\n)/g;
 const CASELESS_VALUE =
   /\n((?:BEGIN|END|DTSTART|DTEND|DURATION|EXDATE|RDATE|RRULE|RECURRENCE-ID|STATUS|TRIGGER|ACTION)(?:;[^\n]*)?:)([^\n:]*)(?=\n)/gi;
 
+/** A file whose first line ends in spaces has them on every line, folded ones included. */
+function withoutPadding(lines: string): string {
+  const padding = /^\n[^\n]{0,80}?([ \t]{1,80})\n/.exec(lines)?.[1];
+  return padding ? lines.replaceAll(`${padding}\n`, '\n') : lines;
+}
+
 /** One property a line, with the forgivable slips of real exporters and editors put right. */
 const tidied = (text: string): string =>
-  `\n${text.trim()}\n`
-    .replace(/[\r\n]+\ufeff?/g, '\n')
+  withoutPadding(`\n${text.trim()}\n`.replace(/[\r\n]+\ufeff?/g, '\n'))
     .replace(/\n[ \t]/g, '')
     .replace(CASELESS_VALUE, (_line, head: string, value: string) => {
       const name = head.includes(';') ? head : head.toUpperCase();
@@ -25,6 +30,7 @@ const tidied = (text: string): string =>
     });
 
 function refuseUnreadable(text: string): void {
+  if (text.trim() === '') throw new Error('This file is empty, so it is not a calendar.');
   if (!text.includes('\nBEGIN:VCALENDAR\n')) {
     throw new Error(
       text.includes('\0') ? NOT_UTF8 : 'This is not a calendar. Choose an .ics file.',

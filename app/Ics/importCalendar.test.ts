@@ -252,6 +252,10 @@ describe('files as people save them', () => {
       (text) => text.replace(/^(BEGIN:.*|END:.*|[A-Z]+:)/gm, (name) => name.toLowerCase()),
     ],
     ['folded lines', (text) => text.replace(/^(.{9})(.+)/gm, '$1\r\n\t$2')],
+    [
+      'trailing spaces on folded lines',
+      (text) => text.replace(/^(SUMMARY|DTSTART):/gm, '$1\r\n :').replaceAll('\r\n', ' \r\n'),
+    ],
     ['two calendars in one', (text) => `${vcalendar()}\ufeff${text}`],
   ])('%s reads like a clean file', async (_name, saved) => {
     const { plan, skipped } = await importCalendar(saved(clean), aPlan(), aContext());
