@@ -33,9 +33,11 @@ function reminderOf(alarm: Component): Reminder | undefined {
 }
 
 function colorOf(event: Component): string | undefined {
-  const own = colorSchema.safeParse(textOf(event, OWN_PROPERTY.color)).data;
+  const written = textOf(event, OWN_PROPERTY.color);
+  const own = written && colorSchema.safeParse(written).data;
   const named = textOf(event, 'color');
-  if (own || !named || !colord(named).isValid()) return own;
+  if (own) return own;
+  if (!named || !colord(named).isValid()) return undefined;
   return colord(named).alpha(1).toHex().toUpperCase();
 }
 

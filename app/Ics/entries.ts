@@ -60,7 +60,6 @@ function entryOf(event: Component, findZone: ZoneFinder, device: Zone): Entry {
   if (isCancelled && replaced) event[1].push(['dtstart', replaced[1], replaced[2], replaced[3]]);
   const timing = readTiming(event, findZone, device);
   return {
-    ...readDetails(event),
     uid: textOf(event, 'uid')?.trim() ?? '',
     fileTitle: textOf(event, 'summary')?.trim() || UNTITLED,
     sequence: Number(propertyNamed(event, 'sequence')?.[3]) || 0,
@@ -72,6 +71,7 @@ function entryOf(event: Component, findZone: ZoneFinder, device: Zone): Entry {
     replaces: stamps('recurrence-id')[0],
     reachesLaterOnes: replaced?.[1].range !== undefined,
     otherParts: readOwn(otherPartsSchema, textOf(event, OWN_PROPERTY.otherParts)) ?? [],
+    ...readDetails(event),
   };
 }
 

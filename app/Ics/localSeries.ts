@@ -85,7 +85,7 @@ export function toLocalSeries(
   const truths = [...daysToCheck(toWallClock(start.minute), recurrence, today)].map((day) => {
     const midnight = day * MINUTES_PER_DAY;
     const span = localSpan(timing, device, midnight + minuteOfDay(start.minute));
-    return { day, ...shiftSpan(span, -midnight) };
+    return { day, startMinute: span.startMinute - midnight, endMinute: span.endMinute - midnight };
   });
   const usual =
     commonest(truths) ?? shiftSpan(localSpan(timing, device), -firstDay * MINUTES_PER_DAY);

@@ -1,7 +1,8 @@
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 
-import { MS_PER_MINUTE } from '../Planner/time';
+import { realMinuteOf } from '../Planner/realTime';
+import { dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE } from '../Planner/time';
 import { instantOf, isKnownZone, wallMinuteAt } from '../Planner/zone';
 import { type Component, parseComponent, propertiesNamed, textOf } from './jcal';
 import { orUndefined } from './orUndefined';
@@ -12,11 +13,45 @@ export interface Zone {
   wallMinuteAt: (instantMs: number) => number;
 }
 
-export const ianaZone = (name: string): Zone => ({
-  name,
-  instantOf: (minute) => instantOf(minute, name),
-  wallMinuteAt: (instantMs) => wallMinuteAt(instantMs, name),
-});
+/** Looks an offset up once for each day, except on the days that the clocks change. */
+function byDay(offsetAt: (minute: number) => number): (minute: number) => number {
+  const offsets = new Map<number, number | null>();
+  return (minute) => {
+    const day = dayOf(minute);
+    let offset = offsets.get(day);
+    if (offset === undefined) {
+      const { startMinute, endMinute } = daySpan(day);
+      offset = offsetAt(startMinute);
+      if (offset !== offsetAt(endMinute)) offset = null;
+      offsets.set(day, offset);
+    }
+    return offset ?? offsetAt(minute);
+  };
+}
+
+/** A zone from its offset in minutes at a wall-clock minute, and at a minute of UTC. */
+function zoneOf(
+  name: string,
+  atWall: (minute: number) => number,
+  atUtc: (minute: number) => number,
+): Zone {
+  const [wallOffset, utcOffset] = [byDay(atWall), byDay(atUtc)];
+  return {
+    name,
+    instantOf: (minute) => (minute - wallOffset(minute)) * MS_PER_MINUTE,
+    wallMinuteAt: (instantMs) => {
+      const minute = realMinuteOf(instantMs);
+      return minute + utcOffset(minute);
+    },
+  };
+}
+
+export const ianaZone = (name: string): Zone =>
+  zoneOf(
+    name,
+    (minute) => minute - realMinuteOf(instantOf(minute, name)),
+    (minute) => wallMinuteAt(minute * MS_PER_MINUTE, name) - minute,
+  );
 
 export const UTC = ianaZone('UTC');
 
@@ -29,17 +64,17 @@ function definedZone(name: string, definition: Component): Zone | undefined {
   if (definition[2].length === 0 || !isYearly) return undefined;
 
   const zone = new ICAL.Timezone(new ICAL.Component(definition));
-  const offsetMs = (wallMs: number): number => {
-    const date = new Date(wallMs);
+  const atWall = (minute: number): number => {
+    const date = new Date(minute * MS_PER_MINUTE);
     date.setUTCFullYear(Math.min(date.getUTCFullYear(), LAST_YEAR_WORKED_OUT));
-    return zone.utcOffset(ICAL.Time.fromJSDate(date, true)) * 1000;
+    return Math.round(zone.utcOffset(ICAL.Time.fromJSDate(date, true)) / 60);
   };
-  return {
-    name,
-    instantOf: (minute) => minute * MS_PER_MINUTE - offsetMs(minute * MS_PER_MINUTE),
-    wallMinuteAt: (instantMs) =>
-      Math.floor((instantMs + offsetMs(instantMs + offsetMs(instantMs))) / MS_PER_MINUTE),
+  // ical.js is asked by the wall clock, so try the offset from before any change, then from after.
+  const atUtc = (minute: number): number => {
+    const earlier = atWall(minute - MINUTES_PER_DAY);
+    return atWall(minute + earlier) === earlier ? earlier : atWall(minute + MINUTES_PER_DAY);
   };
+  return zoneOf(name, atWall, atUtc);
 }
 
 export type ZoneFinder = (tzid: string) => Zone;
