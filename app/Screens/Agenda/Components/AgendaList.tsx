@@ -4,7 +4,7 @@ import { useUpcoming } from '@Components/Upcoming/useUpcoming';
 import { SPACE } from '@Constants/Theme';
 import { useDayList } from '@Hooks/useDayList';
 import { useStoreWhile } from '@Hooks/useStoreWhile';
-import { type AgendaRow, rowIndexAt } from '@Planner/agenda';
+import { type AgendaRow, continuationOn, rowIndexAt } from '@Planner/agenda';
 import { formatLongDate } from '@Planner/format';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useClock } from '@Store/clockStore';
@@ -23,6 +23,12 @@ import { PinnedCards } from './PinnedCards';
 const PINNED = { kind: 'pinned', key: 'pinned' } as const;
 
 type Row = AgendaRow | typeof PINNED;
+
+/** Rows of one shape have the same parts and height, so the list reuses and places them in one pass. */
+function shapeOf(row: Row): string {
+  if (row.kind !== 'event') return row.kind;
+  return continuationOn(row.occurrence, row.day) ? 'overnight' : 'event';
+}
 
 interface Props {
   from: number;
@@ -67,6 +73,8 @@ export function AgendaList({ from, openAt, isLive }: Props): ReactNode {
         testID="agenda-list"
         {...useDayList(rows)}
         renderItem={renderRow}
+        getItemType={shapeOf}
+        drawDistance={250}
         onChangeStickyIndex={followScroll}
         initialScrollIndex={firstIndex}
         initialScrollIndexParams={{ viewOffset: -DAY_HEADER_HEIGHT * fontScale }}

@@ -5,11 +5,10 @@ import type { UpcomingState } from '@Components/Upcoming/useUpcoming';
 import { useDayList } from '@Hooks/useDayList';
 import type { Occurrence } from '@Planner/plan';
 import type { UpcomingRow } from '@Planner/upcomingRows';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
-
-import { useReordering } from '../hooks/useReordering';
-import { IsReordering, MovingCell } from './MovingCell';
+import type { ListRenderItemInfo } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { ROW_MOVES } from '@Components/Upcoming/motion';
+import { type ReactNode, useCallback, useState } from 'react';
 
 interface Props {
   upcoming: UpcomingState;
@@ -17,9 +16,7 @@ interface Props {
 }
 
 export function WholeList({ upcoming, rows }: Props): ReactNode {
-  const list = useRef<FlashListRef<UpcomingRow>>(null);
   const [menuFor, setMenuFor] = useState<Occurrence | null>(null);
-  const isReordering = useReordering(list);
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<UpcomingRow>) => (
       <UpcomingRowView row={item} upcoming={upcoming} isWholeList onMenu={setMenuFor} />
@@ -27,13 +24,15 @@ export function WholeList({ upcoming, rows }: Props): ReactNode {
     [upcoming],
   );
   return (
-    <IsReordering value={isReordering}>
-      <FlashList
-        ref={list}
+    <>
+      <Animated.FlatList
         testID="upcoming"
         renderItem={renderRow}
         {...useDayList(rows)}
-        CellRendererComponent={MovingCell}
+        itemLayoutAnimation={ROW_MOVES}
+        initialNumToRender={8}
+        maxToRenderPerBatch={4}
+        windowSize={3}
         ListFooterComponent={
           upcoming.occurrences.length === 0 ? (
             <NothingUpcoming today={upcoming.today} furtherOff={upcoming.furtherOff} />
@@ -41,6 +40,6 @@ export function WholeList({ upcoming, rows }: Props): ReactNode {
         }
       />
       {menuFor && <ActionSheet occurrence={menuFor} onClose={() => setMenuFor(null)} />}
-    </IsReordering>
+    </>
   );
 }
