@@ -1,29 +1,29 @@
-import type { FlashListProps } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
+import type { ViewStyle } from 'react-native';
 
 import { useTabBarClearance } from './useTabBarClearance';
 
-interface Row {
+interface KeyedRow {
   kind: string;
   key: string;
 }
 
-const keyExtractor = (row: Row): string => row.key;
-const getItemType = (row: Row): string => row.kind;
-const stickyHeaderConfig = { useNativeDriver: Platform.OS !== 'web' };
+interface DayListProps<Row> {
+  data: readonly Row[];
+  keyExtractor: (row: Row) => string;
+  stickyHeaderIndices: number[];
+  contentContainerStyle: ViewStyle;
+}
 
-/** A FlashList's props for rows under sticky days, with its foot clear of the tab bar and messages. */
-export function useDayList<Item extends Row>(
-  rows: readonly Item[],
-): Omit<FlashListProps<Item>, 'renderItem'> {
+const keyExtractor = (row: KeyedRow): string => row.key;
+
+/** A list's props for rows under sticky days, with its foot clear of the tab bar and messages. */
+export function useDayList<Row extends KeyedRow>(rows: readonly Row[]): DayListProps<Row> {
   const paddingBottom = useTabBarClearance();
   return useMemo(
     () => ({
       data: rows,
       keyExtractor,
-      getItemType,
-      stickyHeaderConfig,
       stickyHeaderIndices: rows.flatMap((row, index) => (row.kind === 'day' ? index : [])),
       contentContainerStyle: { paddingBottom },
     }),

@@ -1,17 +1,7 @@
-import { slotOf } from './exceptions';
-import { occurrenceOn } from './occurrences';
-import type { Plan, SeriesException } from './plan';
+import { byEventAndSlot, occurrenceOn } from './occurrences';
+import type { Plan } from './plan';
 import { hasSlot, nextSlot } from './series';
 import { dayOf, MINUTES_PER_DAY, toDayId, toSpan } from './time';
-
-function byEventAndSlot(exceptions: SeriesException[]): Map<string, Map<number, SeriesException>> {
-  const byEvent = new Map<string, Map<number, SeriesException>>();
-  for (const exception of exceptions) {
-    const bySlot = byEvent.get(exception.eventId) ?? new Map<number, SeriesException>();
-    byEvent.set(exception.eventId, bySlot.set(slotOf(exception), exception));
-  }
-  return byEvent;
-}
 
 /** The first day, `from` or later, that has anything on it, however far off. Null if none has. */
 export function nextPlannedDay(plan: Plan, from: number): number | null {

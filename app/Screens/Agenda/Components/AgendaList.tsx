@@ -4,31 +4,25 @@ import { useUpcoming } from '@Components/Upcoming/useUpcoming';
 import { SPACE } from '@Constants/Theme';
 import { useDayList } from '@Hooks/useDayList';
 import { useStoreWhile } from '@Hooks/useStoreWhile';
-import { type AgendaRow, continuationOn, rowIndexAt } from '@Planner/agenda';
+import { rowIndexAt } from '@Planner/agenda';
 import { formatLongDate } from '@Planner/format';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useClock } from '@Store/clockStore';
 import { usePlanStore } from '@Store/planStore';
 import { updateSettings, useSettings } from '@Store/settingsStore';
-import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useAgendaPages } from '../hooks/useAgendaPages';
+import { useListPlace } from '../hooks/useListPlace';
+import { PINNED, type Row, shapeOf } from '../rows';
 import { AgendaRowView } from './AgendaRowView';
 import { PinnedBar } from './PinnedBar';
 import { PinnedCards } from './PinnedCards';
 
-// Upcoming's cards are the list's first row. They slide under the pinned bar as the days scroll, so
-// folding moves nothing under the finger, and the list keeps its place when their height changes.
-const PINNED = { kind: 'pinned', key: 'pinned' } as const;
-
-type Row = AgendaRow | typeof PINNED;
-
-/** Rows of one shape have the same parts and height, so the list reuses and places them in one pass. */
-function shapeOf(row: Row): string {
-  if (row.kind !== 'event') return row.kind;
-  return continuationOn(row.occurrence, row.day) ? 'overnight' : 'event';
-}
+const IS_BROWSER = Platform.OS === 'web';
+const DRAW_DISTANCE = 250;
+const STICKY_HEADERS = { useNativeDriver: !IS_BROWSER };
 
 interface Props {
   from: number;
@@ -44,11 +38,15 @@ export function AgendaList({ from, openAt, isLive }: Props): ReactNode {
   const [pages, loadMore] = useAgendaPages(plan, from);
   const isFolded = useSettings((settings) => settings.upcomingFolded);
   const [isScrolledPast, setScrolledPast] = useState(false);
-  const list = useRef<FlashListRef<Row>>(null);
   const { fontScale } = useWindowDimensions();
 
-  const [firstIndex] = useState(() => openAt && rowIndexAt(pages.rows, openAt) + 1);
   const rows = useMemo((): Row[] => [PINNED, ...pages.rows], [pages.rows]);
+  const dayListProps = useDayList(rows);
+  const { placeProps, scrollToTop } = useListPlace(rows, () => {
+    if (openAt === undefined) return undefined;
+    const row = pages.rows[rowIndexAt(pages.rows, openAt)];
+    return { row, viewOffset: -DAY_HEADER_HEIGHT * fontScale };
+  });
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<Row>) =>
       item.kind === 'pinned' ? (
@@ -62,22 +60,26 @@ export function AgendaList({ from, openAt, isLive }: Props): ReactNode {
 
   const toggleFold = (): void => {
     updateSettings({ upcomingFolded: !isFolded && !isScrolledPast });
-    list.current?.scrollToTop();
+    scrollToTop();
   };
 
+  // A browser gives a covered screen no size. FlashList would then mount every row and lose its place.
+  if (IS_BROWSER && !isLive) {
+    if (isScrolledPast) setScrolledPast(false);
+    return null;
+  }
   return (
     <>
       <PinnedBar upcoming={upcoming} isFolded={isFolded || isScrolledPast} onToggle={toggleFold} />
       <FlashList
-        ref={list}
         testID="agenda-list"
-        {...useDayList(rows)}
+        {...dayListProps}
+        {...placeProps}
         renderItem={renderRow}
         getItemType={shapeOf}
-        drawDistance={250}
+        drawDistance={DRAW_DISTANCE}
+        stickyHeaderConfig={STICKY_HEADERS}
         onChangeStickyIndex={followScroll}
-        initialScrollIndex={firstIndex}
-        initialScrollIndexParams={{ viewOffset: -DAY_HEADER_HEIGHT * fontScale }}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
         ListFooterComponent={
