@@ -1,2 +1,2 @@
-// FlashList ships as ES modules, which Jest does not transform, so FlatList stands in for it.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+// Jest lays nothing out, so the package's own set-up gives lists a 900 dp window and 100 dp rows.
+import '@shopify/flash-list/jestSetup';

@@ -1,0 +1,107 @@
+import { formatRange } from '@Planner/format';
+import { occurrencesBetween } from '@Planner/occurrences';
+import { commit } from '@Store/planStore';
+import { showDay, useView } from '@Store/viewStore';
+import { anEvent, aPlan, repeat } from '@test/plans';
+import { press, renderApp, settle, storedPlan } from '@test/renderApp';
+import { today } from '@test/weeks';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+const mockDrawn = [];
+jest.mock('../OccurrenceCard', () => {
+  const real = jest.requireActual('../OccurrenceCard');
+  function OccurrenceCard(props) {
+    mockDrawn.push(`${props.testID} ${props.occurrence.title}`);
+    return real.OccurrenceCard(props);
+  }
+  return { ...real, OccurrenceCard };
+});
+
+const PLAN = aPlan([
+  today('Meeting', '10:00', '11:00', { recurrence: repeat('weekly') }),
+  today('Review', '11:00', '12:00'),
+  anEvent('Gym', '2027-01-08T18:00', '19:00'),
+]);
+
+const card = (title) => screen.getByRole('button', { name: new RegExp(`^${title}, (Now|in )`) });
+const timesToday = () =>
+  occurrencesBetween(storedPlan(), '2027-01-06', '2027-01-07').map((one) => formatRange(one, '24'));
+
+async function perform(title, actionName) {
+  fireEvent(card(title), 'accessibilityAction', { nativeEvent: { actionName } });
+  await settle();
+}
+
+async function drawnBy(work) {
+  mockDrawn.length = 0;
+  await work();
+  return [...mockDrawn].sort();
+}
+
+test('a tick draws only the cards that change, with 5,000 events stored', async () => {
+  const past = Array.from({ length: 5000 }, (_, n) => anEvent(`${n}`, '2026-05-04T09:00', '10:00'));
+  await renderApp({ plan: aPlan([...PLAN.events, ...past]) });
+  const changing = ['upcoming-card Meeting', 'upcoming-card Review'];
+  const tick = () => drawnBy(() => settle(60_000));
+  expect(screen.getAllByTestId('upcoming-card')).toHaveLength(3);
+  expect(await tick()).toEqual(changing);
+
+  // The Clock's own cards stay mounted beneath the other screens.
+  const twice = [...changing, ...changing].sort();
+  await press('Agenda', 'tab');
+  expect(screen.getAllByTestId('agenda-row').length).toBeGreaterThan(2);
+  expect(await tick()).toEqual(twice);
+  await press('See all 4');
+  expect(await tick()).toEqual(twice);
+});
+
+test('the Agenda draws nothing while it is hidden, and is right on return', async () => {
+  await renderApp({ plan: PLAN });
+  await press('Agenda', 'tab');
+  await press('Clock', 'tab');
+  const drawn = await drawnBy(async () => {
+    act(() => showDay(useView.getState().day + 1));
+    act(() => void commit((plan) => ({ ...plan, events: plan.events.slice(1) })));
+    await settle();
+  });
+  expect(drawn).toEqual(['upcoming-card Gym', 'upcoming-card Review']);
+
+  await press('Agenda', 'tab');
+  expect(screen.getByTestId('agenda-row')).toHaveTextContent(/Gym/);
+});
+
+test('the list is right on return from the background', async () => {
+  await renderApp({ plan: PLAN });
+  jest.setSystemTime(new Date('2027-01-08T18:20Z'));
+  act(() => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+  });
+  expect(card('Gym')).toHaveTextContent(/Now · 40m left/);
+});
+
+test('a screen reader is offered every action, and can run them', async () => {
+  await renderApp({ plan: PLAN });
+  const labels = (title) => card(title).props.accessibilityActions.map(({ label }) => label);
+  const common = ['Start 15 min later', 'Extend 15 min', 'Show on clock', 'Edit', 'Duplicate'];
+  expect(labels('Meeting')).toEqual([...common, 'Skip']);
+  expect(labels('Review')).toEqual([...common, 'Delete']);
+
+  await perform('Review', 'postpone');
+  expect(timesToday()).toEqual(['10:00–11:00', '11:15–12:15']);
+});
+
+test('a second delay still offers to push the event that the first ran into', async () => {
+  await renderApp({ plan: PLAN });
+  await perform('Meeting', 'extend');
+  await perform('Meeting', 'extend');
+  await press('Push 1 event');
+  expect(timesToday()).toEqual(['10:00–11:30', '11:30–12:30']);
+});
+
+test('an event of 24 hours is not extended, and says why', async () => {
+  await renderApp({ plan: aPlan([today('On call', '08:00', '2027-01-07T08:00')]) });
+  await perform('On call', 'extend');
+  expect(screen.getByTestId('message')).toHaveTextContent(/24 hours at most/);
+  expect(storedPlan().events[0].endAt).toBe('2027-01-07T08:00');
+});
