@@ -1,4 +1,4 @@
-import { checkFileSize, NOT_UTF8 } from './fileText';
+import { isImportable, NOT_UTF8, TOO_LARGE } from './fileText';
 import { OWN_PROPERTY } from './ownProperties';
 
 /** A file's parts, each to be parsed alone so that one broken event cannot spoil the others. */
@@ -11,6 +11,8 @@ export interface Blocks {
 
 // Anchored on \n, since ^ and $ also match at U+2028, which may be in someone's text.
 const BOUNDARY = /\n(BEGIN|END):(VEVENT|VTIMEZONE|VCALENDAR)(?=\n)/g;
+/** An invitation's cancellation says so for the whole calendar. */
+const CANCEL_METHOD = /\nMETHOD:CANCEL\b/i;
 const CASELESS_VALUE =
   /\n((?:BEGIN|END|DTSTART|DTEND|DURATION|EXDATE|RDATE|RRULE|RECURRENCE-ID|STATUS|TRIGGER|ACTION)(?:;[^\n]*)?:)([^\n:]*)(?=\n)/gi;
 
@@ -46,19 +48,25 @@ function refuseUnreadable(text: string): void {
 
 /** Throws, in the user's words, for a file that cannot be imported at all. */
 export function splitIntoBlocks(fileText: string): Blocks {
-  checkFileSize(fileText.length);
-  checkFileSize(new TextEncoder().encode(fileText).length);
+  if (!isImportable(fileText)) throw new Error(TOO_LARGE);
   const text = tidied(fileText);
   refuseUnreadable(text);
 
   const found = { VEVENT: [] as string[], VTIMEZONE: [] as string[] };
-  let open: { list: string[]; at: number } | null = null;
+  let open: string[] | null = null;
+  let from = 0;
+  let isCancellation = false;
   for (const { 0: line, 1: edge, 2: name, index } of text.matchAll(BOUNDARY)) {
-    // A part whose END is missing runs to the next boundary, and fails to parse on its own.
-    const isOwnEnd = edge === 'END' && name !== 'VCALENDAR';
-    open?.list.push(text.slice(open.at, isOwnEnd ? index + line.length : index));
-    const opens = edge === 'BEGIN' && (name === 'VEVENT' || name === 'VTIMEZONE');
-    open = opens ? { list: found[name], at: index + 1 } : null;
+    // A part whose BEGIN or END is missing runs to the next boundary, and fails to parse on its own.
+    const list: string[] | null = name === 'VEVENT' || name === 'VTIMEZONE' ? found[name] : null;
+    const closes = edge === 'END' && list;
+    let block = text.slice(from, closes ? index + line.length : index);
+    if (!open)
+      isCancellation = name !== 'VCALENDAR' && (isCancellation || CANCEL_METHOD.test(block));
+    if (isCancellation) block = block.replace(/^BEGIN:VEVENT/, '$&\nSTATUS:CANCELLED');
+    (open ?? (closes || null))?.push(block);
+    open = edge === 'BEGIN' ? list : null;
+    from = open ? index + 1 : index + line.length;
   }
   if (found.VEVENT.length === 0) throw new Error('This calendar has no events in it.');
 

@@ -37,10 +37,13 @@ export interface Entry extends FileDetails {
   replaces: Stamp | undefined;
   reachesLaterOnes: boolean;
   otherParts: string[];
+  origin: string | undefined;
 }
 
 // Under this name ical.js leaves the rule as text, so a bad rule does not cost the whole event.
 const RAW_RULE = 'x-raw-rule';
+// Exporters often get these wrong, and the planner has no use for them.
+const UNUSED_LINES = /\n(ORGANIZER|ATTENDEE|ATTACH|X-(?!PLANNER-))[^\n]*/gi;
 
 function ruleOf(event: Component, start: Stamp, device: Zone): RuleReading | undefined {
   const texts = propertiesNamed(event, RAW_RULE).map((property) => String(property[3]));
@@ -71,6 +74,7 @@ function entryOf(event: Component, findZone: ZoneFinder, device: Zone): Entry {
     replaces: stamps('recurrence-id')[0],
     reachesLaterOnes: replaced?.[1].range !== undefined,
     otherParts: readOwn(otherPartsSchema, textOf(event, OWN_PROPERTY.otherParts)) ?? [],
+    origin: textOf(event, OWN_PROPERTY.origin),
     ...readDetails(event),
   };
 }
@@ -86,7 +90,7 @@ function remarkOnBroken(block: string, reason: string): Remark {
 /** The event, or a remark on why it is skipped. */
 export function readEntry(block: string, findZone: ZoneFinder, device: Zone): Entry | Remark {
   const event = orUndefined(() =>
-    parseComponent(block.replace(/\nRRULE(?=[;:])/gi, `\n${RAW_RULE}`)),
+    parseComponent(block.replace(UNUSED_LINES, '').replace(/\nRRULE(?=[;:])/gi, `\n${RAW_RULE}`)),
   );
   if (!event) return remarkOnBroken(block, 'its part of the file is damaged');
   try {

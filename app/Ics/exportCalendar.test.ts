@@ -183,6 +183,14 @@ test('a backup from before a split replaces both parts', async () => {
   });
 });
 
+test('a split series that was restored is still replaced whole by its source', async () => {
+  const source = exportCalendar(aPlan([STANDUP]), aContext());
+  let { plan } = await restore(source, aPlan());
+  plan = editOccurrence(plan, all(plan)[2], { title: 'Later' }, 'following', aContext());
+  const restored = (await restore(exportCalendar(plan, aContext()), aPlan())).plan;
+  expect(looks((await restore(source, restored)).plan)).toEqual(looks(aPlan([STANDUP])));
+});
+
 test('a date range holds nothing from outside it, and importing it removes nothing', async () => {
   let plan = aPlan([
     STANDUP,

@@ -56,6 +56,7 @@ export function exportCalendar(plan: Plan, context: Context, range?: DateRange):
     const family = families.get(origin) ?? [];
     const leads = family[0] === event && (event.id === origin || !ids.has(origin));
     const shared = [textProperty('uid', leads ? origin : event.id), written];
+    if (!leads) shared.push(textProperty(OWN_PROPERTY.origin, origin));
     const leftOut = leads ? family.filter((part) => !isExported(part)).map(({ id }) => id) : [];
     if (leftOut.length > 0) shared.push(jsonProperty(OWN_PROPERTY.otherParts, leftOut));
 

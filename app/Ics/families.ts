@@ -1,3 +1,5 @@
+import murmurHash from 'imurmurhash';
+
 import { dayOf, minuteOfDay } from '../Planner/time';
 import type { Entry } from './entries';
 import { minuteIn, type Stamp } from './stamps';
@@ -11,9 +13,9 @@ export interface Family {
   instances: Entry[];
 }
 
-// Without a UID, an event is known again by its start and its title.
+// Without a UID, an event is known again by its start and title. A hash keeps the title out of exports.
 const uidOf = ({ uid, timing, fileTitle }: Entry): string =>
-  uid || `${timing.start.minute}-${fileTitle.slice(0, 120)}`;
+  uid || `${timing.start.minute}-${murmurHash(fileTitle).result()}`;
 
 /** Of entries that are versions of one another, the highest sequence; of equals, the last. */
 function latest(entries: Entry[], identityOf: (entry: Entry) => unknown): Entry[] {
@@ -25,17 +27,25 @@ function latest(entries: Entry[], identityOf: (entry: Entry) => unknown): Entry[
   return [...kept.values()];
 }
 
-function latestMasters(masters: Entry[]): Entry[] {
-  if (masters.length === 1) return masters;
-  // Two versions of one event differ in sequence. More are an exporter numbering its events.
-  const [first, second] = masters;
-  const areVersions = masters.length === 2 && first?.uid && first.sequence !== second?.sequence;
-  return latest(masters, ({ timing, fileTitle, location }) =>
-    areVersions ? '' : `${timing.start.minute} ${fileTitle} ${location}`,
+/** The highest sequence supersedes the rest. Different events that share it are all kept. */
+function latestMasters(masters: Entry[], onSuperseded: (entry: Entry) => void): Entry[] {
+  if (masters.length <= 1) return masters;
+  const newest = masters.reduce((a, b) => (b.sequence > a.sequence ? b : a));
+  const isCurrent = ({ uid, sequence }: Entry): boolean => !uid || sequence === newest.sequence;
+  for (const entry of masters) {
+    if (!isCurrent(entry) && entry.fileTitle !== newest.fileTitle) onSuperseded(entry);
+  }
+  return latest(
+    masters.filter(isCurrent),
+    ({ timing, fileTitle, location }) => `${timing.start.minute} ${fileTitle} ${location}`,
   );
 }
 
-export function groupIntoFamilies(entries: Entry[], device: Zone): Family[] {
+export function groupIntoFamilies(
+  entries: Entry[],
+  device: Zone,
+  onSuperseded: (entry: Entry) => void,
+): Family[] {
   const families = new Map<string, Family>();
   for (const entry of entries) {
     const uid = uidOf(entry);
@@ -45,16 +55,17 @@ export function groupIntoFamilies(entries: Entry[], device: Zone): Family[] {
   }
   return [...families.values()].map(({ uid, masters, instances }) => ({
     uid,
-    masters: latestMasters(masters),
+    masters: latestMasters(masters, onSuperseded),
     instances: latest(instances, ({ replaces }) => replaces && minuteIn(replaces, device)),
   }));
 }
 
 /** The day, in the series' own zone, of the occurrence that a stamp names; null if it names none. */
 export function dayNamedBy(stamp: Stamp, start: Stamp, device: Zone): number | null {
-  const isBareMidnight = !stamp.zone && minuteOfDay(stamp.minute) === 0;
-  if (start.isDate || isBareMidnight) return dayOf(stamp.minute);
+  if (start.isDate || stamp.isDate) return dayOf(stamp.minute);
   const readings = [minuteIn(stamp, start.zone), minuteIn(stamp, start.zone ?? device)];
   const minute = readings.find((reading) => minuteOfDay(reading) === minuteOfDay(start.minute));
-  return minute === undefined ? null : dayOf(minute);
+  if (minute !== undefined) return dayOf(minute);
+  // Some exporters name a timed occurrence by the midnight of its day.
+  return minuteOfDay(stamp.minute) === 0 ? dayOf(stamp.minute) : null;
 }

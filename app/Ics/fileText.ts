@@ -3,11 +3,14 @@ const MAX_FILE_BYTES = 5 * 1024 * 1024;
 const LINE_FEED = 0x0a;
 const CARRIAGE_RETURN = 0x0d;
 
+export const TOO_LARGE = 'This file is over 5 MB. Export a shorter date range and import that.';
+
 export function checkFileSize(bytes: number): void {
-  if (bytes > MAX_FILE_BYTES) {
-    throw new Error('This file is over 5 MB. Export a shorter date range and import that.');
-  }
+  if (bytes > MAX_FILE_BYTES) throw new Error(TOO_LARGE);
 }
+
+export const isImportable = (text: string): boolean =>
+  text.length <= MAX_FILE_BYTES && new TextEncoder().encode(text).length <= MAX_FILE_BYTES;
 
 const isIndent = (byte = 0): boolean => byte === 0x20 || byte === 0x09;
 const continuesCharacter = (byte = 0): boolean => byte >> 6 === 0b10;

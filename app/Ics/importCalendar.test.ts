@@ -89,6 +89,7 @@ describe('instances and exclusions', () => {
 
   test.each([
     'EXDATE:20270112T100000,20270119T100000',
+    'EXDATE;TZID=Europe/London:20270112T000000,20270119T000000',
     'EXDATE;VALUE=DATE:20270112 | EXDATE:20270119',
     'EXDATE;TZID=Asia/Tokyo:20270112T190000, 20270119T190000',
     'EXDATE:20270112T100000Z | exdate:20270119t100000z | EXDATE:',
@@ -130,6 +131,12 @@ describe('zones', () => {
     expect(starts((await importCalendar(text, aPlan(), aContext())).plan)).toEqual([
       `01-05T${time}`,
     ]);
+  });
+
+  test('a file’s own zone holds before its first change, and beats the bare name EST', async () => {
+    const lateEst = defined.replace('Ours', 'EST').replaceAll('1970', '2028');
+    const text = vcalendar(lateEst, vevent('UID:a | DTSTART;TZID=EST:20270105T100000'));
+    expect(starts((await importCalendar(text, aPlan(), aContext())).plan)).toEqual(['01-05T07:00']);
   });
 
   test.each([
@@ -216,6 +223,41 @@ describe('a known UID', () => {
     ]);
   });
 
+  test('keeps a colour and a reminder that the user gave one occurrence', async () => {
+    const own = { color: '#123456', reminder: { offsetMinutes: 5, delivery: 'alarm' } };
+    let { plan } = await read(series);
+    plan = editOccurrence(plan, all(plan)[1], own, 'this', aContext());
+    const updated = (await read(series.replace('SUMMARY:A', 'SUMMARY:B'), plan)).plan;
+    expect(all(updated)).toMatchObject([
+      { reminder: null },
+      { ...own, title: 'B' },
+      { reminder: null },
+    ]);
+  });
+
+  test('is removed, and named, by an invitation’s cancellation', async () => {
+    const text = vcalendar('METHOD:CANCEL', vevent(series));
+    const result = await importCalendar(text, (await read(series)).plan, aContext());
+    expect([result.plan.events, result.removed]).toEqual([[], ['A']]);
+  });
+
+  test('takes the highest sequence, and names another event that it hides', async () => {
+    const version = (sequence, title) =>
+      `UID:a | SEQUENCE:${sequence} | SUMMARY:${title} | DTSTART:2027010${sequence}T100000`;
+    const { plan, skipped } = await read([version(3, 'A'), version(1, 'Other'), version(2, 'A')]);
+    expect([starts(plan), skipped.map(({ title }) => title)]).toEqual([['01-03T10:00'], ['Other']]);
+  });
+
+  test.each([
+    ['an all-day series', 'DTSTART:20270105 | RRULE:FREQ=DAILY;COUNT=1'],
+    ['a simplified one', 'DTSTART:20270105 | RRULE:FREQ=WEEKLY;BYDAY=TU,TH'],
+  ])('of %s is not doubled by an instance sent alone', async (_name, lines) => {
+    const moved = 'UID:a | RECURRENCE-ID;TZID=Asia/Tokyo:20270105T000000 | DTSTART:20270109';
+    expect(starts((await read(moved, (await read(`UID:a | ${lines}`)).plan)).plan)).toEqual([
+      '01-09T00:00',
+    ]);
+  });
+
   test('that is now cancelled is removed', async () => {
     expect(
       (await read(`${series} | STATUS:CANCELLED`, (await read(series)).plan)).plan.events,
@@ -256,6 +298,10 @@ describe('files as people save them', () => {
       'trailing spaces on folded lines',
       (text) => text.replace(/^(SUMMARY|DTSTART):/gm, '$1\r\n :').replaceAll('\r\n', ' \r\n'),
     ],
+    [
+      'a bad line that is not needed',
+      (text) => text.replace('UID', 'ORGANIZER;CN=Acme Ltd\r\nUID'),
+    ],
     ['two calendars in one', (text) => `${vcalendar()}\ufeff${text}`],
   ])('%s reads like a clean file', async (_name, saved) => {
     const { plan, skipped } = await importCalendar(saved(clean), aPlan(), aContext());
@@ -275,10 +321,24 @@ describe('files as people save them', () => {
       'its repeat ends before it begins',
     ],
     ['DTSTART:20270105T100000 | a stray line', 'its part of the file is damaged'],
+    ['DTSTART:99991231T235800', 'its date is too far off'],
     ['LOCATION:Nowhere', 'it has no start'],
   ])('%s is skipped and named, and the rest come in', async (lines, reason) => {
     const { added, skipped } = await read([`UID:b | SUMMARY:Broken | ${lines}`, TUESDAY]);
     expect([added, skipped]).toEqual([1, [{ uid: 'b', title: 'Broken', reason }]]);
+  });
+
+  test.each(['BEGIN', 'END'])('an event without its %s is named', async (edge) => {
+    const broken = vevent('UID:b | SUMMARY:Broken | DTSTART:20270105').replace(
+      `${edge}:VEVENT`,
+      '',
+    );
+    const { added, skipped } = await importCalendar(
+      vcalendar(broken, vevent(TUESDAY)),
+      aPlan(),
+      aContext(),
+    );
+    expect([added, skipped]).toMatchObject([1, [{ title: 'Broken' }]]);
   });
 
   test.each([

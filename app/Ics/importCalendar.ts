@@ -20,6 +20,8 @@ export interface ImportResult {
   skipped: Remark[];
   /** The titles of updated events that differ from the file's version, which replaces them. */
   overwritten: string[];
+  /** The titles of events in the plan that the file cancels. */
+  removed: string[];
 }
 
 const ITEMS_BETWEEN_PAUSES = 200;
@@ -79,10 +81,12 @@ export async function importCalendar(
     else entries.push(entry);
   });
 
-  const families = groupIntoFamilies(entries, device);
+  const families = groupIntoFamilies(entries, device, (entry) =>
+    shop.skip(entry, 'a newer event in the file has the same UID'),
+  );
   const otherParts = entries.flatMap((entry) => entry.otherParts);
   const known = knownSeries(plan, new Set([...families.map(({ uid }) => uid), ...otherParts]));
-  const result = { added: 0, updated: 0, overwritten: [] as string[] };
+  const result = { added: 0, updated: 0, overwritten: [] as string[], removed: [] as string[] };
   const merges: Merge[] = [];
   await inTurns(families, (family) => {
     const merge = mergeFamily(family, known.get(family.uid) ?? [], shop);
@@ -90,8 +94,9 @@ export async function importCalendar(
     merges.push(merge);
     if (!replaced[0]) result.added += parts.length;
     else result.updated += Math.max(1, parts.length);
-    if (replaced[0] && contentOf(replaced) !== contentOf(parts))
-      result.overwritten.push(replaced[0].event.title);
+    if (replaced[0] && contentOf(replaced) !== contentOf(parts)) {
+      (parts.length > 0 ? result.overwritten : result.removed).push(replaced[0].event.title);
+    }
 
     for (const entry of [...family.masters, ...family.instances]) {
       if (entry.reachesLaterOnes)

@@ -1,7 +1,7 @@
 import { deletionOf, modificationsFor } from '../Planner/exceptions';
 import type { Recurrence, SeriesException } from '../Planner/plan';
 import { hasSlot } from '../Planner/series';
-import type { Series } from '../Planner/seriesParts';
+import { hasOccurrences, type Series } from '../Planner/seriesParts';
 import { dayFormatter, dayOf, toDay, toTimes } from '../Planner/time';
 import type { Entry } from './entries';
 import { dayNamedBy } from './families';
@@ -66,6 +66,10 @@ function buildSeries(
     return excluded.has(slot) || !isOverADay(instance.timing);
   });
   for (const slot of excluded) if (slot !== null) bySlot.set(slot, [deletionOf(event, slot)]);
+  const { start } = master.timing;
+  if (slotNamed(start) === null && hasOccurrences(series)) {
+    shop.simplify(master, 'repeats on weekdays, so its first date, on a weekend, is not imported');
+  }
   if (master.extraDates.some((stamp) => slotNamed(stamp) === null)) {
     shop.simplify(master, 'has extra dates besides its repeat; those are not imported');
   }
@@ -101,7 +105,9 @@ export function buildMaster(
   const why = whyOnlyFirst(master, shop);
   if (why) {
     const date = formatDate(dayOf(localSpan(timing, shop.device).startMinute));
-    const outcome = isGone ? `only its changed dates are imported` : `only ${date} is imported`;
+    const outcome = isGone
+      ? 'its first date was moved or cancelled, so only dates that were moved are imported'
+      : `only ${date} is imported`;
     shop.simplify(master, `${why}; ${outcome}`);
   }
   return {

@@ -1,10 +1,11 @@
 import type { PlannerEvent } from '../Planner/plan';
 import { hasSlot } from '../Planner/series';
 import { hasOccurrences, type Series, withSlot } from '../Planner/seriesParts';
-import { dayOf, toWallClock } from '../Planner/time';
+import { dayOf, isAllDay, toSpan, toWallClock } from '../Planner/time';
 import { NO_STYLE } from './categoryBook';
 import type { Entry } from './entries';
 import type { Family } from './families';
+import { withKeptStyles } from './keptStyles';
 import { buildMaster, exceptionsFor } from './masters';
 import { type Identity, oneOff, type Workshop } from './parts';
 import { minuteIn } from './stamps';
@@ -42,13 +43,20 @@ function eventOfItsOwn(
 function mergeInstances({ uid, instances }: Family, old: Series[], shop: Workshop): Merge {
   const known = new Map(old.map((series) => [series.event.id, series]));
   const changed = new Map<string, Series | null>();
-  const repeating = old.filter(({ event }) => event.recurrence && !standsAlone(event, uid));
+  const masters = old.filter(({ event }) => !standsAlone(event, uid));
 
   for (const instance of instances) {
-    const slot = dayOf(replacedMinute(instance, shop));
-    const found = repeating.find(({ event }) => hasSlot(event, slot));
-    const series = found && (changed.get(found.event.id) ?? found);
+    const slotIn = ({ event }: Series): number =>
+      dayOf(
+        isAllDay(toSpan(event))
+          ? (instance.replaces?.minute ?? NaN)
+          : replacedMinute(instance, shop),
+      );
+    const found = masters.find((master) => hasSlot(master.event, slotIn(master)));
+    if (found && !found.event.recurrence) changed.set(found.event.id, null);
+    const series = found?.event.recurrence ? (changed.get(found.event.id) ?? found) : undefined;
     if (series) {
+      const slot = slotIn(series);
       changed.set(
         series.event.id,
         withSlot(series, slot, exceptionsFor(instance, series, slot, shop)),
@@ -57,7 +65,7 @@ function mergeInstances({ uid, instances }: Family, old: Series[], shop: Worksho
     const isOwnEvent = !instance.isCancelled && (!series || isOverADay(instance.timing));
     changed.set(
       instanceId(uid, instance, shop),
-      isOwnEvent ? eventOfItsOwn(uid, instance, known, shop, series) : null,
+      isOwnEvent ? eventOfItsOwn(uid, instance, known, shop, found) : null,
     );
   }
   return {
@@ -82,9 +90,12 @@ export function mergeFamily(family: Family, old: Series[], shop: Workshop): Merg
     const heir = masters.length === 1 ? heirs[0]?.event : heirsByStart.get(key);
     heirsByStart.delete(key);
     if (heir && standsAlone(heir, uid)) return { ...heir, id: shop.context.newId() };
-    return (
-      heir ?? { id: shop.context.newId(), icsUid: uid, createdAt: shop.context.now, ...NO_STYLE }
-    );
+    // A later part of a split series answers to its own UID and to that of the series' first part.
+    const names =
+      master.origin && masters.length === 1
+        ? { id: uid, icsUid: master.origin }
+        : { id: shop.context.newId(), icsUid: uid };
+    return heir ?? { ...names, createdAt: shop.context.now, ...NO_STYLE };
   };
 
   const parts: Series[] = [];
@@ -93,7 +104,10 @@ export function mergeFamily(family: Family, old: Series[], shop: Workshop): Merg
     const { series, absorbed } = buildMaster(master, loose, identityOf(master), shop);
     const taken = new Set(absorbed);
     loose = loose.filter((instance) => !taken.has(instance));
-    if (series && hasOccurrences(series)) parts.push(series);
+    if (series && hasOccurrences(series))
+      parts.push(
+        series.event.recurrence && masters.length === 1 ? withKeptStyles(series, old) : series,
+      );
     else if (series?.exceptions.length === 0) shop.skip(master, 'its repeat ends before it begins');
   }
   const [head] = parts;

@@ -12,6 +12,8 @@ export const OWN_PROPERTY = {
   exactText: 'x-planner-exact-text',
   /** The UIDs of the other parts of a split series, which an import of this part must spare. */
   otherParts: 'x-planner-other-parts',
+  /** On a later part of a split series, the UID of the first part. */
+  origin: 'x-planner-origin',
 } as const;
 
 export const categoryListSchema = z.object({

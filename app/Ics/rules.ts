@@ -69,9 +69,10 @@ function lastDayOf(until: Stamp, start: Stamp, device: Zone): number {
 
 function withEnding(freq: Frequency, rule: Rule, start: Stamp, device: Zone): Recurrence {
   const endless: Recurrence = { freq, endType: 'never', until: null, count: null };
-  const counted: Recurrence = rule.count
-    ? { ...endless, endType: 'count', count: rule.count }
-    : endless;
+  const counted: Recurrence =
+    rule.count && Number.isSafeInteger(rule.count)
+      ? { ...endless, endType: 'count', count: rule.count }
+      : endless;
   if (rule.until === undefined) return counted;
 
   const until = readStamp(rule.until, () => null);

@@ -1,6 +1,6 @@
 import ICAL from 'ical.js';
 
-import { MINUTES_PER_DAY, MS_PER_MINUTE, type Span } from '../Planner/time';
+import { holds, MINUTES_PER_DAY, MS_PER_MINUTE, type Span, toSpan } from '../Planner/time';
 import { type Component, propertyNamed, textOf } from './jcal';
 import { orUndefined } from './orUndefined';
 import { minuteIn, type Stamp, stampsOf } from './stamps';
@@ -34,8 +34,9 @@ function lengthOfDuration(text: string): Length {
   return { wallMinutes, realMinutes: total - wallMinutes };
 }
 
-/** No longer event is believable, and its days would run past the dates that can be stored. */
+// Past these, an event's days could run beyond the dates that can be stored.
 const LONGEST_MINUTES = 100 * 366 * MINUTES_PER_DAY;
+const BELIEVABLE_STARTS = toSpan({ startAt: '1100-01-01T00:00', endAt: '9000-01-01T00:00' });
 
 export function readTiming(event: Component, findZone: ZoneFinder, device: Zone): Timing {
   const [start, end] = ['dtstart', 'dtend'].map((name) => {
@@ -43,6 +44,7 @@ export function readTiming(event: Component, findZone: ZoneFinder, device: Zone)
     return property && stampsOf(property, findZone)[0];
   });
   if (!start) throw new Error('it has no start');
+  if (!holds(BELIEVABLE_STARTS, start.minute)) throw new Error('its date is too far off');
   const duration = textOf(event, 'duration');
   const length = end ? lengthUntil(start, end, device) : lengthOfDuration(duration || 'PT0S');
 

@@ -2,7 +2,7 @@ import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 
 import { realMinuteOf } from '../Planner/realTime';
-import { dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE } from '../Planner/time';
+import { dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toMinute } from '../Planner/time';
 import { instantOf, isKnownZone, wallMinuteAt } from '../Planner/zone';
 import { type Component, parseComponent, propertiesNamed, textOf } from './jcal';
 import { orUndefined } from './orUndefined';
@@ -64,7 +64,16 @@ function definedZone(name: string, definition: Component): Zone | undefined {
   if (definition[2].length === 0 || !isYearly) return undefined;
 
   const zone = new ICAL.Timezone(new ICAL.Component(definition));
+  const [earliest] = definition[2]
+    .map((observance) => ({
+      from: textOf(observance, 'dtstart') ?? '',
+      offset: textOf(observance, 'tzoffsetfrom') ?? '+00:00',
+    }))
+    .sort((a, b) => (a.from < b.from ? -1 : 1));
   const atWall = (minute: number): number => {
+    // Before the first change that it knows of, ical.js takes the zone for UTC.
+    if (earliest && minute < toMinute(earliest.from))
+      return ICAL.UtcOffset.fromString(earliest.offset).toSeconds() / 60;
     const date = new Date(minute * MS_PER_MINUTE);
     date.setUTCFullYear(Math.min(date.getUTCFullYear(), LAST_YEAR_WORKED_OUT));
     return Math.round(zone.utcOffset(ICAL.Time.fromJSDate(date, true)) / 60);
@@ -88,9 +97,11 @@ export function zoneFinder(zoneBlocks: string[]): ZoneFinder {
   }
 
   function resolve(tzid: string): Zone | undefined {
-    const named = [tzid, ...findIana(tzid, '001')].find(isKnownZone);
-    if (named) return ianaZone(named);
     const definition = definitions.get(tzid);
+    // IANA's "EST" and "MST" have no summer time, which is seldom what a file that defines them means.
+    const isAbbreviation = definition && /^[EM]ST$/.test(tzid);
+    const named = [tzid, ...findIana(tzid, '001')].find(isKnownZone);
+    if (named && !isAbbreviation) return ianaZone(named);
     const defined = definition && definedZone(tzid, definition);
     // Some exporters put a path before the IANA name: "/example.org/2019/Europe/Berlin".
     const tails = [-3, -2].map((from) => tzid.split('/').slice(from).join('/'));

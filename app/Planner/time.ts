@@ -110,3 +110,6 @@ export const isAllDay = (span: Span): boolean =>
 
 export const isSameSpan = (a: Span, b: Span): boolean =>
   a.startMinute === b.startMinute && a.endMinute === b.endMinute;
+
+export const holds = (span: Span, minute: number): boolean =>
+  minute >= span.startMinute && minute < span.endMinute;

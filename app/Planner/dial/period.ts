@@ -20,9 +20,6 @@ export function periodOf(day: number, half: Half, format: ClockFormat): Period {
 export const periodHolding = (minute: number, format: ClockFormat): Period =>
   periodOf(dayOf(minute), halfOf(minute), format);
 
-export const holds = (span: Span, minute: number): boolean =>
-  minute >= span.startMinute && minute < span.endMinute;
-
 export const minutesIn = (degrees: number, period: Period): number =>
   (degrees / FULL_TURN) * durationOf(period);
 

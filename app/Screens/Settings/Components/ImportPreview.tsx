@@ -32,10 +32,10 @@ function Remarks({ title, remarks }: { title: string; remarks: Remark[] }): Reac
   );
 }
 
-function overwriteWarning(titles: string[]): string {
+function listed(titles: string[]): string {
   const named = titles.slice(0, MOST_TITLES_NAMED).map((title) => `“${title}”`);
   const more = titles.length > named.length ? ` and ${titles.length - named.length} more` : '';
-  return `The file has a different version of ${named.join(', ')}${more}. Any changes that you made there will be replaced.`;
+  return `${named.join(', ')}${more}`;
 }
 
 interface Props {
@@ -45,11 +45,20 @@ interface Props {
 }
 
 export function ImportPreview({ result, onConfirm, onCancel }: Props): ReactNode {
-  const { added, updated, simplified, skipped, overwritten } = result;
+  const { added, updated, simplified, skipped, overwritten, removed } = result;
   return (
     <Sheet title="Import this calendar?" onDismiss={onCancel}>
       <Text>{`${added} new, ${updated} updated, ${simplified.length} simplified, ${skipped.length} skipped`}</Text>
-      {overwritten.length > 0 && <Banner message={overwriteWarning(overwritten)} />}
+      {overwritten.length > 0 && (
+        <Banner
+          message={`The file has a different version of ${listed(overwritten)}. Any changes that you made there will be replaced.`}
+        />
+      )}
+      {removed.length > 0 && (
+        <Banner
+          message={`Cancelled in the file, and so removed from your plan: ${listed(removed)}.`}
+        />
+      )}
       <Remarks title="Simplified" remarks={simplified} />
       <Remarks title="Skipped" remarks={skipped} />
       {added + updated > 0 && <Button label="Confirm" onPress={onConfirm} />}

@@ -1,4 +1,5 @@
 import { type DateRange, exportCalendar } from '@Ics/exportCalendar';
+import { isImportable } from '@Ics/fileText';
 import { occurrencesBetween } from '@Planner/occurrences';
 import { shareTextFile } from '@Services/calendarFiles';
 import { deviceContext } from '@Services/deviceContext';
@@ -12,9 +13,14 @@ export function shareCalendar(range?: DateRange): void {
   if (events.length === 0) return showNotice('There are no events to export.');
 
   const context = deviceContext();
+  const text = exportCalendar(plan, context, range);
+  if (!isImportable(text))
+    showNotice(
+      'This file is over 5 MB, too large to import again. For a backup, export date ranges.',
+    );
   shareTextFile({
     name: `planner-${context.now.slice(0, 10)}.ics`,
     mimeType: 'text/calendar',
-    text: exportCalendar(plan, context, range),
+    text,
   }).catch(showFailure);
 }
