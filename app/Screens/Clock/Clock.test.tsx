@@ -1,16 +1,11 @@
+import { storage } from '@Services/storage';
+import { dialPoint, pan } from '@test/dialGestures';
 import { minuteAt } from '@test/dials';
 import { anEvent, aPlan, repeat } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
-import { storage } from '@Services/storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import {
-  AccessibilityInfo,
-  AppState,
-  DeviceEventEmitter,
-  Platform,
-  StyleSheet,
-} from 'react-native';
+import { AccessibilityInfo, AppState, DeviceEventEmitter, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -20,27 +15,7 @@ const gym = (more) => aPlan([anEvent('Gym', '2027-01-06T14:00', '15:00', more)])
 const storedTimes = () =>
   storedPlan().events.map(({ startAt, endAt }) => `${startAt.slice(11)}–${endAt.slice(11)}`);
 
-function at(time, degreesOn = 0) {
-  const centre = StyleSheet.flatten(screen.getByTestId('dial').props.style).width / 2;
-  const radians = (((minuteAt(time) % 1440) / 4 + degreesOn) * Math.PI) / 180;
-  return {
-    x: centre + centre * 0.6 * Math.sin(radians),
-    y: centre - centre * 0.6 * Math.cos(radians),
-  };
-}
-
-async function pan(gesture, points, end = State.END) {
-  const [first, ...rest] = points;
-  act(() =>
-    fireGestureHandler(getByGestureTestId(gesture), [
-      { state: State.BEGAN, ...first },
-      { state: State.ACTIVE, ...first },
-      ...rest.map((point) => ({ state: State.ACTIVE, ...point })),
-      { state: end, ...points.at(-1) },
-    ]),
-  );
-  await settle();
-}
+const at = (time, degreesOn = 0) => dialPoint((minuteAt(time) % 1440) / 4 + degreesOn);
 
 // `fireGestureHandler` always ends the gesture, so a touch that stays down calls its callbacks.
 const holdDown = (callback, time) =>
