@@ -69,13 +69,13 @@ export function OccurrenceCard(props: Props): ReactNode {
               {formatRange(occurrence, format)}
             </Text>
             <CategoryChip categoryId={categoryId} />
-            {location !== '' && (
-              <Text variant="detail" tone="muted" numberOfLines={1} style={styles.location}>
-                {location}
-              </Text>
-            )}
-            {(recurrence ?? reminder) && (
-              <View style={styles.marks}>
+            {(location !== '' || recurrence || reminder) && (
+              <View style={[styles.tail, location !== '' && styles.tailWithPlace]}>
+                {location !== '' && (
+                  <Text variant="detail" tone="muted" numberOfLines={1} style={styles.location}>
+                    {location}
+                  </Text>
+                )}
                 {recurrence && <Icon name="repeat" tone="muted" size={SIZE.smallIcon} />}
                 {reminder && (
                   <Icon
@@ -134,8 +134,17 @@ const useStyles = themedStyles((theme) => ({
   bodyAlone: { paddingRight: SPACE.md },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-  location: { flexGrow: 1, flexShrink: 1, flexBasis: SIZE.touch },
-  marks: { flexDirection: 'row', gap: SPACE.xs, marginLeft: 'auto' },
+  tail: {
+    flexGrow: 1,
+    minWidth: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACE.xs,
+  },
+  // With less than this left on the line, the place takes a line of its own.
+  tailWithPlace: { flexBasis: '25%' },
+  location: { flex: 1 },
   track: { marginTop: SPACE.xs, borderRadius: RADIUS.pill, backgroundColor: theme.hairline },
   done: { height: SPACE.xs, borderRadius: RADIUS.pill },
 }));

@@ -1,7 +1,7 @@
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { delayedSpan } from '@Planner/delays';
-import { formatLongDate, formatRange } from '@Planner/format';
+import { formatShortDate, formatRange } from '@Planner/format';
 import type { Occurrence } from '@Planner/plan';
 import { dayOf } from '@Planner/time';
 import { useToday } from '@Store/clockStore';
@@ -25,7 +25,7 @@ interface Props {
 export function ActionSheet({ occurrence, onClose }: Props): ReactNode {
   const styles = useStyles();
   const format = useClockFormat();
-  const date = formatLongDate(dayOf(occurrence.startMinute), useToday());
+  const date = formatShortDate(dayOf(occurrence.startMinute), useToday());
   const actions = useCardActions(occurrence);
   return (
     <Sheet title={occurrence.title} onDismiss={onClose}>

@@ -20,7 +20,7 @@ interface Props {
 export const UpcomingCard = memo(function UpcomingCard(props: Props): ReactNode {
   const { occurrence, status, progress, onMenu } = props;
   const actions = useCardActions(occurrence);
-  const likeliest = [progress === null ? 'postpone' : 'extend', 'show', 'edit'];
+  const likeliest = [progress === null ? 'postpone' : 'extend', 'show'];
   return (
     <OccurrenceCard
       testID="upcoming-card"
