@@ -22,6 +22,8 @@ import { PinnedCards } from './PinnedCards';
 
 const IS_BROWSER = Platform.OS === 'web';
 const DRAW_DISTANCE = 250;
+// A browser spends more on handling a scroll event in every frame than on drawing the rows.
+const SCROLLING = IS_BROWSER ? { scrollEventThrottle: 40 } : {};
 const STICKY_HEADERS = { useNativeDriver: !IS_BROWSER };
 
 interface Props {
@@ -75,6 +77,7 @@ export function AgendaList({ from, openAt, isLive }: Props): ReactNode {
         testID="agenda-list"
         {...dayListProps}
         {...placeProps}
+        {...SCROLLING}
         renderItem={renderRow}
         getItemType={shapeOf}
         drawDistance={DRAW_DISTANCE}
