@@ -165,6 +165,25 @@ test('the whole list has days, a filter, gaps to plan in and actions at hand', a
   await expect(page.getByTestId('details-screen')).toContainText('Canteen');
 });
 
+for (const [reducedMotion, moves] of [
+  ['no-preference', true],
+  ['reduce', false],
+]) {
+  test(`cards ${moves ? 'move' : 'do not move'} into place with motion set to ${reducedMotion}`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await openApp(page, { plan: PLAN });
+    await preview(page).evaluate((node) => {
+      node.addEventListener('animationstart', () => (window.hasMoved = true));
+    });
+    await act(page, 'Meeting', 'Skip');
+    await expect(cards(preview(page))).toHaveText([/Review/, /Lunch/, /Gym/]);
+    await page.waitForTimeout(500);
+    await expect.poll(() => page.evaluate(() => window.hasMoved === true)).toBe(moves);
+  });
+}
+
 test('an empty week offers to plan, and names the next event', async ({ page }) => {
   await openApp(page, { plan: aPlan([anEvent('Dentist', '2027-02-15T09:00', '09:30')]) });
   await expect(preview(page)).toContainText('No upcoming events');
