@@ -1,7 +1,7 @@
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { delayedSpan } from '@Planner/delays';
-import { formatShortDate, formatRange } from '@Planner/format';
+import { formatRange, formatShortDate } from '@Planner/format';
 import type { Occurrence } from '@Planner/plan';
 import { dayOf } from '@Planner/time';
 import { useToday } from '@Store/clockStore';
