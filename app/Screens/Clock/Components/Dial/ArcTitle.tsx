@@ -26,12 +26,14 @@ export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): Rea
   const { angle, radius, fontSize, text } = title;
   const direction = isFlipped(title) ? -1 : 1;
   const baseline = radius - direction * fontSize * BASELINE_DROP;
+  const d = curvePath(angle - direction * 150, angle + direction * 150, baseline);
   return (
     <>
       <Defs>
-        <Path id={id} d={curvePath(angle - direction * 150, angle + direction * 150, baseline)} />
+        <Path id={id} d={d} />
       </Defs>
-      <Text textAnchor="middle" fontFamily={FONTS.semiBold} fontSize={fontSize} fill={ink}>
+      {/* A phone keeps the letters where it laid them out if only their path changes. */}
+      <Text key={d} textAnchor="middle" fontFamily={FONTS.semiBold} fontSize={fontSize} fill={ink}>
         <TextPath href={`#${id}`} startOffset="50%">
           {text}
         </TextPath>
