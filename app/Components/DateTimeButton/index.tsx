@@ -14,9 +14,9 @@ type Mode = DateTimeButtonProps['mode'];
 
 // The pickers exchange Dates. In UTC these carry the wall clock unchanged, whatever the zone.
 const ZONE = 'UTC';
-// A date is given at noon, far from either midnight.
+// A date is given at noon, far from either midnight. A time is a day on, since iOS ignores instant 0.
 const toDate = (mode: Mode, value: number): Date =>
-  new Date(mode === 'date' ? (value + 0.5) * MS_PER_DAY : value * MS_PER_MINUTE);
+  new Date(mode === 'date' ? (value + 0.5) * MS_PER_DAY : MS_PER_DAY + value * MS_PER_MINUTE);
 
 function fromDate(mode: Mode, date: Date): number {
   const minute = Math.floor(date.getTime() / MS_PER_MINUTE);

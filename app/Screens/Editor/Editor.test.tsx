@@ -32,7 +32,7 @@ test("the system's pickers set the times, and the Clock turns to the saved event
   });
   expect(await pick('Start', '19:00')).toMatchObject({
     mode: 'time',
-    value: new Date('1970-01-01T10:30Z'),
+    value: new Date('1970-01-02T10:30Z'),
     ...(Platform.OS === 'android' ? { is24Hour: false } : { locale: 'en-US' }),
   });
   expectValue('End', '7:30 PM');
