@@ -1,3 +1,4 @@
+import { BehindSheets } from '@Components/BehindSheets';
 import { MessageHost } from '@Components/MessageHost';
 import { PromptHost } from '@Components/PromptHost';
 import { SystemChrome } from '@Components/SystemChrome';
@@ -34,8 +35,10 @@ export function App(): ReactNode {
             <SystemChrome />
             <View style={styles.column}>
               <PortalProvider>
-                <Routes onReady={SplashScreen.hide} />
-                <MessageHost />
+                <BehindSheets>
+                  <Routes onReady={SplashScreen.hide} />
+                  <MessageHost />
+                </BehindSheets>
                 <PromptHost />
               </PortalProvider>
             </View>

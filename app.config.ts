@@ -54,7 +54,8 @@ const config: ExpoConfig = {
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: ACCENT },
     ],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
-    'expo-localization',
+    // The app is in English, and a mirrored layout would part the dial's views from its drawing.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     'react-native-edge-to-edge',
     ['react-native-permissions', { iosPermissions: ['Notifications'] }],

@@ -7,6 +7,7 @@ import { usePrompt } from '@Store/promptStore';
 import { reloadSettings } from '@Store/settingsStore';
 import { showNow } from '@Store/viewStore';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { App } from '../App';
 import { aPlan, storedEntries } from './plans';
@@ -33,7 +34,9 @@ export async function renderApp(device = {}) {
 }
 
 export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  fireEvent.press(
+    screen.getByRole(role === 'tab' && Platform.OS === 'ios' ? 'button' : role, { name }),
+  );
   await settle();
 }
 

@@ -7,7 +7,8 @@ import { Portal } from '@gorhom/portal';
 import { useBackButton } from '@Hooks/useBackButton';
 import { useModalFocus } from '@Hooks/useModalFocus';
 import { themedStyles } from '@Hooks/useTheme';
-import { Fragment, type ReactNode, useEffect } from 'react';
+import { countOpenSheet } from '@Store/sheetStore';
+import { Fragment, type ReactNode, useEffect, useId } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -37,12 +38,15 @@ const Layer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 export function Sheet({ title, onDismiss, hasOwnGestures, children }: Props): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  // The portal would otherwise reuse the views of the sheet that this one replaces.
+  const id = useId();
+  useEffect(() => countOpenSheet(), []);
   useEffect(() => Keyboard.dismiss(), []);
   useBackButton(true, onDismiss);
 
   return (
     <Portal>
-      <Layer>
+      <Layer key={id}>
         <GestureHandlerRootView style={styles.layer}>
           <Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={StyleSheet.absoluteFill}>
             <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />

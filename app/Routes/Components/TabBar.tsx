@@ -8,7 +8,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useClock } from '@Store/clockStore';
 import { useView } from '@Store/viewStore';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { NOTCH_WIDTH, TabBarShape } from './TabBarShape';
 
@@ -17,6 +17,8 @@ const ICONS: Record<string, IconName> = {
   Agenda: 'reorder-three-outline',
   Settings: 'settings-outline',
 };
+// VoiceOver has no trait for a tab.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 // The bar has a fixed height, as the system's own do.
 const MAX_LABEL_SCALE = 1.4;
 
@@ -39,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}

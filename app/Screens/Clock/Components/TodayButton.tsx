@@ -25,7 +25,8 @@ export function TodayButton(): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  button: { position: 'absolute', top: -SPACE.xs, right: SPACE.sm },
+  // On Android the dial would take the touches of a view with no drawn background; a radius is one.
+  button: { position: 'absolute', borderRadius: RADIUS.pill, top: -SPACE.xs, right: SPACE.sm },
   pill: {
     paddingHorizontal: SPACE.sm + SPACE.xxs,
     paddingVertical: SPACE.xs + SPACE.xxs,

@@ -22,7 +22,7 @@ const ADJUSTMENTS = [
 export const arcControls: ArcControls = ({ open, adjust }) => ({
   accessible: true,
   accessibilityActions: [
-    { name: 'activate' },
+    { name: 'activate', label: 'Open' },
     ...(adjust ? ADJUSTMENTS.map(({ name, label }) => ({ name, label })) : []),
   ],
   // VoiceOver's double tap arrives here, and TalkBack's as the "activate" action.
