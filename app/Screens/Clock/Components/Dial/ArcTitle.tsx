@@ -48,7 +48,7 @@ export const StraightTitle = memo(function StraightTitle({ title, ink }: Props):
   const rotation = angle - (run === 'across' ? 90 : 0) + (isFlipped(title) ? 180 : 0);
   const box = centredOn(pointAt(angle, radius), room, fontSize * LINE_HEIGHT);
   return (
-    <View style={[box, styles.box, { transform: [{ rotate: `${rotation}deg` }] }]}>
+    <View aria-hidden style={[box, styles.box, { transform: [{ rotate: `${rotation}deg` }] }]}>
       <NativeText
         numberOfLines={1}
         allowFontScaling={false}
@@ -61,6 +61,6 @@ export const StraightTitle = memo(function StraightTitle({ title, ink }: Props):
 }, isSame);
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center', overflow: 'hidden' },
+  box: { justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
   text: { fontFamily: FONTS.semiBold, textAlign: 'center', includeFontPadding: false },
 });

@@ -1,7 +1,7 @@
 import { useTheme } from '@Hooks/useTheme';
 import { pointAt } from '@Planner/dial/geometry';
 import { curvePath } from '@Planner/dial/paths';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 const RADIUS = { idle: 10, held: 13 };
@@ -15,17 +15,25 @@ interface Props {
   isHeld: boolean;
 }
 
-export function Handle({ testID, endAngle, spread, radius, isHeld }: Props): ReactNode {
+export const Handle = memo(function Handle({
+  testID,
+  endAngle,
+  spread,
+  radius,
+  isHeld,
+}: Props): ReactNode {
   const theme = useTheme();
   const { x, y } = pointAt(endAngle + spread, radius);
   return (
     <>
-      <Path
-        d={curvePath(endAngle, endAngle + spread, radius)}
-        fill="none"
-        stroke={theme.accentText}
-        strokeWidth={2}
-      />
+      {spread !== 0 && (
+        <Path
+          d={curvePath(endAngle, endAngle + spread, radius)}
+          fill="none"
+          stroke={theme.accentText}
+          strokeWidth={2}
+        />
+      )}
       <Circle
         testID={testID}
         cx={x}
@@ -37,4 +45,4 @@ export function Handle({ testID, endAngle, spread, radius, isHeld }: Props): Rea
       />
     </>
   );
-}
+});

@@ -12,7 +12,6 @@ import type { Period } from '@Planner/dial/period';
 import { titlesFor } from '@Planner/dial/titles';
 import { overlaps } from '@Planner/time';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { type DragPreview, useDrag } from '../../hooks/dragStore';
@@ -90,38 +89,26 @@ function LiftedArc({ size, arc, span, period, grip }: LiftedProps): ReactNode {
         )}
         <ArcShape testID="lifted-arc" sector={shown} color={color} outline={theme.text} />
         {title?.run === 'curved' && <CurvedTitle title={title} ink={inkOn(color)} />}
+        {hasHandles && (hasStart || grip === 'start') && (
+          <Handle
+            testID="start-handle"
+            endAngle={whole.from}
+            spread={-spread}
+            radius={radius}
+            isHeld={grip === 'start'}
+          />
+        )}
+        {hasHandles && (hasEnd || grip === 'end') && (
+          <Handle
+            testID="end-handle"
+            endAngle={whole.to}
+            spread={spread}
+            radius={radius}
+            isHeld={grip === 'end'}
+          />
+        )}
       </DialCanvas>
-      {title && title.run !== 'curved' && (
-        <View aria-hidden style={styles.title}>
-          <StraightTitle title={title} ink={inkOn(color)} />
-        </View>
-      )}
-      {hasHandles && (
-        <DialCanvas size={size}>
-          {(hasStart || grip === 'start') && (
-            <Handle
-              testID="start-handle"
-              endAngle={whole.from}
-              spread={-spread}
-              radius={radius}
-              isHeld={grip === 'start'}
-            />
-          )}
-          {(hasEnd || grip === 'end') && (
-            <Handle
-              testID="end-handle"
-              endAngle={whole.to}
-              spread={spread}
-              radius={radius}
-              isHeld={grip === 'end'}
-            />
-          )}
-        </DialCanvas>
-      )}
+      {title && title.run !== 'curved' && <StraightTitle title={title} ink={inkOn(color)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-});

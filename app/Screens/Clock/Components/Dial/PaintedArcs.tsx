@@ -7,7 +7,6 @@ import { continuesMarksPath } from '@Planner/dial/continuesMarks';
 import type { Sector } from '@Planner/dial/geometry';
 import type { Title } from '@Planner/dial/titles';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { useSettlingBand } from '../../hooks/useSettlingBand';
@@ -79,13 +78,7 @@ export function PaintedArcs({ size, arcs, titles, colorOf }: Props): ReactNode {
         ))}
         {drawTitles(true)}
       </DialCanvas>
-      <View aria-hidden style={styles.titles}>
-        {drawTitles(false)}
-      </View>
+      {drawTitles(false)}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  titles: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-});
