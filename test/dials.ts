@@ -34,6 +34,7 @@ const TITLES = [
   'A',
   'Standup',
   'Réunion d’équipe',
+  'Quarterly planning review with the whole team',
   'W'.repeat(120),
   '会議の準備',
   'اجتماع الفريق',

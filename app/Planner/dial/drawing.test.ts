@@ -16,8 +16,8 @@ import { isFlipped, titlesFor } from './titles';
 const anyScale = fc.constantFrom(1, 1.3);
 
 /** The corners of a title's letters. */
-function cornersOf({ run, angle, radius, length, fontSize }) {
-  const half = fontSize / 2;
+function cornersOf({ run, angle, radius, length, fontSize, lines }) {
+  const half = (fontSize * (1 + (lines - 1) * 1.2)) / 2;
   return [-1, 1].flatMap((along) =>
     [-1, 1].map((across) => {
       if (run === 'curved')

@@ -19,6 +19,10 @@ const LAST_RESORT_SIZES = [10];
 const PADDING = 4;
 /** How tall the letters stand, in ems. */
 const INK_HEIGHT = 1.1;
+export const TITLE_LINE_HEIGHT = 1.2;
+const WRAPPED_LINES = [2, 3];
+/** How full a wrapped line is, at a guess. */
+const WRAP_FILL = 0.8;
 const LEAST_ROOM_EMS = 2;
 /** How far a curved title may bend past the vertical before it would read upside down. */
 const BEND_DEGREES = 12;
@@ -33,6 +37,8 @@ export interface Title {
   /** Curved text is already shortened; straight text is cut to `room` by its view. */
   text: string;
   fontSize: number;
+  /** Straight text may wrap. */
+  lines: number;
   angle: number;
   radius: number;
   room: number;
@@ -44,6 +50,9 @@ type Place = Pick<Title, 'run' | 'angle' | 'radius' | 'room'>;
 
 const halfTangent = (sector: Sector): number =>
   Math.tan(toRadians(Math.min(sweepOf(sector) / 2, 89)));
+
+const inkHeight = ({ fontSize, lines }: Pick<Title, 'fontSize' | 'lines'>): number =>
+  fontSize * (INK_HEIGHT + (lines - 1) * TITLE_LINE_HEIGHT);
 
 function curvedPlace(sector: Sector, width: number): Place {
   const radius = middleRadius(sector);
@@ -67,7 +76,7 @@ function alongPlace(sector: Sector, height: number): Place {
 
 function acrossPlace(sector: Sector, height: number, width: number): Place {
   const inner = Math.max(sector.inner + PADDING, height / 2 / halfTangent(sector));
-  const outer = sector.outer - PADDING;
+  const outer = Math.sqrt(sector.outer ** 2 - (height / 2) ** 2) - PADDING;
   // A narrow arc is roomiest at the rim, so its title sits there.
   const isNarrow = inner > sector.inner + PADDING;
   const room = isNarrow ? Math.min(outer - inner, width + PADDING) : outer - inner;
@@ -81,14 +90,29 @@ function titleOf(arc: Arc, fontSizes: number[]): Title | null {
   const canCurve = isMeasured(text);
   const sector = clearOfMarks(arc);
 
-  const options = fontSizes.flatMap((fontSize) => {
-    const [height, width] = [fontSize * INK_HEIGHT, fontSize * ems];
-    const places = [acrossPlace(sector, height, width)];
-    if (thicknessOf(sector) >= height + PADDING) {
-      places.unshift(canCurve ? curvedPlace(sector, width) : alongPlace(sector, height));
-    }
-    return places.map((place) => ({ ...place, fontSize, roomEms: place.room / fontSize }));
-  });
+  const longestWordEms = Math.max(...text.split(' ').map(widthInEms));
+
+  const optionsIn = (
+    lines: number,
+  ): (Place & Pick<Title, 'fontSize' | 'lines'> & { roomEms: number })[] =>
+    fontSizes.flatMap((fontSize) => {
+      const [height, width] = [inkHeight({ fontSize, lines }), fontSize * ems];
+      const places = [acrossPlace(sector, height, width)];
+      if (thicknessOf(sector) >= height + PADDING) {
+        places.unshift(
+          canCurve && lines === 1 ? curvedPlace(sector, width) : alongPlace(sector, height),
+        );
+      }
+      return places
+        .filter(({ room }) => lines === 1 || room >= longestWordEms * fontSize)
+        .map((place) => {
+          const roomEms = (place.room / fontSize) * (lines === 1 ? 1 : lines * WRAP_FILL);
+          return { ...place, fontSize, lines, roomEms };
+        });
+    });
+  const options = optionsIn(1);
+  if (options.every((option) => option.roomEms < ems))
+    options.push(...WRAPPED_LINES.flatMap(optionsIn));
   const { roomEms, ...best } =
     options.find((option) => option.roomEms >= ems) ??
     options.reduce((a, b) => (b.roomEms > a.roomEms ? b : a));
@@ -119,8 +143,9 @@ export function isFlipped({ run, angle }: Title): boolean {
 }
 
 /** The part of the dial that a title covers. */
-export function titleSector({ run, angle, radius, length, fontSize }: Title): Sector {
-  const height = fontSize * INK_HEIGHT;
+export function titleSector(title: Title): Sector {
+  const { run, angle, radius, length } = title;
+  const height = inkHeight(title);
   const [radial, around] = run === 'across' ? [length, height] : [height, length];
   const inner = radius - radial / 2;
   const reach = degreesOf(around / 2, inner);

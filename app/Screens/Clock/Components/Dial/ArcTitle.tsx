@@ -1,7 +1,7 @@
 import { FONTS } from '@Constants/Theme';
 import { pointAt } from '@Planner/dial/geometry';
 import { curvePath } from '@Planner/dial/paths';
-import { isFlipped, type Title } from '@Planner/dial/titles';
+import { isFlipped, type Title, TITLE_LINE_HEIGHT } from '@Planner/dial/titles';
 import { memo, type ReactNode, useId } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { Defs, Path, Text, TextPath } from 'react-native-svg';
@@ -44,15 +44,23 @@ export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): Rea
 
 /** An ordinary text view, so the system shapes any script and shortens it to fit. */
 export const StraightTitle = memo(function StraightTitle({ title, ink }: Props): ReactNode {
-  const { run, angle, radius, room, fontSize, text } = title;
+  const { run, angle, radius, room, fontSize, lines, text } = title;
   const rotation = angle - (run === 'across' ? 90 : 0) + (isFlipped(title) ? 180 : 0);
-  const box = centredOn(pointAt(angle, radius), room, fontSize * LINE_HEIGHT);
+  const box = centredOn(
+    pointAt(angle, radius),
+    room,
+    fontSize * (LINE_HEIGHT + (lines - 1) * TITLE_LINE_HEIGHT),
+  );
   return (
     <View aria-hidden style={[box, styles.box, { transform: [{ rotate: `${rotation}deg` }] }]}>
       <NativeText
-        numberOfLines={1}
+        numberOfLines={lines}
         allowFontScaling={false}
-        style={[styles.text, { fontSize, color: ink }]}
+        style={[
+          styles.text,
+          { fontSize, color: ink },
+          lines > 1 && { lineHeight: fontSize * TITLE_LINE_HEIGHT },
+        ]}
       >
         {text}
       </NativeText>
