@@ -155,6 +155,10 @@ const INTERRUPTIONS = {
     await finger.send('touchStart', [finger.at('16:30'), finger.at('04:00')]);
     await finger.up();
   },
+  Back: async ({ page, finger }) => {
+    await page.keyboard.press('Escape');
+    await finger.up();
+  },
   'a cancelled touch': ({ finger }) => finger.send('touchCancel', []),
   'a pass through the centre': async ({ finger }) => {
     await finger.moveTo('04:00');
@@ -163,8 +167,10 @@ const INTERRUPTIONS = {
   },
   'going to the background': async ({ page, finger }) => {
     await page.evaluate(() => {
-      Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-      document.dispatchEvent(new Event('visibilitychange'));
+      for (const value of ['hidden', 'visible']) {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }
     });
     await finger.turn(30);
     await finger.up();
@@ -172,7 +178,7 @@ const INTERRUPTIONS = {
 };
 
 for (const [name, interrupt] of Object.entries(INTERRUPTIONS)) {
-  test(`${name} saves nothing`, async ({ page }) => {
+  test(`${name} saves nothing, and the next drag works`, async ({ page }) => {
     const finger = await openWith(page, '14:00', '15:00');
     await finger.hold('14:30');
     await finger.turn(120);
@@ -181,6 +187,9 @@ for (const [name, interrupt] of Object.entries(INTERRUPTIONS)) {
     await expect(hub(page)).not.toContainText(/later|cancel/);
     await page.waitForTimeout(300);
     await expectStored(page, '01-06 14:00 → 15:00');
+
+    await finger.drag('14:30', -60);
+    await expectStored(page, '01-06 13:00 → 14:00');
   });
 }
 
@@ -240,6 +249,30 @@ test('a weekdays event dragged into another day is offered "This event" alone', 
   await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['This event', 'Cancel']);
   await answer(page, 'This event');
   await expect(arc(page, 'Gym, 01:00 to 01:30')).toBeVisible();
+});
+
+test('Undo survives opening the editor by mistake', async ({ page }) => {
+  const finger = await openWith(page, '14:00', '15:00');
+  await finger.drag('14:30', 60);
+  await expect(button(page, 'Undo')).toBeVisible();
+  await finger.tap('06:00');
+  await expect(editor(page)).toBeVisible();
+  await expect(button(page, 'Undo')).toHaveCount(0);
+  await button(page, 'Close').tap();
+  await button(page, 'Undo').tap();
+  await expectStored(page, '01-06 14:00 → 15:00');
+});
+
+test('an arc that "Show on clock" highlights is not moved by a swipe', async ({ page }) => {
+  const finger = await openWith(page, '14:00', '17:00');
+  await button(page, 'Actions for Gym').tap();
+  await answer(page, /^Show on clock/);
+  await expect(lifted(page)).toHaveCount(1);
+  await finger.down('15:30');
+  await finger.turn(180, 2);
+  await finger.up();
+  await page.waitForTimeout(300);
+  await expectStored(page, '01-06 14:00 → 17:00');
 });
 
 test('Undo shows for ten seconds', async ({ page }) => {

@@ -12,7 +12,10 @@ export interface Notice extends MessageOptions {
   actions: NoticeAction[];
 }
 
+let latest: { notice: Notice; untilMs: number } | null = null;
+
 function show(notice: Notice): void {
+  latest = { notice, untilMs: Date.now() + SHOWN_MS };
   showMessage({ ...notice, duration: SHOWN_MS });
   AccessibilityInfo.announceForAccessibility(notice.message);
 }
@@ -27,4 +30,16 @@ export const messageOf = (error: unknown): string =>
 export const showFailure = (error: unknown): void =>
   show({ message: messageOf(error), type: 'danger', actions: [] });
 
-export const hideNotice = (): void => hideMessage();
+export function hideNotice(): void {
+  latest = null;
+  hideMessage();
+}
+
+/** Hides the message until the returned function is called; it comes back if it is still the latest. */
+export function suspendNotice(): () => void {
+  const suspended = latest && latest.untilMs > Date.now() ? latest : null;
+  hideMessage();
+  return () => {
+    if (suspended && latest === suspended) show(suspended.notice);
+  };
+}

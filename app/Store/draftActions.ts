@@ -7,7 +7,7 @@ import { toMinute } from '@Planner/time';
 
 import { askEditScope } from './occurrenceActions';
 import { type ChangeOptions, changePlan } from './planActions';
-import { showMinute } from './viewStore';
+import { showMinute, useView } from './viewStore';
 
 /** Trims what was typed, and lets go of a category that was deleted while the editor was open. */
 function tidied<Fields extends Partial<EventDraft>>(fields: Fields, plan: Plan): Fields {
@@ -22,10 +22,11 @@ function tidied<Fields extends Partial<EventDraft>>(fields: Fields, plan: Plan):
 
 /** Adds the event and turns the Clock to it. Returns whether it was saved. */
 export function saveNewEvent(draft: EventDraft, options: ChangeOptions): boolean {
+  const { day, half } = useView.getState();
   const isSaved = changePlan(
     `Added “${draft.title.trim()}”`,
     (plan, context) => addEvent(plan, tidied(draft, plan), context),
-    options,
+    { onUndo: () => useView.setState({ day, half }), ...options },
   );
   if (isSaved) showMinute(toMinute(onFirstDay(draft).startAt));
   return isSaved;

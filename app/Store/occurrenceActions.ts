@@ -1,9 +1,12 @@
 import { deleteOccurrence } from '@Planner/edits';
+import { formatRange } from '@Planner/format';
 import type { EventDraft, Occurrence, Scope } from '@Planner/plan';
 import { EVERY_SCOPE, scopesFor } from '@Planner/scopes';
+import { isSameSpan, toSpan } from '@Planner/time';
 
 import { type ChangeOptions, changePlan } from './planActions';
 import { ask } from './promptStore';
+import { useSettings } from './settingsStore';
 
 const SCOPE_LABELS: Record<Scope, string> = {
   this: 'This event',
@@ -18,9 +21,13 @@ export async function askEditScope(
 ): Promise<Scope | null> {
   if (!occurrence.recurrence) return 'this';
   const { scopes, reason } = scopesFor(occurrence, changes);
+  const span = toSpan({ ...occurrence, ...changes });
+  const times = isSameSpan(span, occurrence)
+    ? ''
+    : `New time: ${formatRange(span, useSettings.getState().clockFormat)}. `;
   return ask({
     title: 'Change a repeating event',
-    message: reason ?? `Which “${occurrence.title}” events should change?`,
+    message: times + (reason ?? `Which “${occurrence.title}” events should change?`),
     options: scopes.map((scope) => ({ label: SCOPE_LABELS[scope], value: scope })),
   });
 }

@@ -4,6 +4,7 @@ import { formatCount, formatTime } from '@Planner/format';
 import { findOccurrence, occurrenceKey } from '@Planner/occurrences';
 import type { Occurrence, OccurrenceRef, Plan } from '@Planner/plan';
 import { locate } from '@Planner/seriesParts';
+import { overlaps } from '@Planner/time';
 import { type NoticeAction, showFailure } from '@Services/messages';
 
 import { changePlan } from './planActions';
@@ -42,7 +43,8 @@ function delayCurrent(ref: OccurrenceRef, delay: Delay): void {
     delay === 'postpone'
       ? `starts at ${formatTime(to.startMinute, clockFormat)}`
       : `ends at ${formatTime(to.endMinute, clockFormat)}`;
-  const clash = pushes[0] ? ` and runs into “${pushes[0].occurrence.title}”` : '';
+  const next = pushes[0]?.occurrence;
+  const clash = next ? ` and ${overlaps(next, to) ? 'runs into' : 'passes'} “${next.title}”` : '';
   const isSaved = changePlan(
     `“${occurrence.title}” now ${outcome}${clash}`,
     (plan, context) => applyMoves(plan, [{ occurrence, to }], context),

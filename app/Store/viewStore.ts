@@ -9,8 +9,10 @@ interface ViewState {
   /** The selected date, which the Clock draws and the Agenda starts from. */
   day: number;
   half: Half;
-  /** The `occurrenceKey` of the arc that shows its handles. */
+  /** The `occurrenceKey` of the arc that stands out. */
   selectedKey: string | null;
+  /** It was pointed out rather than taken hold of, so it has no handles and a swipe leaves it be. */
+  isOnlyHighlighted: boolean;
   /** Counts requests to show a time, each of which brings the dial back into sight. */
   reveals: number;
 }
@@ -23,6 +25,7 @@ const viewAt = (minute: number): Pick<ViewState, 'day' | 'half'> => ({
 export const useView = create<ViewState>(() => ({
   ...viewAt(useClock.getState().minute),
   selectedKey: null,
+  isOnlyHighlighted: false,
   reveals: 0,
 }));
 
@@ -36,7 +39,13 @@ export const showMinute = (minute: number, selectedKey: string | null = null): v
 
 export const showNow = (): void => showMinute(useClock.getState().minute);
 
-export const selectArc = (selectedKey: string | null): void => useView.setState({ selectedKey });
+export const selectArc = (selectedKey: string | null): void =>
+  useView.setState({ selectedKey, isOnlyHighlighted: false });
+
+export function highlightArc(minute: number, key: string): void {
+  useView.setState({ isOnlyHighlighted: true });
+  showMinute(minute, key);
+}
 
 // The view follows the clock past noon and midnight only for someone who was looking at now.
 useClock.subscribe((now, before) => {

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useClock } from '@Store/clockStore';
 import { confirmAndDelete } from '@Store/occurrenceActions';
 import { delayOccurrence, skipOccurrence } from '@Store/quickActions';
-import { showMinute } from '@Store/viewStore';
+import { highlightArc } from '@Store/viewStore';
 import type { AccessibilityProps } from 'react-native';
 
 import type { IconName } from '../Icon';
@@ -26,7 +26,7 @@ export function useCardActions(occurrence: Occurrence): CardAction[] {
   const showOnClock = (): void => {
     // An event that is running may have begun in the other half, or yesterday.
     const minute = clamp(useClock.getState().minute, startMinute, endMinute - 1);
-    showMinute(minute, occurrenceKey(occurrence));
+    highlightArc(minute, occurrenceKey(occurrence));
     navigation.navigate('Tabs', { screen: 'Clock' }, { pop: true });
   };
   const openEditor = (mode: 'edit' | 'duplicate') => (): void =>

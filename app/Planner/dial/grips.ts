@@ -24,6 +24,7 @@ const END_ZONE = 28;
 /** Half the width of the body that stays between spread handles. */
 const SPREAD_BODY_REACH = 14;
 const ACROSS_SLOP = 12;
+const END_SLOP = 4;
 
 /** Dragging would give an all-day event times, which is the editor's job. */
 export const isDraggable = (arc: Arc): boolean => !isAllDay(arc.occurrence);
@@ -61,6 +62,10 @@ export function gripOnSelected(arc: Arc, point: Point): Grip | null {
   const end = endAt(arc, offset);
   const reach = end === 'body' ? Math.max(half, HANDLE_REACH) : toHandle + HANDLE_REACH;
   if (distanceFromBand(radiusOf(point), arc) > ACROSS_SLOP || Math.abs(offset) > reach) return null;
+
+  // Past the arc's own ends only the handle counts, since a neighbour may lie there.
+  const isPastEnd = Math.abs(offset) > Math.max(half, SPREAD_BODY_REACH) + END_SLOP;
+  if (isPastEnd && Math.abs(radiusOf(point) - middleRadius(arc)) > HANDLE_REACH) return null;
 
   const bodyReach =
     half * 2 < HANDLE_SPACING ? SPREAD_BODY_REACH : Math.max(half / 3, toHandle - END_ZONE);

@@ -67,6 +67,14 @@ test('on every arc the middle moves the body, and each handle that shows takes i
   });
 });
 
+test('beside a selected arc, a touch at the rim is its neighbour’s and not its handle’s', () => {
+  const { arcs, at } = dialOf(['A 10:00 10:30']);
+  expect([110, 145].map((radius) => gripOnSelected(arcs[0], at('11:30', radius)))).toEqual([
+    'end',
+    null,
+  ]);
+});
+
 test('a touch away from a selected arc takes nothing', () => {
   const { arcs, at } = dialOf(['A 14:00 15:00']);
   expect([gripOnSelected(arcs[0], at('18:00')), gripOnSelected(arcs[0], at('14:30', 20))]).toEqual([

@@ -1,7 +1,7 @@
 import { MissingEvent } from '@Components/MissingEvent';
 import { Screen } from '@Components/Screen';
 import type { StackScreenProps } from '@Routes/params';
-import { hideNotice } from '@Services/messages';
+import { suspendNotice } from '@Services/messages';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { EventForm } from './Components/EventForm';
@@ -14,8 +14,8 @@ export function Editor({ navigation, route }: StackScreenProps<'Editor'>): React
   const [session] = useState(() => startSession(route.params));
   const close = (): void => navigation.goBack();
 
-  // The last change's message would float over the form.
-  useEffect(hideNotice, []);
+  // The last change's message would float over the form, yet a mistaken tap must not cost its Undo.
+  useEffect(() => suspendNotice(), []);
 
   return (
     <Screen testID="editor-screen" title={TITLES[route.params.mode]} onBack={close} isModal>

@@ -2,7 +2,7 @@ import type { Arc } from '@Planner/dial/arcs';
 import { beginDrag, type Drag, draggedSpan, moveDrag } from '@Planner/dial/drag';
 import { periodDuring } from '@Planner/dial/follow';
 import type { Band, Point } from '@Planner/dial/geometry';
-import { gripOnLift, gripOnSelected, isDraggable } from '@Planner/dial/grips';
+import { type Grip, gripOnLift, gripOnSelected, isDraggable } from '@Planner/dial/grips';
 import { hitTest } from '@Planner/dial/hitTest';
 import type { Period } from '@Planner/dial/period';
 import { newSlotAt } from '@Planner/newSlot';
@@ -34,6 +34,9 @@ let finger: { drag: Drag; arc: Arc | null } | null = null;
 
 const selectedIn = ({ arcs }: DialScene): Arc | undefined =>
   arcs.find(({ key }) => key === useView.getState().selectedKey);
+
+const handleGrip = (arc: Arc, point: Point): Grip | null =>
+  isDraggable(arc) && !useView.getState().isOnlyHighlighted ? gripOnSelected(arc, point) : null;
 
 function publish(drag: Drag, arc: Arc | null): void {
   const { grip, isParked } = drag;
@@ -69,7 +72,7 @@ export function press(point: Point): void {
 /** Takes the selected arc if the touch began on it, and otherwise lets go of it. */
 function takeSelected(scene: DialScene, point: Point): boolean {
   const arc = selectedIn(scene);
-  const grip = arc && isDraggable(arc) && gripOnSelected(arc, pressed);
+  const grip = arc && handleGrip(arc, pressed);
   if (grip) take(scene, arc, { grip, original: arc.occurrence, point });
   else selectArc(null);
   return Boolean(grip);
@@ -97,7 +100,7 @@ export function tap(scene: DialScene, point: Point): void {
   const hit = hitTest(point, scene.arcs, scene.period, scene.ring);
   const selected = selectedIn(scene);
   if (selected && !(hit.kind === 'arc' && hit.arc === selected)) {
-    if (!gripOnSelected(selected, point)) selectArc(null);
+    if (!handleGrip(selected, point)) selectArc(null);
   } else if (hit.kind === 'arc') {
     selectArc(null);
     scene.onOpen(hit.arc.occurrence);

@@ -20,6 +20,8 @@ const GRAB_SLOP = 4;
 // In a browser, disabling one gesture hands touches on the view back to the page, for all of them.
 const NEVER = 10_000;
 
+const isOneFinger = (event: { numberOfPointers: number }): boolean => event.numberOfPointers <= 1;
+
 function dialGesture(scene: DialScene, size: number, hasSelection: boolean): ComposedGesture {
   const fromCentre = ({ x, y }: Point): Point => ({ x: x - size / 2, y: y - size / 2 });
 
@@ -28,18 +30,19 @@ function dialGesture(scene: DialScene, size: number, hasSelection: boolean): Com
     Gesture.Pan()
       .withTestId(testId)
       .runOnJS(true)
-      .maxPointers(1)
+      // Not `maxPointers`, with which iOS would ignore the second finger.
+      .onTouchesDown(({ numberOfTouches }) => numberOfTouches > 1 && abandon())
       .onBegin((event) => press(fromCentre(event)))
-      .onUpdate((event) => follow(fromCentre(event)))
+      .onUpdate((event) => (isOneFinger(event) ? follow(fromCentre(event)) : abandon()))
       .onEnd((_event, isReleased) => (isReleased ? void release(scene) : abandon()));
 
   return Gesture.Race(
     pan('dial-grab')
       .minDistance(hasSelection ? GRAB_SLOP : NEVER)
-      .onStart((event) => grab(scene, fromCentre(event))),
+      .onStart((event) => isOneFinger(event) && grab(scene, fromCentre(event))),
     pan('dial-hold')
       .activateAfterLongPress(LONG_PRESS_MS)
-      .onStart((event) => longPress(scene, fromCentre(event))),
+      .onStart((event) => isOneFinger(event) && longPress(scene, fromCentre(event))),
     Gesture.Tap()
       .withTestId('dial-tap')
       .runOnJS(true)

@@ -1,23 +1,34 @@
 import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
+import { abandon } from './dialTouches';
 import type { UseTouchSurface } from './useTouchSurface';
 
-const keepFromBrowser = (event: TouchEvent): void => {
-  if (event.cancelable) event.preventDefault();
-};
+const POINTER_EVENTS = ['pointerdown', 'pointermove', 'pointerup', 'pointercancel'] as const;
 
-/**
- * Stops the browser making its own gestures of the dial's touches. A tap's click would land on the
- * screen that the tap opened, and Chromium takes a quick drag for a fling and eats the next tap.
- */
+// A tap's click would land on the screen that the tap opened, and Chromium takes a quick drag for a
+// fling and eats the next tap.
+function keepFromBrowser(event: TouchEvent): void {
+  if (event.cancelable) event.preventDefault();
+}
+
+// The gesture handler loses count of a second finger, and then misses the touches that follow.
+function takeSecondFinger(event: PointerEvent): void {
+  if (event.isPrimary) return;
+  event.stopImmediatePropagation();
+  abandon();
+}
+
 export const useTouchSurface: UseTouchSurface = () => {
   const surface = useRef<View>(null);
   useEffect(() => {
     const element = surface.current;
     if (!(element instanceof HTMLElement)) return undefined;
-    element.addEventListener('touchstart', keepFromBrowser, { passive: false });
-    return () => element.removeEventListener('touchstart', keepFromBrowser);
+    const listening = new AbortController();
+    const options = { capture: true, passive: false, signal: listening.signal };
+    element.addEventListener('touchstart', keepFromBrowser, options);
+    for (const type of POINTER_EVENTS) element.addEventListener(type, takeSecondFinger, options);
+    return () => listening.abort();
   }, []);
   return surface;
 };

@@ -2,6 +2,7 @@ import { ArcShape } from '@Components/ArcShape';
 import { DialCanvas } from '@Components/DialCanvas';
 import { inkOn } from '@Constants/Ink';
 import { OPACITY } from '@Constants/Theme';
+import { useBackButton } from '@Hooks/useBackButton';
 import { useTheme } from '@Hooks/useTheme';
 import type { Arc } from '@Planner/dial/arcs';
 import { type Band, FULL_TURN, middleRadius, ringFor } from '@Planner/dial/geometry';
@@ -11,9 +12,11 @@ import { sectorPath } from '@Planner/dial/paths';
 import type { Period } from '@Planner/dial/period';
 import { titlesFor } from '@Planner/dial/titles';
 import { overlaps } from '@Planner/time';
+import { useView } from '@Store/viewStore';
 import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
+import { abandon } from '../../hooks/dialTouches';
 import { type DragPreview, useDrag } from '../../hooks/dragStore';
 import { useDialTextScale } from '../../hooks/useDialTextScale';
 import { CurvedTitle, StraightTitle } from './ArcTitle';
@@ -28,6 +31,8 @@ interface Props {
 /** The selected or dragged arc, over a veil: the only drawing that changes during a drag. */
 export function LiftLayer({ size, period, selected }: Props): ReactNode {
   const preview = useDrag((state) => state.preview);
+  const isOnlyHighlighted = useView((view) => view.isOnlyHighlighted);
+  useBackButton(preview !== null, abandon);
   const resting = selected && { arc: selected, span: selected.occurrence, period };
   const lift = preview ?? resting;
   if (!lift) return null;
@@ -36,7 +41,11 @@ export function LiftLayer({ size, period, selected }: Props): ReactNode {
   return (
     <>
       <Veil size={size} ghost={hasGhost ? arc : null} />
-      <LiftedArc size={size} {...lift} />
+      <LiftedArc
+        size={size}
+        {...lift}
+        hasHandles={!!arc && isDraggable(arc) && (!!preview || !isOnlyHighlighted)}
+      />
     </>
   );
 }
@@ -65,10 +74,11 @@ const Veil = memo(function Veil({ size, ghost }: { size: number; ghost: Arc | nu
 
 type LiftedProps = Pick<DragPreview, 'arc' | 'span' | 'period'> & {
   size: number;
+  hasHandles: boolean;
   grip?: DragPreview['grip'];
 };
 
-function LiftedArc({ size, arc, span, period, grip }: LiftedProps): ReactNode {
+function LiftedArc({ size, arc, span, period, grip, hasHandles }: LiftedProps): ReactNode {
   const theme = useTheme();
   const textScale = useDialTextScale();
   const band: Band = arc ?? ringFor(size);
@@ -76,7 +86,6 @@ function LiftedArc({ size, arc, span, period, grip }: LiftedProps): ReactNode {
   const { whole, shown, hasStart, hasEnd } = liftedSectors(span, period, band);
   const marks = { continuesBefore: false, continuesAfter: false };
   const [title] = arc ? titlesFor([{ ...arc, ...shown, ...marks }], textScale) : [];
-  const hasHandles = arc !== null && isDraggable(arc);
   // Fixed at the lift, so that a handle stays under the finger as the arc grows.
   const spread = arc ? handleSpread(arc) : 0;
   const radius = middleRadius(band);
