@@ -14,6 +14,8 @@ export interface DateRange {
   to: DayId;
 }
 
+const CLOSING = 'END:VCALENDAR';
+
 const originOf = ({ id, icsUid }: PlannerEvent): string => icsUid ?? id;
 
 /** The events that share a UID, by that UID. The first goes out under it, the rest under their ids. */
@@ -28,12 +30,13 @@ function familiesIn(events: PlannerEvent[]): Map<string, PlannerEvent[]> {
   return families;
 }
 
-function stringify(calendar: Component): string {
+/** With no line end after its last line. */
+function stringify(component: Component): string {
   // ical.js does not count a folded line's leading space towards RFC 5545's 75 octets.
   const { foldLength } = ICAL;
   ICAL.foldLength = 74;
   try {
-    return ICAL.stringify(calendar);
+    return ICAL.stringify(component).trimEnd();
   } finally {
     ICAL.foldLength = foldLength;
   }
@@ -51,7 +54,8 @@ export function exportCalendar(plan: Plan, context: Context, range?: DateRange):
   const written: Property = ['dtstamp', {}, 'date-time', `${now.slice(0, 19)}Z`];
   const usedCategories = new Set<string | null | undefined>();
 
-  const components = plan.events.filter(isExported).flatMap((event) => {
+  // Each is made text at once, so that a large plan is never in memory as a tree as well.
+  const events = plan.events.filter(isExported).flatMap((event) => {
     const origin = originOf(event);
     const family = families.get(origin) ?? [];
     const leads = family[0] === event && (event.id === origin || !ids.has(origin));
@@ -63,7 +67,7 @@ export function exportCalendar(plan: Plan, context: Context, range?: DateRange):
     const own = [...(exceptions.get(event.id)?.values() ?? [])];
     for (const details of [event, ...own.map(({ override }) => override)])
       usedCategories.add(details?.categoryId);
-    return writeSeries({ event, exceptions: own }, shared, plan.categories);
+    return writeSeries({ event, exceptions: own }, shared, plan.categories).map(stringify);
   });
 
   const list: CategoryList = {
@@ -75,5 +79,6 @@ export function exportCalendar(plan: Plan, context: Context, range?: DateRange):
     textProperty('prodid', '-//Radial Daily Planner//EN'),
     jsonProperty(OWN_PROPERTY.categories, list),
   ];
-  return stringify(['vcalendar', properties, components]);
+  const opening = stringify(['vcalendar', properties, []]).slice(0, -CLOSING.length);
+  return `${opening}${[...events, CLOSING].join('\r\n')}\r\n`;
 }
