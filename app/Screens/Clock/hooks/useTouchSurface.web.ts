@@ -19,6 +19,10 @@ function takeSecondFinger(event: PointerEvent): void {
   abandon();
 }
 
+// The gesture handler has had these by now. React would search its whole tree for another taker.
+const MOVE_EVENTS = ['pointermove', 'touchmove'] as const;
+const stopHere = (event: Event): void => event.stopPropagation();
+
 export const useTouchSurface: UseTouchSurface = () => {
   const surface = useRef<View>(null);
   useEffect(() => {
@@ -28,6 +32,8 @@ export const useTouchSurface: UseTouchSurface = () => {
     const options = { capture: true, passive: false, signal: listening.signal };
     element.addEventListener('touchstart', keepFromBrowser, options);
     for (const type of POINTER_EVENTS) element.addEventListener(type, takeSecondFinger, options);
+    for (const type of MOVE_EVENTS)
+      element.addEventListener(type, stopHere, { passive: true, signal: listening.signal });
     return () => listening.abort();
   }, []);
   return surface;

@@ -26,18 +26,23 @@ interface Props {
 }
 
 /** The dial's centre: the day's totals, or the times of the arc in hand. */
-export function Hub({ radius, day, occurrences, selected }: Props): ReactNode {
+export function Hub(props: Props): ReactNode {
+  return (
+    <View testID="hub" style={[centredOn(CENTRE, props.radius * 2), styles.hub]}>
+      <Words {...props} />
+    </View>
+  );
+}
+
+// Apart from its frame, which a drag then need not draw again.
+function Words({ radius, day, occurrences, selected }: Props): ReactNode {
   const preview = useDrag((state) => state.preview);
   const lift = preview ?? (selected && { arc: selected, span: selected.occurrence });
   const scale = radius / DESIGN_RADIUS;
-  return (
-    <View testID="hub" style={[centredOn(CENTRE, radius * 2), styles.hub]}>
-      {lift ? (
-        <Readout scale={scale} day={day} {...lift} />
-      ) : (
-        <Totals scale={scale} day={day} occurrences={occurrences} />
-      )}
-    </View>
+  return lift ? (
+    <Readout scale={scale} day={day} {...lift} />
+  ) : (
+    <Totals scale={scale} day={day} occurrences={occurrences} />
   );
 }
 
