@@ -18,8 +18,14 @@ const storedTimes = () =>
 const at = (time, degreesOn = 0) => dialPoint((minuteAt(time) % 1440) / 4 + degreesOn);
 
 // `fireGestureHandler` always ends the gesture, so a touch that stays down calls its callbacks.
-const holdDown = (callback, time) =>
-  act(() => void getByGestureTestId('dial-hold').handlers[callback](at(time), true));
+const holdDown = (callback, time, numberOfPointers = 1) =>
+  act(
+    () =>
+      void getByGestureTestId('dial-hold').handlers[callback](
+        { ...at(time), numberOfPointers },
+        true,
+      ),
+  );
 
 const changeAppState = (state) =>
   act(() =>
@@ -80,6 +86,18 @@ test('a cancelled touch, or going to the background, saves nothing', async () =>
   expect(screen.getByText('15:30–16:30')).toBeOnTheScreen();
   changeAppState('background');
   holdDown('onEnd', '16:00');
+  await settle();
+  expect(storedPlan()).toEqual(gym());
+});
+
+test('a second finger abandons the drag', async () => {
+  await renderApp({ plan: gym() });
+  holdDown('onBegin', '14:30');
+  holdDown('onStart', '14:30');
+  holdDown('onUpdate', '16:00');
+  expect(screen.getByText('15:30–16:30')).toBeOnTheScreen();
+  holdDown('onUpdate', '16:30', 2);
+  holdDown('onEnd', '16:30');
   await settle();
   expect(storedPlan()).toEqual(gym());
 });
