@@ -46,32 +46,39 @@ function refuseUnreadable(text: string): void {
   }
 }
 
+/** A part whose BEGIN or END is missing runs to the next boundary, and fails to parse on its own. */
+function blocksNamed(wanted: string, text: string): string[] {
+  const blocks: string[] = [];
+  let open: string | undefined;
+  let from = 0;
+  for (const { 0: line, 1: edge, 2: name, index } of text.matchAll(BOUNDARY)) {
+    const closed = edge === 'END' && name !== 'VCALENDAR' ? name : undefined;
+    const lineEnd = index + line.length;
+    if ((open ?? closed) === wanted) blocks.push(text.slice(from, closed ? lineEnd : index));
+    open = edge === 'BEGIN' && name !== 'VCALENDAR' ? name : undefined;
+    from = open ? index + 1 : lineEnd;
+  }
+  return blocks;
+}
+
+function eventsIn(calendar: string): string[] {
+  // Closed here too, so that a calendar with no END of its own keeps its last event.
+  const events = blocksNamed('VEVENT', `${calendar}\nEND:VCALENDAR\n`);
+  if (!CANCEL_METHOD.test(calendar)) return events;
+  return events.map((event) => event.replace(/^BEGIN:VEVENT/, '$&\nSTATUS:CANCELLED'));
+}
+
 /** Throws, in the user's words, for a file that cannot be imported at all. */
 export function splitIntoBlocks(fileText: string): Blocks {
   if (!isImportable(fileText)) throw new Error(TOO_LARGE);
   const text = tidied(fileText);
   refuseUnreadable(text);
 
-  const found = { VEVENT: [] as string[], VTIMEZONE: [] as string[] };
-  let open: string[] | null = null;
-  let from = 0;
-  let isCancellation = false;
-  for (const { 0: line, 1: edge, 2: name, index } of text.matchAll(BOUNDARY)) {
-    // A part whose BEGIN or END is missing runs to the next boundary, and fails to parse on its own.
-    const list: string[] | null = name === 'VEVENT' || name === 'VTIMEZONE' ? found[name] : null;
-    const closes = edge === 'END' && list;
-    let block = text.slice(from, closes ? index + line.length : index);
-    if (!open)
-      isCancellation = name !== 'VCALENDAR' && (isCancellation || CANCEL_METHOD.test(block));
-    if (isCancellation) block = block.replace(/^BEGIN:VEVENT/, '$&\nSTATUS:CANCELLED');
-    (open ?? (closes || null))?.push(block);
-    open = edge === 'BEGIN' ? list : null;
-    from = open ? index + 1 : index + line.length;
-  }
-  if (found.VEVENT.length === 0) throw new Error('This calendar has no events in it.');
+  const events = text.split('\nBEGIN:VCALENDAR').flatMap(eventsIn);
+  if (events.length === 0) throw new Error('This calendar has no events in it.');
 
   const categoriesLine = new RegExp(`\n(${OWN_PROPERTY.categories}[;:][^\n]*)`, 'i').exec(
     text,
   )?.[1];
-  return { events: found.VEVENT, zones: found.VTIMEZONE, categoriesLine };
+  return { events, zones: blocksNamed('VTIMEZONE', text), categoriesLine };
 }
