@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
-import { layOutArcs } from '../app/Planner/dial/arcs';
-import { pointAt, ringFor } from '../app/Planner/dial/geometry';
-import { angleAt, periodOf } from '../app/Planner/dial/period';
-import { occurrencesOnDay } from '../app/Planner/occurrences';
-import { toDay, toMinute, toWallClock } from '../app/Planner/time';
+import { layOutArcs } from '../app/Planner/dial/layout/arcs';
+import { pointAt, ringFor } from '../app/Planner/dial/layout/geometry';
+import { angleAt, periodOf } from '../app/Planner/dial/layout/period';
+import { occurrencesOnDay } from '../app/Planner/repeat/occurrences';
+import { toDay, toMinute, toWallClock } from '../app/Planner/time/days';
 import { anEvent, aPlan } from './plans';
 
 const DATE = '2027-01-06';

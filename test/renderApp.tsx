@@ -1,10 +1,10 @@
 import { readNow } from '@Services/deviceTime';
 import { storage } from '@Services/storage';
 import { useClock } from '@Store/clockStore';
-import { readPlan } from '@Store/planStorage';
 import { usePlanStore } from '@Store/planStore';
 import { usePrompt } from '@Store/promptStore';
 import { reloadSettings } from '@Store/settingsStore';
+import { readPlan } from '@Store/storage/planStorage';
 import { showNow } from '@Store/viewStore';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';

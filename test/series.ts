@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { FREQUENCIES } from '../app/Planner/plan';
-import { toDay, toDayId, toWallClock } from '../app/Planner/time';
+import { toDay, toDayId, toWallClock } from '../app/Planner/time/days';
 import { anEvent, repeat } from './plans';
 
 const AWKWARD_DAYS = [

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { deleteOccurrence, editOccurrence } from '../app/Planner/edits';
-import { occurrencesBetween } from '../app/Planner/occurrences';
+import { deleteOccurrence, editOccurrence } from '../app/Planner/edit/edits';
+import { upcomingRows } from '../app/Planner/lists/upcomingRows';
+import { upcomingWeek } from '../app/Planner/lists/upcomingWeek';
 import { FREQUENCIES } from '../app/Planner/plan';
-import { shiftSpan, toMinute, toTimes } from '../app/Planner/time';
-import { upcomingRows } from '../app/Planner/upcomingRows';
-import { upcomingWeek } from '../app/Planner/upcomingWeek';
-import { wallMinuteAt } from '../app/Planner/zone';
+import { occurrencesBetween } from '../app/Planner/repeat/occurrences';
+import { shiftSpan, toMinute, toTimes } from '../app/Planner/time/days';
+import { wallMinuteAt } from '../app/Planner/time/zones';
 import { aContext, anEvent, aPlan, repeat } from './plans';
 
 /** An event on Wednesday 6 January 2027. */

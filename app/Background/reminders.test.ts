@@ -1,6 +1,6 @@
-import { deleteOccurrence, editOccurrence } from '@Planner/edits';
-import { addEvent } from '@Planner/events';
-import { occurrencesBetween } from '@Planner/occurrences';
+import { deleteOccurrence, editOccurrence } from '@Planner/edit/edits';
+import { addEvent } from '@Planner/edit/events';
+import { occurrencesBetween } from '@Planner/repeat/occurrences';
 import { notifications } from '@Services/notifications';
 import { storage } from '@Services/storage';
 import { commit, reloadPlan, undo } from '@Store/planStore';

@@ -1,7 +1,7 @@
 import type { Plan } from '@Planner/plan';
-import type { ClockReading } from '@Planner/realTime';
 import { remindersAhead } from '@Planner/reminders';
-import { dayOf, MINUTES_PER_HOUR } from '@Planner/time';
+import { dayOf, MINUTES_PER_HOUR } from '@Planner/time/days';
+import type { ClockReading } from '@Planner/time/realTime';
 import { runDaily } from '@Services/dailyTask';
 import { homeWidget } from '@Services/homeWidget';
 import { notificationAccess } from '@Services/notificationAccess';

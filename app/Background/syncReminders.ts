@@ -1,8 +1,8 @@
-import { findOccurrence } from '@Planner/occurrences';
 import type { Plan } from '@Planner/plan';
-import type { ClockReading } from '@Planner/realTime';
 import { type Alert, alertsToSchedule, fireInstantOf, MAX_LATENESS_MS } from '@Planner/reminders';
-import { instantOf } from '@Planner/zone';
+import { findOccurrence } from '@Planner/repeat/occurrences';
+import type { ClockReading } from '@Planner/time/realTime';
+import { instantOf } from '@Planner/time/zones';
 import { readNow } from '@Services/deviceTime';
 import type { Access } from '@Services/notificationAccess';
 import { type HeldAlerts, notifications } from '@Services/notifications';

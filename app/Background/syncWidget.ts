@@ -3,7 +3,7 @@ import { readNow } from '@Services/deviceTime';
 import { homeWidget } from '@Services/homeWidget';
 import { usePlanStore } from '@Store/planStore';
 import { useSettings } from '@Store/settingsStore';
-import { storedWidget } from '@Store/storedWidget';
+import { storedWidget } from '@Store/storage/storedWidget';
 
 const lookOf = (snapshot: WidgetSnapshot | null): string =>
   JSON.stringify({ ...snapshot, writtenAt: null });

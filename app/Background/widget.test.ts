@@ -1,5 +1,5 @@
 import { THEMES } from '@Constants/Theme';
-import { addEvent } from '@Planner/events';
+import { addEvent } from '@Planner/edit/events';
 import { commit } from '@Store/planStore';
 import { updateSettings } from '@Store/settingsStore';
 import {

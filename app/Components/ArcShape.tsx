@@ -1,5 +1,5 @@
-import type { Sector } from '@Planner/dial/geometry';
-import { roundedSector } from '@Planner/dial/paths';
+import { roundedSector } from '@Planner/dial/draw/paths';
+import type { Sector } from '@Planner/dial/layout/geometry';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 

@@ -8,7 +8,7 @@ import {
 import type { Category } from '@Planner/plan';
 import { deviceContext } from '@Services/deviceContext';
 import { messageOf } from '@Services/messages';
-import { changePlan } from '@Store/planActions';
+import { changePlan } from '@Store/actions/planActions';
 import { usePlanStore } from '@Store/planStore';
 import { type ReactNode, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';

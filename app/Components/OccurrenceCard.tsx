@@ -1,9 +1,9 @@
 import { OPACITY, RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { categoryOf } from '@Planner/categories';
-import { formatRange } from '@Planner/format';
-import { describeCard } from '@Planner/occurrenceText';
 import type { Occurrence } from '@Planner/plan';
+import { formatRange } from '@Planner/text/format';
+import { describeCard } from '@Planner/text/occurrenceText';
 import { usePlanStore } from '@Store/planStore';
 import { useClockFormat } from '@Store/settingsStore';
 import type { ReactNode } from 'react';

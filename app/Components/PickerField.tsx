@@ -1,6 +1,6 @@
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import { formatLongDate, formatTime } from '@Planner/format';
+import { formatLongDate, formatTime } from '@Planner/text/format';
 import { useToday } from '@Store/clockStore';
 import { useClockFormat } from '@Store/settingsStore';
 import type { ReactNode } from 'react';

@@ -3,10 +3,10 @@ import path from 'node:path';
 
 import { aContext, aPlan } from '@test/plans';
 
-import { occurrencesBetween } from '../Planner/occurrences';
-import { addDays, toDay, toMinute, toWallClock } from '../Planner/time';
-import { decodeCalendar } from './fileText';
+import { occurrencesBetween } from '../Planner/repeat/occurrences';
+import { addDays, toDay, toMinute, toWallClock } from '../Planner/time/days';
 import { importCalendar } from './importCalendar';
+import { decodeCalendar } from './parse/fileText';
 
 // Public files from real exporters, each with its true occurrences. They are not in the project.
 const CORPUS = path.join(__dirname, '../../../shared/ics-corpus');

@@ -2,8 +2,8 @@ import { vcalendar, vevent } from '@test/calendars';
 import { aContext, aPlan, repeat } from '@test/plans';
 import { RRuleTemporal } from 'rrule-temporal';
 
-import { editOccurrence } from '../Planner/edits';
-import { occurrencesBetween } from '../Planner/occurrences';
+import { editOccurrence } from '../Planner/edit/edits';
+import { occurrencesBetween } from '../Planner/repeat/occurrences';
 import { importCalendar } from './importCalendar';
 
 const TUESDAY = 'UID:a | SUMMARY:A | DTSTART:20270105T100000 | DTEND:20270105T110000';

@@ -1,16 +1,15 @@
+import type { Series } from '../Planner/edit/series';
 import type { Context, Plan } from '../Planner/plan';
-import type { Series } from '../Planner/seriesParts';
-import { splitIntoBlocks } from './blocks';
-import { CategoryBook } from './categoryBook';
-import { type Entry, readEntry, type Remark } from './entries';
-import { groupIntoFamilies } from './families';
-import { parseProperty } from './jcal';
-import { contentOf, knownSeries } from './knownSeries';
-import { type Merge, mergeFamily } from './mergeFamily';
-import { orUndefined } from './orUndefined';
+import { CategoryBook } from './merge/categoryBook';
+import type { Workshop } from './merge/entryEvents';
+import { groupIntoFamilies } from './merge/families';
+import { contentOf, knownSeries } from './merge/knownSeries';
+import { type Merge, mergeFamily } from './merge/mergeFamily';
 import { categoryListSchema, readOwn } from './ownProperties';
-import type { Workshop } from './parts';
-import { ianaZone, zoneFinder } from './zones';
+import { splitIntoBlocks } from './parse/blocks';
+import { type Entry, readEntry, type Remark } from './parse/entries';
+import { orUndefined, parseProperty } from './parse/jcal';
+import { ianaZone, zoneFinder } from './parse/zones';
 
 export interface ImportResult {
   plan: Plan;

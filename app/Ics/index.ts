@@ -1,3 +1,3 @@
 // The stable entry point to calendar files.
-export { exportCalendar } from './exportCalendar';
+export { exportCalendar } from './export/exportCalendar';
 export { importCalendar } from './importCalendar';

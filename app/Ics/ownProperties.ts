@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { categorySchema } from '../Planner/plan';
-import { orUndefined } from './orUndefined';
+import { orUndefined } from './parse/jcal';
 
 /** What this app adds to a file, so that a backup comes back whole. Other apps ignore them. */
 export const OWN_PROPERTY = {

@@ -1,7 +1,7 @@
 import { anEvent, aPlan, inCategory, repeat } from '@test/plans';
 
 import { deleteCategory, saveCategory, UNCATEGORISED } from './categories';
-import { occurrencesBetween } from './occurrences';
+import { occurrencesBetween } from './repeat/occurrences';
 
 const plan = aPlan(
   [

@@ -1,6 +1,6 @@
-import { modificationsFor, slotOf } from './exceptions';
-import { occurrenceOn } from './occurrences';
 import { type Category, type EventDetails, LIMITS, type Plan } from './plan';
+import { modificationsFor, slotOf } from './repeat/exceptions';
+import { occurrenceOn } from './repeat/occurrences';
 
 export const EVENT_COLORS = {
   Indigo: '#7C93FF',
@@ -97,4 +97,14 @@ export function deleteCategory(plan: Plan, id: string): Plan {
     ...recategorise(plan, old, { categoryId: null, color: UNCATEGORISED.color }),
     categories: plan.categories.filter((category) => category !== old),
   };
+}
+
+/** A series counts once, and so does an occurrence that was given a category of its own. */
+export function countEventsByCategory({ events, exceptions }: Plan): Map<string | null, number> {
+  const counts = new Map<string | null, number>();
+  for (const details of [...events, ...exceptions.map(({ override }) => override)]) {
+    const id = details?.categoryId;
+    if (id !== undefined) counts.set(id, (counts.get(id) ?? 0) + 1);
+  }
+  return counts;
 }

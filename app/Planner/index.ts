@@ -1,6 +1,6 @@
 // The stable entry point to the rules. Inside the app, import from each module directly.
-export { deleteOccurrence, editOccurrence } from './edits';
-export { occurrencesBetween } from './occurrences';
+export { deleteOccurrence, editOccurrence } from './edit/edits';
+export { occurrencesBetween } from './repeat/occurrences';
 export type {
   Category,
   Context,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Span, WallClock } from './time';
+import type { Span, WallClock } from './time/days';
 
 export const LIMITS = {
   titleLength: 120,

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { anEvent, aPlan, repeat } from '../../test/plans';
 import { holdsFor } from '../../test/properties';
 import { remind } from '../../test/reminders';
-import { occurrenceKey, occurrencesBetween } from './occurrences';
 import { FREQUENCIES } from './plan';
 import { alertsToSchedule, remindersAhead } from './reminders';
-import { toDay, toMinute, toWallClock } from './time';
+import { occurrenceKey, occurrencesBetween } from './repeat/occurrences';
+import { toDay, toMinute, toWallClock } from './time/days';
 
 const schedule = (plan, now = '2027-01-06T10:10Z', more = {}) =>
   alertsToSchedule(plan, {

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { type ClockFormat, formatRange, formatShortDate } from './format';
-import { occurrenceKey, occurrencesOnDay } from './occurrences';
 import { type Occurrence, type Plan, type Reminder, reminderSchema } from './plan';
-import { nextSlot } from './series';
-import { dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toDay } from './time';
-import { instantOf, wallMinuteAt } from './zone';
+import { occurrenceKey, occurrencesOnDay } from './repeat/occurrences';
+import { nextSlot } from './repeat/ruleDays';
+import { type ClockFormat, formatRange, formatShortDate } from './text/format';
+import { dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toDay } from './time/days';
+import { instantOf, wallMinuteAt } from './time/zones';
 
 export const REMINDER_DAYS = 14;
 /** How long after its time Android may deliver an inexact alarm. */

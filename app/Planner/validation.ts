@@ -1,6 +1,6 @@
 import { draftSchema, type EventDraft, LIMITS, type Recurrence, type Reminder } from './plan';
-import { firstDayOf } from './series';
-import { durationOf, MINUTES_PER_DAY, toDay, toSpan } from './time';
+import { firstDayOf } from './repeat/ruleDays';
+import { durationOf, MINUTES_PER_DAY, toDay, toSpan } from './time/days';
 
 type DraftField = 'title' | 'endAt' | 'location' | 'notes' | 'until' | 'count' | 'reminder';
 export type DraftProblems = Partial<Record<DraftField, string>>;

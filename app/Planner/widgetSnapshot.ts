@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import type { ClockFormat } from './format';
-import { occurrencesOnDay } from './occurrences';
 import { dayIdSchema, type Occurrence, type Plan, wallClockSchema } from './plan';
-import { dayOf, daySpan, isAllDay, toDay, toDayId, toMinute, toWallClock } from './time';
-import { instantOf, wallMinuteAt } from './zone';
+import { occurrencesOnDay } from './repeat/occurrences';
+import type { ClockFormat } from './text/format';
+import { dayOf, daySpan, isAllDay, toDay, toDayId, toMinute, toWallClock } from './time/days';
+import { instantOf, wallMinuteAt } from './time/zones';
 
 const LOOK_AHEAD_DAYS = 7;
 

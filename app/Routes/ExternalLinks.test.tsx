@@ -1,4 +1,4 @@
-import { toDay } from '@Planner/time';
+import { toDay } from '@Planner/time/days';
 import { showDay, useView } from '@Store/viewStore';
 import { launchBackground, waitUntil } from '@test/background';
 import { phone } from '@test/phone';

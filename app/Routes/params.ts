@@ -1,5 +1,5 @@
 import type { OccurrenceRef } from '@Planner/plan';
-import type { Span } from '@Planner/time';
+import type { Span } from '@Planner/time/days';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';

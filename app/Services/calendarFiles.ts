@@ -1,4 +1,4 @@
-import { checkFileSize, decodeCalendar } from '@Ics/fileText';
+import { checkFileSize, decodeCalendar } from '@Ics/parse/fileText';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { shareAsync } from 'expo-sharing';
 import BlobUtil from 'react-native-blob-util';

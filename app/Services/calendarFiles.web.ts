@@ -1,4 +1,4 @@
-import { checkFileSize, decodeCalendar } from '@Ics/fileText';
+import { checkFileSize, decodeCalendar } from '@Ics/parse/fileText';
 
 import type { ClearCachedFiles, PickCalendar, ShareTextFile } from './calendarFiles';
 

@@ -1,5 +1,5 @@
 import type { Context } from '@Planner/plan';
-import { toWallClock } from '@Planner/time';
+import { toWallClock } from '@Planner/time/days';
 import { randomUUID } from 'expo-crypto';
 
 import { readNow } from './deviceTime';

@@ -1,5 +1,5 @@
-import type { ClockReading } from '@Planner/realTime';
-import { isKnownZone, wallMinuteAt } from '@Planner/zone';
+import type { ClockReading } from '@Planner/time/realTime';
+import { isKnownZone, wallMinuteAt } from '@Planner/time/zones';
 import { getCalendars } from 'expo-localization';
 import moment from 'moment-timezone';
 

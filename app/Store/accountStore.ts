@@ -5,7 +5,7 @@ import { tokenStorage } from '@Services/tokenStorage';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { storedValue } from './storedValue';
+import { storedValue } from './storage/storedValue';
 
 const KEY = 'account';
 

@@ -1,4 +1,4 @@
-import { dayOf, MS_PER_MINUTE } from '@Planner/time';
+import { dayOf, MS_PER_MINUTE } from '@Planner/time/days';
 import { readNow } from '@Services/deviceTime';
 import { AppState } from 'react-native';
 import { create } from 'zustand';

@@ -1,13 +1,13 @@
-import { editOccurrence } from '@Planner/edits';
-import { addEvent } from '@Planner/events';
-import { occurrencesBetween } from '@Planner/occurrences';
+import { editOccurrence } from '@Planner/edit/edits';
+import { addEvent } from '@Planner/edit/events';
+import { occurrencesBetween } from '@Planner/repeat/occurrences';
 import { storage } from '@Services/storage';
 import formatOne from '@test/fixtures/format-1.json';
 import { anEvent, aPlan, repeat, storedEntries } from '@test/plans';
 
-import { readPlan, writePlan } from './planStorage';
 import { commit, undo, usePlanStore } from './planStore';
 import { reloadSettings, updateSettings, useSettings } from './settingsStore';
+import { readPlan, writePlan } from './storage/planStorage';
 
 const SERIES = anEvent('A', '2027-01-04T10:00', '11:00', { recurrence: repeat('daily') });
 const PLAN = aPlan(

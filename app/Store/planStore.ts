@@ -3,7 +3,7 @@ import { deviceContext } from '@Services/deviceContext';
 import { hideNotice } from '@Services/messages';
 import { create } from 'zustand';
 
-import { isCurrent, readPlan, type StoredPlan, writePlan } from './planStorage';
+import { isCurrent, readPlan, type StoredPlan, writePlan } from './storage/planStorage';
 
 interface PlanState extends StoredPlan {
   /** The plan that Undo restores. */

@@ -3,7 +3,7 @@ import { type Access, notificationAccess } from '@Services/notificationAccess';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { storedValue } from './storedValue';
+import { storedValue } from './storage/storedValue';
 
 const outcomeSchema = z.object({
   scheduled: z.array(

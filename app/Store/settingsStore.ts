@@ -1,10 +1,10 @@
-import type { ClockFormat } from '@Planner/format';
 import { reminderSchema } from '@Planner/plan';
+import type { ClockFormat } from '@Planner/text/format';
 import { showFailure } from '@Services/messages';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { storedValue } from './storedValue';
+import { storedValue } from './storage/storedValue';
 
 const settingsSchema = z.object({
   clockFormat: z.enum(['12', '24']),

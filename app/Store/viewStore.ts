@@ -1,5 +1,5 @@
-import { type Half, halfOf } from '@Planner/halves';
-import { dayOf } from '@Planner/time';
+import { type Half, halfOf } from '@Planner/time/days';
+import { dayOf } from '@Planner/time/days';
 import { create } from 'zustand';
 
 import { useClock } from './clockStore';

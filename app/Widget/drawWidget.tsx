@@ -1,6 +1,6 @@
 import { RADIUS, type Theme, THEMES, TYPE } from '@Constants/Theme';
-import { formatCount, formatShortDate, formatTime, nearDayName } from '@Planner/format';
-import { dayOf, toDay, toMinute } from '@Planner/time';
+import { formatCount, formatShortDate, formatTime, nearDayName } from '@Planner/text/format';
+import { dayOf, toDay, toMinute } from '@Planner/time/days';
 import type { WidgetSnapshot } from '@Planner/widgetSnapshot';
 import type { JSX } from 'react';
 import {

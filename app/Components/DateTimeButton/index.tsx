@@ -1,5 +1,5 @@
 import { useTheme } from '@Hooks/useTheme';
-import { dayOf, minuteOfDay, MS_PER_DAY, MS_PER_MINUTE } from '@Planner/time';
+import { dayOf, minuteOfDay, MS_PER_DAY, MS_PER_MINUTE } from '@Planner/time/days';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useClockFormat } from '@Store/settingsStore';
 import { type ReactNode, useState } from 'react';

@@ -1,6 +1,6 @@
 import { SIZE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import { toDay, toDayId, toMinute, toTimeOfDay } from '@Planner/time';
+import { toDay, toDayId, toMinute, toTimeOfDay } from '@Planner/time/days';
 import { type CSSProperties, type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 

@@ -1,9 +1,9 @@
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import { delayedSpan } from '@Planner/delays';
-import { formatRange, formatShortDate } from '@Planner/format';
+import { delayedSpan } from '@Planner/edit/moves';
 import type { Occurrence } from '@Planner/plan';
-import { dayOf } from '@Planner/time';
+import { formatRange, formatShortDate } from '@Planner/text/format';
+import { dayOf } from '@Planner/time/days';
 import { useToday } from '@Store/clockStore';
 import { useClockFormat } from '@Store/settingsStore';
 import type { ReactNode } from 'react';

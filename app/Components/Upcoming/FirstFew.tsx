@@ -1,5 +1,5 @@
+import { previewOf } from '@Planner/lists/upcomingSelection';
 import type { Occurrence } from '@Planner/plan';
-import { previewOf } from '@Planner/upcomingSelection';
 import { type ReactNode, useState } from 'react';
 import Animated, { LayoutAnimationConfig } from 'react-native-reanimated';
 

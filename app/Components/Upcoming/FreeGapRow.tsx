@@ -1,6 +1,6 @@
-import { formatDuration, formatRange, formatSpokenRange } from '@Planner/format';
-import { newSlotAt } from '@Planner/newSlot';
-import { clipTo, type Span } from '@Planner/time';
+import { newSlotAt } from '@Planner/editor/newSlot';
+import { formatDuration, formatRange, formatSpokenRange } from '@Planner/text/format';
+import { clipTo, type Span } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode } from 'react';

@@ -1,10 +1,10 @@
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import { formatLongDate } from '@Planner/format';
-import { suggestedSlot } from '@Planner/newSlot';
+import { suggestedSlot } from '@Planner/editor/newSlot';
+import { UPCOMING_DAYS } from '@Planner/lists/upcomingWeek';
 import type { Occurrence } from '@Planner/plan';
-import { dayOf } from '@Planner/time';
-import { UPCOMING_DAYS } from '@Planner/upcomingWeek';
+import { formatLongDate } from '@Planner/text/format';
+import { dayOf } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { useClock } from '@Store/clockStore';
 import { memo, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
-import { formatRange } from '@Planner/format';
-import { occurrencesBetween } from '@Planner/occurrences';
+import { occurrencesBetween } from '@Planner/repeat/occurrences';
+import { formatRange } from '@Planner/text/format';
 import { commit } from '@Store/planStore';
 import { showDay, useView } from '@Store/viewStore';
 import { anEvent, aPlan, repeat } from '@test/plans';

@@ -1,8 +1,8 @@
-import { formatShortDate } from '@Planner/format';
-import { overlapNote } from '@Planner/overlapNote';
+import { overlapNote } from '@Planner/lists/overlapNote';
+import type { UpcomingRow } from '@Planner/lists/upcomingRows';
+import { upcomingDayName } from '@Planner/lists/upcomingWeek';
 import type { Occurrence } from '@Planner/plan';
-import type { UpcomingRow } from '@Planner/upcomingRows';
-import { upcomingDayName } from '@Planner/upcomingWeek';
+import { formatShortDate } from '@Planner/text/format';
 import type { ReactNode } from 'react';
 
 import { DayHeader } from '../DayHeader';

@@ -1,11 +1,11 @@
-import { type Delay, DELAY_MINUTES } from '@Planner/delays';
-import { occurrenceKey } from '@Planner/occurrences';
+import { type Delay, DELAY_MINUTES } from '@Planner/edit/moves';
 import type { Occurrence } from '@Planner/plan';
-import { clamp, isAllDay } from '@Planner/time';
+import { occurrenceKey } from '@Planner/repeat/occurrences';
+import { clamp, isAllDay } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
+import { confirmAndDelete } from '@Store/actions/occurrenceActions';
+import { delayOccurrence, skipOccurrence } from '@Store/actions/quickActions';
 import { useClock } from '@Store/clockStore';
-import { confirmAndDelete } from '@Store/occurrenceActions';
-import { delayOccurrence, skipOccurrence } from '@Store/quickActions';
 import { highlightArc } from '@Store/viewStore';
 import type { AccessibilityProps } from 'react-native';
 

@@ -1,8 +1,8 @@
 import { useStoreWhile } from '@Hooks/useStoreWhile';
+import { occurrencesIn, type UpcomingRow, upcomingRows } from '@Planner/lists/upcomingRows';
+import { firstAfterWeek, upcomingWeek } from '@Planner/lists/upcomingWeek';
 import type { Occurrence } from '@Planner/plan';
-import { dayOf } from '@Planner/time';
-import { occurrencesIn, type UpcomingRow, upcomingRows } from '@Planner/upcomingRows';
-import { firstAfterWeek, upcomingWeek } from '@Planner/upcomingWeek';
+import { dayOf } from '@Planner/time/days';
 import { useClock } from '@Store/clockStore';
 import { usePlanStore } from '@Store/planStore';
 import { useMemo } from 'react';

@@ -3,7 +3,7 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { suggestedSlot } from '@Planner/newSlot';
+import { suggestedSlot } from '@Planner/editor/newSlot';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useClock } from '@Store/clockStore';
 import { useView } from '@Store/viewStore';

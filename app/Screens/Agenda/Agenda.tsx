@@ -1,6 +1,6 @@
 import { Screen } from '@Components/Screen';
 import { useStoreWhile } from '@Hooks/useStoreWhile';
-import { dayOf } from '@Planner/time';
+import { dayOf } from '@Planner/time/days';
 import { useIsFocused } from '@react-navigation/native';
 import type { TabScreenProps } from '@Routes/params';
 import { useClock } from '@Store/clockStore';

@@ -1,4 +1,4 @@
-import { type AgendaRow, continuationOn } from '@Planner/agenda';
+import { type AgendaRow, continuationOn } from '@Planner/lists/agenda';
 
 // Upcoming's cards are the list's first row. They slide under the pinned bar as the days scroll, so
 // folding moves nothing under the finger, and the list keeps its place when their height changes.

@@ -1,10 +1,10 @@
 import { MissingEvent } from '@Components/MissingEvent';
 import { Screen } from '@Components/Screen';
 import { SIZE, SPACE } from '@Constants/Theme';
-import { findOccurrence } from '@Planner/occurrences';
 import type { Occurrence } from '@Planner/plan';
+import { findOccurrence } from '@Planner/repeat/occurrences';
 import type { StackScreenProps } from '@Routes/params';
-import { confirmAndDelete } from '@Store/occurrenceActions';
+import { confirmAndDelete } from '@Store/actions/occurrenceActions';
 import { usePlan } from '@Store/planStore';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';

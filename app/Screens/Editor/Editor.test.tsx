@@ -1,4 +1,4 @@
-import { toDay } from '@Planner/time';
+import { toDay } from '@Planner/time/days';
 import { useView } from '@Store/viewStore';
 import { expectValue, failNextWrite, flip, openScreen, pick, saveAs, type } from '@test/editor';
 import { anEvent, aPlan, repeat } from '@test/plans';

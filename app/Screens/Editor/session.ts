@@ -1,7 +1,7 @@
-import { blankDraft, draftOf, duplicateOf, type EditTarget } from '@Planner/drafts';
-import { findOccurrence } from '@Planner/occurrences';
+import { locate } from '@Planner/edit/series';
+import { blankDraft, draftOf, duplicateOf, type EditTarget } from '@Planner/editor/drafts';
 import type { EventDraft } from '@Planner/plan';
-import { locate } from '@Planner/seriesParts';
+import { findOccurrence } from '@Planner/repeat/occurrences';
 import type { EditorParams } from '@Routes/params';
 import { usePlanStore } from '@Store/planStore';
 import { useSettings } from '@Store/settingsStore';

@@ -5,7 +5,7 @@ import { Section } from '@Components/Section';
 import { ThemeChoice } from '@Components/ThemeChoice';
 import { SIZE, SPACE } from '@Constants/Theme';
 import { useTabBarClearance } from '@Hooks/useTabBarClearance';
-import type { ClockFormat } from '@Planner/format';
+import type { ClockFormat } from '@Planner/text/format';
 import type { TabScreenProps } from '@Routes/params';
 import { updateSettings, useClockFormat } from '@Store/settingsStore';
 import type { ReactNode } from 'react';

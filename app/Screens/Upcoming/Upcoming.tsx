@@ -1,7 +1,7 @@
 import { Screen } from '@Components/Screen';
 import { ROW_ENTERS } from '@Components/Upcoming/motion';
 import { useUpcoming } from '@Components/Upcoming/useUpcoming';
-import { inCategory } from '@Planner/upcomingSelection';
+import { inCategory } from '@Planner/lists/upcomingSelection';
 import type { StackScreenProps } from '@Routes/params';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';

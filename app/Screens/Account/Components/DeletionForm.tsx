@@ -1,7 +1,7 @@
 import { Text } from '@Components/Text';
 import { useNavigation } from '@react-navigation/native';
-import { deleteAccountWithPassword } from '@Store/accountActions';
-import { offerWipeAfterDeletion } from '@Store/wipe';
+import { deleteAccountWithPassword } from '@Store/actions/accountActions';
+import { offerWipeAfterDeletion } from '@Store/actions/wipe';
 import type { ReactNode } from 'react';
 
 import type { Credentials } from '../../../../server/src/credentials';

@@ -2,8 +2,8 @@ import { type Choice, ChoiceChips } from '@Components/ChoiceChips';
 import { Text } from '@Components/Text';
 import { useNavigation } from '@react-navigation/native';
 import { showNotice } from '@Services/messages';
-import { createAccount, signIn } from '@Store/accountActions';
 import { useAccount } from '@Store/accountStore';
+import { createAccount, signIn } from '@Store/actions/accountActions';
 import { updateSettings, useSettings } from '@Store/settingsStore';
 import { type ReactNode, useState } from 'react';
 

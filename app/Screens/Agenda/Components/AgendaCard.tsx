@@ -1,8 +1,8 @@
 import { OccurrenceCard } from '@Components/OccurrenceCard';
 import { useOpenDetails } from '@Hooks/useOpenDetails';
-import { continuationOn } from '@Planner/agenda';
-import { formatLongDate } from '@Planner/format';
+import { continuationOn } from '@Planner/lists/agenda';
 import type { Occurrence } from '@Planner/plan';
+import { formatLongDate } from '@Planner/text/format';
 import { memo, type ReactNode } from 'react';
 
 interface Props {

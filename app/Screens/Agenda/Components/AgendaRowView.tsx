@@ -1,8 +1,8 @@
 import { DayHeader } from '@Components/DayHeader';
-import type { AgendaRow } from '@Planner/agenda';
-import { formatDuration, formatLongDate, formatShortDate, nearDayName } from '@Planner/format';
-import { type ClockReading, hasEnded } from '@Planner/realTime';
-import { dayOf, isAllDay } from '@Planner/time';
+import type { AgendaRow } from '@Planner/lists/agenda';
+import { formatDuration, formatLongDate, formatShortDate, nearDayName } from '@Planner/text/format';
+import { dayOf, isAllDay } from '@Planner/time/days';
+import { type ClockReading, hasEnded } from '@Planner/time/realTime';
 import type { ReactNode } from 'react';
 
 import { AgendaCard } from './AgendaCard';

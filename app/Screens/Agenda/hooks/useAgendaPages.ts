@@ -1,4 +1,4 @@
-import { agendaFrom, type AgendaPages, withNextPage } from '@Planner/agenda';
+import { agendaFrom, type AgendaPages, withNextPage } from '@Planner/lists/agenda';
 import type { Plan } from '@Planner/plan';
 import { useCallback, useState } from 'react';
 

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useDrag } from '../hooks/dragStore';
+import { useDrag } from '../touch/dragStore';
 
 /** The Clock's page. It holds still during a drag, and returns to the dial when asked to show a time. */
 export function ClockScroll({ children }: { children: ReactNode }): ReactNode {

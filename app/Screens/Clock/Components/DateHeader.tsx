@@ -4,14 +4,14 @@ import { IconButton } from '@Components/IconButton';
 import { Text } from '@Components/Text';
 import { SIZE, SPACE, TYPE } from '@Constants/Theme';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
-import { widthInEms } from '@Planner/dial/textWidth';
+import { widthInEms } from '@Planner/dial/layout/textWidth';
 import {
   dateFormatter,
   formatCount,
   formatLongDate,
   formatShortDate,
   nearDayName,
-} from '@Planner/format';
+} from '@Planner/text/format';
 import { useToday } from '@Store/clockStore';
 import { showDay } from '@Store/viewStore';
 import type { ReactNode } from 'react';

@@ -1,10 +1,10 @@
-import { byStart, occurrenceKey, occurrencesOnDay } from '@Planner/occurrences';
 import type { Occurrence } from '@Planner/plan';
-import { daySpan, overlaps } from '@Planner/time';
+import { byStart, occurrenceKey, occurrencesOnDay } from '@Planner/repeat/occurrences';
+import { daySpan, overlaps } from '@Planner/time/days';
 import { usePlan } from '@Store/planStore';
 import { useMemo } from 'react';
 
-import { useDrag } from './dragStore';
+import { useDrag } from '../touch/dragStore';
 
 /** A day's occurrences, with one that has just been dropped already in its new place. */
 export function useDayOccurrences(day: number): Occurrence[] {

@@ -1,6 +1,6 @@
 import { SIZE, SPACE } from '@Constants/Theme';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
-import { clamp } from '@Planner/time';
+import { clamp } from '@Planner/time/days';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

@@ -1,4 +1,4 @@
-import { clamp } from '@Planner/time';
+import { clamp } from '@Planner/time/days';
 import { useWindowDimensions } from 'react-native';
 
 /** The dial cannot grow, so the words in and around it follow the system's text size this far. */

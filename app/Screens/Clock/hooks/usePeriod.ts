@@ -1,9 +1,9 @@
-import { type Period, periodHolding, periodOf } from '@Planner/dial/period';
+import { type Period, periodHolding, periodOf } from '@Planner/dial/layout/period';
 import { useClockFormat } from '@Store/settingsStore';
 import { useView } from '@Store/viewStore';
 import { useMemo } from 'react';
 
-import { useDrag } from './dragStore';
+import { useDrag } from '../touch/dragStore';
 
 function usePeriodFrom(startMinute: number): Period {
   const format = useClockFormat();

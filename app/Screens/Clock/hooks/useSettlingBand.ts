@@ -1,5 +1,5 @@
 import { MOTION } from '@Constants/Theme';
-import type { Band } from '@Planner/dial/geometry';
+import type { Band } from '@Planner/dial/layout/geometry';
 import { useEffect, useRef, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 

@@ -1,8 +1,8 @@
 import { Text } from '@Components/Text';
 import { SPACE } from '@Constants/Theme';
-import { formatCount } from '@Planner/format';
-import type { Span } from '@Planner/time';
-import { timeLeft } from '@Planner/timeLeft';
+import { formatCount } from '@Planner/text/format';
+import type { Span } from '@Planner/time/days';
+import { timeLeft } from '@Planner/time/timeLeft';
 import { useClock } from '@Store/clockStore';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -3,7 +3,7 @@ import { CategorySheet } from '@Components/CategorySheet';
 import { ChoiceChips } from '@Components/ChoiceChips';
 import { Field } from '@Components/Field';
 import { categoryOf, UNCATEGORISED } from '@Planner/categories';
-import { withCategory } from '@Planner/drafts';
+import { withCategory } from '@Planner/editor/drafts';
 import type { EventDraft } from '@Planner/plan';
 import { hideNotice } from '@Services/messages';
 import { usePlanStore } from '@Store/planStore';

@@ -6,7 +6,7 @@ import { ReminderField } from '@Components/Reminders/ReminderField';
 import { TextField } from '@Components/TextField';
 import { SPACE } from '@Constants/Theme';
 import { ThemeContext } from '@Hooks/useTheme';
-import { toSpan, toTimes } from '@Planner/time';
+import { toSpan, toTimes } from '@Planner/time/days';
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 

@@ -3,9 +3,9 @@ import { Field } from '@Components/Field';
 import { PickerField } from '@Components/PickerField';
 import { TextField } from '@Components/TextField';
 import { SPACE } from '@Constants/Theme';
-import { type EditTarget, withEnding } from '@Planner/drafts';
+import { type EditTarget, withEnding } from '@Planner/editor/drafts';
 import type { EventDraft, Frequency, Recurrence } from '@Planner/plan';
-import { toDay, toDayId } from '@Planner/time';
+import { toDay, toDayId } from '@Planner/time/days';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

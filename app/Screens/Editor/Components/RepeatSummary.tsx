@@ -1,8 +1,8 @@
 import { IconRow } from '@Components/IconRow';
-import { type EditTarget, startsRepeatAnew } from '@Planner/drafts';
+import { type EditTarget, startsRepeatAnew } from '@Planner/editor/drafts';
 import type { EventDraft } from '@Planner/plan';
-import { describeLateStart, describeRepeat } from '@Planner/repeatText';
-import { isSameRecurrence } from '@Planner/series';
+import { isSameRecurrence } from '@Planner/repeat/ruleDays';
+import { describeLateStart, describeRepeat } from '@Planner/text/repeatText';
 import { useToday } from '@Store/clockStore';
 import type { ReactNode } from 'react';
 

@@ -10,10 +10,10 @@ import {
   withEndOnNextDay,
   withEndTime,
   withStartTime,
-} from '@Planner/draftTimes';
-import { formatDuration } from '@Planner/format';
-import { suggestedSlot } from '@Planner/newSlot';
-import { dayOf, durationOf, isAllDay, minuteOfDay, type Span } from '@Planner/time';
+} from '@Planner/editor/draftTimes';
+import { suggestedSlot } from '@Planner/editor/newSlot';
+import { formatDuration } from '@Planner/text/format';
+import { dayOf, durationOf, isAllDay, minuteOfDay, type Span } from '@Planner/time/days';
 import { useClock } from '@Store/clockStore';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { editorProblems, type EditTarget, repeatReachingStart } from '@Planner/drafts';
+import { editorProblems, type EditTarget, repeatReachingStart } from '@Planner/editor/drafts';
 import type { EventDraft } from '@Planner/plan';
 import { type Resolver, useForm, useWatch } from 'react-hook-form';
 

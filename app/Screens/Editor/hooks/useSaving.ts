@@ -1,9 +1,9 @@
-import { changesBetween } from '@Planner/drafts';
-import { changesAnything } from '@Planner/edits';
+import { changesAnything } from '@Planner/edit/edits';
+import { changesBetween } from '@Planner/editor/drafts';
 import type { EventDraft, Occurrence } from '@Planner/plan';
 import { messageOf } from '@Services/messages';
-import { saveChanges, saveNewEvent } from '@Store/draftActions';
-import { confirmAndDelete } from '@Store/occurrenceActions';
+import { saveChanges, saveNewEvent } from '@Store/actions/draftActions';
+import { confirmAndDelete } from '@Store/actions/occurrenceActions';
 import { useRef, useState } from 'react';
 
 import type { EditorSession } from '../session';

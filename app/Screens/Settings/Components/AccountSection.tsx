@@ -2,7 +2,7 @@ import { IconRow } from '@Components/IconRow';
 import { Section } from '@Components/Section';
 import { useNavigation } from '@react-navigation/native';
 import { useAccount } from '@Store/accountStore';
-import { confirmAndWipe } from '@Store/wipe';
+import { confirmAndWipe } from '@Store/actions/wipe';
 import type { ReactNode } from 'react';
 
 import { SignedInRows } from './SignedInRows';

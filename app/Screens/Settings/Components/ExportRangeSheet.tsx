@@ -1,7 +1,7 @@
 import { Button } from '@Components/Button';
 import { PickerField } from '@Components/PickerField';
 import { Sheet } from '@Components/Sheet';
-import { toDayId } from '@Planner/time';
+import { toDayId } from '@Planner/time/days';
 import { useToday } from '@Store/clockStore';
 import { type ReactNode, useState } from 'react';
 

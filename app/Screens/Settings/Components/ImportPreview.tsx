@@ -3,8 +3,8 @@ import { Button } from '@Components/Button';
 import { Section } from '@Components/Section';
 import { Sheet } from '@Components/Sheet';
 import { Text } from '@Components/Text';
-import type { Remark } from '@Ics/entries';
 import type { ImportResult } from '@Ics/importCalendar';
+import type { Remark } from '@Ics/parse/entries';
 import { type ReactNode, useState } from 'react';
 
 const REMARKS_AT_A_TIME = 50;

@@ -1,7 +1,7 @@
 import { ReminderPicker } from '@Components/Reminders/ReminderPicker';
 import { Section } from '@Components/Section';
 import type { Reminder } from '@Planner/plan';
-import { describeReminder } from '@Planner/reminderText';
+import { describeReminder } from '@Planner/text/occurrenceText';
 import { reminderProblem } from '@Planner/validation';
 import { updateSettings, useSettings } from '@Store/settingsStore';
 import { type ReactNode, useState } from 'react';

@@ -5,10 +5,10 @@ import {
   permissionAction,
 } from '@Components/Reminders/accessWarning';
 import { Text } from '@Components/Text';
-import { formatCount, formatShortDate, formatTime } from '@Planner/format';
 import { REMINDER_DAYS } from '@Planner/reminders';
-import { dayOf } from '@Planner/time';
-import { wallMinuteAt } from '@Planner/zone';
+import { formatCount, formatShortDate, formatTime } from '@Planner/text/format';
+import { dayOf } from '@Planner/time/days';
+import { wallMinuteAt } from '@Planner/time/zones';
 import type { Access } from '@Services/notificationAccess';
 import { useClock, useToday } from '@Store/clockStore';
 import { useReminders } from '@Store/reminderStore';

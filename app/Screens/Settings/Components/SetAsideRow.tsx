@@ -2,7 +2,7 @@ import { IconRow } from '@Components/IconRow';
 import { shareTextFile } from '@Services/calendarFiles';
 import { showFailure } from '@Services/messages';
 import { usePlanStore } from '@Store/planStore';
-import { setAsideKeys, setAsideText } from '@Store/setAside';
+import { setAsideKeys, setAsideText } from '@Store/storage/setAside';
 import type { ReactNode } from 'react';
 
 const share = (): void =>

@@ -1,9 +1,9 @@
 import { IconRow } from '@Components/IconRow';
 import { useNavigation } from '@react-navigation/native';
 import { showFailure, showNotice } from '@Services/messages';
-import { deleteAccount, signOut } from '@Store/accountActions';
+import { deleteAccount, signOut } from '@Store/actions/accountActions';
+import { offerWipeAfterDeletion } from '@Store/actions/wipe';
 import { confirm } from '@Store/promptStore';
-import { offerWipeAfterDeletion } from '@Store/wipe';
 import { type ReactNode, useState } from 'react';
 
 interface Props {

@@ -1,6 +1,6 @@
-import { type DateRange, exportCalendar } from '@Ics/exportCalendar';
-import { isImportable } from '@Ics/fileText';
-import { occurrencesBetween } from '@Planner/occurrences';
+import { type DateRange, exportCalendar } from '@Ics/export/exportCalendar';
+import { isImportable } from '@Ics/parse/fileText';
+import { occurrencesBetween } from '@Planner/repeat/occurrences';
 import { shareTextFile } from '@Services/calendarFiles';
 import { deviceContext } from '@Services/deviceContext';
 import { showFailure, showNotice } from '@Services/messages';

@@ -1,10 +1,10 @@
 import { importCalendar, type ImportResult } from '@Ics/importCalendar';
-import { formatCount } from '@Planner/format';
 import type { Plan } from '@Planner/plan';
+import { formatCount } from '@Planner/text/format';
 import { pickCalendar } from '@Services/calendarFiles';
 import { deviceContext } from '@Services/deviceContext';
 import { showFailure } from '@Services/messages';
-import { changePlan } from '@Store/planActions';
+import { changePlan } from '@Store/actions/planActions';
 import { reloadPlan, usePlanStore } from '@Store/planStore';
 import { useState } from 'react';
 

@@ -1,15 +1,15 @@
 import { RADIUS, SIZE } from '@Constants/Theme';
-import type { Arc } from '@Planner/dial/arcs';
-import { adjustSpan } from '@Planner/dial/drag';
-import { distanceBetween, sectorCentre } from '@Planner/dial/geometry';
-import { type Grip, isDraggable } from '@Planner/dial/grips';
-import { arcLabel } from '@Planner/dial/wording';
+import type { Arc } from '@Planner/dial/layout/arcs';
+import { distanceBetween, sectorCentre } from '@Planner/dial/layout/geometry';
+import { adjustSpan } from '@Planner/dial/touch/drag';
+import { type Grip, isDraggable } from '@Planner/dial/touch/grips';
+import { arcLabel } from '@Planner/text/dialText';
 import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DialScene } from '../../hooks/dialTouches';
-import { retime } from '../../hooks/retime';
+import type { DialScene } from '../../touch/dialTouches';
+import { retime } from '../../touch/retime';
 import { arcControls } from './arcControls';
 import { centredOn } from './placement';
 

@@ -1,7 +1,7 @@
 import { FONTS } from '@Constants/Theme';
-import { pointAt } from '@Planner/dial/geometry';
-import { curvePath } from '@Planner/dial/paths';
-import { isFlipped, type Title, TITLE_LINE_HEIGHT } from '@Planner/dial/titles';
+import { curvePath } from '@Planner/dial/draw/paths';
+import { pointAt } from '@Planner/dial/layout/geometry';
+import { isFlipped, type Title, TITLE_LINE_HEIGHT } from '@Planner/dial/layout/titles';
 import { memo, type ReactNode, useId } from 'react';
 import { StyleSheet, Text as NativeText, View } from 'react-native';
 import { Defs, Path, Text, TextPath } from 'react-native-svg';

@@ -1,12 +1,12 @@
 import { DialCanvas } from '@Components/DialCanvas';
 import { quieter } from '@Constants/Ink';
 import { useTheme } from '@Hooks/useTheme';
-import { type Arc, inPaintOrder } from '@Planner/dial/arcs';
-import { pointAt, ringFor } from '@Planner/dial/geometry';
-import { handPath } from '@Planner/dial/hand';
-import { angleAt, type Period } from '@Planner/dial/period';
-import { titlesFor } from '@Planner/dial/titles';
-import { holds } from '@Planner/time';
+import { handPath } from '@Planner/dial/draw/hand';
+import { type Arc, inPaintOrder } from '@Planner/dial/layout/arcs';
+import { pointAt, ringFor } from '@Planner/dial/layout/geometry';
+import { angleAt, type Period } from '@Planner/dial/layout/period';
+import { titlesFor } from '@Planner/dial/layout/titles';
+import { holds } from '@Planner/time/days';
 import { useClock } from '@Store/clockStore';
 import { memo, type ReactNode, useMemo } from 'react';
 import { Circle, Path } from 'react-native-svg';

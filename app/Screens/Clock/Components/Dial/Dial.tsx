@@ -1,19 +1,19 @@
-import { layOutArcs } from '@Planner/dial/arcs';
-import { ringFor } from '@Planner/dial/geometry';
+import { layOutArcs } from '@Planner/dial/layout/arcs';
+import { ringFor } from '@Planner/dial/layout/geometry';
 import type { Occurrence } from '@Planner/plan';
-import { dayOf, durationOf, MINUTES_PER_HOUR } from '@Planner/time';
+import { dayOf, durationOf, MINUTES_PER_HOUR } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { useView } from '@Store/viewStore';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import type { DialScene } from '../../hooks/dialTouches';
-import { useDialGesture } from '../../hooks/useDialGesture';
 import { useDialSize } from '../../hooks/useDialSize';
 import { useChosenPeriod, useShownPeriod } from '../../hooks/usePeriod';
-import { useSelectionLifetime } from '../../hooks/useSelectionLifetime';
-import { useTouchSurface } from '../../hooks/useTouchSurface';
+import type { DialScene } from '../../touch/dialTouches';
+import { useDialGesture } from '../../touch/useDialGesture';
+import { useSelectionLifetime } from '../../touch/useSelectionLifetime';
+import { useTouchSurface } from '../../touch/useTouchSurface';
 import { ArcTargets } from './ArcTargets';
 import { DayLayer } from './DayLayer';
 import { Face } from './Face';

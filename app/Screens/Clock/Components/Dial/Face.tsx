@@ -1,8 +1,8 @@
 import { DialCanvas } from '@Components/DialCanvas';
 import { FONTS } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
-import { FULL_TURN, pointAt, ringFor } from '@Planner/dial/geometry';
-import { sectorPath, spokePath } from '@Planner/dial/paths';
+import { sectorPath, spokePath } from '@Planner/dial/draw/paths';
+import { FULL_TURN, pointAt, ringFor } from '@Planner/dial/layout/geometry';
 import { memo, type ReactNode } from 'react';
 import { G, Path, Text } from 'react-native-svg';
 

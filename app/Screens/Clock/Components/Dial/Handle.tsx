@@ -1,6 +1,6 @@
 import { useTheme } from '@Hooks/useTheme';
-import { pointAt } from '@Planner/dial/geometry';
-import { curvePath } from '@Planner/dial/paths';
+import { curvePath } from '@Planner/dial/draw/paths';
+import { pointAt } from '@Planner/dial/layout/geometry';
 import { memo, type ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 

@@ -1,15 +1,15 @@
 import { Text } from '@Components/Text';
 import { SPACE, TYPE } from '@Constants/Theme';
-import { plannedMinutes } from '@Planner/busyTime';
-import type { Arc } from '@Planner/dial/arcs';
-import { formatDuration } from '@Planner/format';
+import type { Arc } from '@Planner/dial/layout/arcs';
+import { plannedMinutes } from '@Planner/lists/busyTime';
 import type { Occurrence } from '@Planner/plan';
-import { MINUTES_PER_DAY } from '@Planner/time';
+import { formatDuration } from '@Planner/text/format';
+import { MINUTES_PER_DAY } from '@Planner/time/days';
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextProps, View } from 'react-native';
 
-import { useDrag } from '../../hooks/dragStore';
 import { useDialTextScale } from '../../hooks/useDialTextScale';
+import { useDrag } from '../../touch/dragStore';
 import { centredOn } from './placement';
 import { Readout } from './Readout';
 

@@ -2,10 +2,10 @@ import { ArcShape } from '@Components/ArcShape';
 import { DialCanvas } from '@Components/DialCanvas';
 import { inkOn } from '@Constants/Ink';
 import { useTheme } from '@Hooks/useTheme';
-import { type Arc, MAX_LANES } from '@Planner/dial/arcs';
-import { continuesMarksPath } from '@Planner/dial/continuesMarks';
-import type { Sector } from '@Planner/dial/geometry';
-import type { Title } from '@Planner/dial/titles';
+import { continuesMarksPath } from '@Planner/dial/draw/continuesMarks';
+import { type Arc, MAX_LANES } from '@Planner/dial/layout/arcs';
+import type { Sector } from '@Planner/dial/layout/geometry';
+import type { Title } from '@Planner/dial/layout/titles';
 import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 

@@ -1,15 +1,15 @@
 import { Text, type Tone } from '@Components/Text';
-import { clashes } from '@Planner/busyTime';
-import { widthInEms } from '@Planner/dial/textWidth';
-import { describeChange, describeClashes, describeLength } from '@Planner/dial/wording';
-import { formatRange } from '@Planner/format';
-import { occurrenceKey, occurrencesBetween } from '@Planner/occurrences';
-import { clamp, dayOf, toDayId } from '@Planner/time';
+import { widthInEms } from '@Planner/dial/layout/textWidth';
+import { clashes } from '@Planner/lists/busyTime';
+import { occurrenceKey, occurrencesBetween } from '@Planner/repeat/occurrences';
+import { describeChange, describeClashes, describeLength } from '@Planner/text/dialText';
+import { formatRange } from '@Planner/text/format';
+import { clamp, dayOf, toDayId } from '@Planner/time/days';
 import { usePlan } from '@Store/planStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode, useMemo } from 'react';
 
-import type { DragPreview } from '../../hooks/dragStore';
+import type { DragPreview } from '../../touch/dragStore';
 
 const LEAST_FONT_SIZE = 10;
 const LINE_HEIGHT = 1.3;

@@ -3,17 +3,17 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import type { Arc } from '@Planner/dial/arcs';
-import { badgesFor } from '@Planner/dial/badges';
-import { degreesOf, middleRadius, pointAt } from '@Planner/dial/geometry';
-import { formatTime } from '@Planner/format';
+import type { Arc } from '@Planner/dial/layout/arcs';
+import { badgesFor } from '@Planner/dial/layout/badges';
+import { degreesOf, middleRadius, pointAt } from '@Planner/dial/layout/geometry';
+import { formatTime } from '@Planner/text/format';
 import { useClockFormat } from '@Store/settingsStore';
 import { showMinute } from '@Store/viewStore';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { DialScene } from '../../hooks/dialTouches';
-import { useDrag } from '../../hooks/dragStore';
+import type { DialScene } from '../../touch/dialTouches';
+import { useDrag } from '../../touch/dragStore';
 import { NUMERAL_OFFSET } from './Face';
 import { centredOn } from './placement';
 

@@ -1,4 +1,4 @@
-import type { Grip } from '@Planner/dial/grips';
+import type { Grip } from '@Planner/dial/touch/grips';
 import type { ViewProps } from 'react-native';
 
 export interface ArcCommands {

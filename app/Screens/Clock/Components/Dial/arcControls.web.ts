@@ -1,4 +1,4 @@
-import { SNAP_MINUTES } from '@Planner/dial/period';
+import { SNAP_MINUTES } from '@Planner/dial/layout/period';
 import type { KeyboardEvent, MouseEvent } from 'react';
 
 import type { ArcControls } from './arcControls';

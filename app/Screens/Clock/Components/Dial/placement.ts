@@ -1,4 +1,4 @@
-import type { Point } from '@Planner/dial/geometry';
+import type { Point } from '@Planner/dial/layout/geometry';
 import type { ViewStyle } from 'react-native';
 
 /** Positions a view inside the dial's square, centred on one of the dial's points. */

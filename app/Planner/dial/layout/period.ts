@@ -1,0 +1,47 @@
+import type { ClockFormat } from '../../text/format';
+import {
+  dayOf,
+  daySpan,
+  durationOf,
+  type Half,
+  halfOf,
+  MINUTES_PER_HALF,
+  modulo,
+  type Span,
+} from '../../time/days';
+import { type Band, FULL_TURN, type Sector } from './geometry';
+
+/** The time that one turn of the dial shows: a day, or half of one. */
+export type Period = Span;
+
+export const SNAP_MINUTES = 5;
+
+export const snap = (minute: number): number => Math.round(minute / SNAP_MINUTES) * SNAP_MINUTES;
+
+export function periodOf(day: number, half: Half, format: ClockFormat): Period {
+  const whole = daySpan(day);
+  if (format === '24') return whole;
+  const noon = whole.startMinute + MINUTES_PER_HALF;
+  return half === 'am' ? { ...whole, endMinute: noon } : { ...whole, startMinute: noon };
+}
+
+export const periodHolding = (minute: number, format: ClockFormat): Period =>
+  periodOf(dayOf(minute), halfOf(minute), format);
+
+export const minutesIn = (degrees: number, period: Period): number =>
+  (degrees / FULL_TURN) * durationOf(period);
+
+/** Below 0 or above 360 for a time outside the period. */
+export const angleAt = (minute: number, period: Period): number =>
+  ((minute - period.startMinute) / durationOf(period)) * FULL_TURN;
+
+/** The nearest five minutes to an angle. The top of the dial is the period's start. */
+export const snappedMinuteAt = (degrees: number, period: Period): number =>
+  period.startMinute + modulo(snap(minutesIn(degrees, period)), durationOf(period));
+
+export const sectorFor = (span: Span, period: Period, { inner, outer }: Band): Sector => ({
+  from: angleAt(span.startMinute, period),
+  to: angleAt(span.endMinute, period),
+  inner,
+  outer,
+});

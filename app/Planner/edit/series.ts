@@ -1,0 +1,110 @@
+import type {
+  Context,
+  Occurrence,
+  OccurrenceRef,
+  Plan,
+  PlannerEvent,
+  Recurrence,
+  SeriesException,
+} from '../plan';
+import { slotOf } from '../repeat/exceptions';
+import { findOccurrence, occurrenceOn } from '../repeat/occurrences';
+import { countSlotsBefore, nextSlot } from '../repeat/ruleDays';
+import { toDay, toDayId } from '../time/days';
+import { offshootOf } from './events';
+
+/** An event with its exceptions: the unit that scoped edits take out of a plan and put back. */
+export interface Series {
+  event: PlannerEvent;
+  exceptions: SeriesException[];
+}
+
+interface Located {
+  series: Series;
+  occurrence: Occurrence;
+  slot: number;
+}
+
+/** Looks the occurrence up afresh, since the caller's copy may be older than the plan. */
+export function locate(plan: Plan, ref: OccurrenceRef): Located {
+  const event = plan.events.find(({ id }) => id === ref.eventId);
+  const occurrence = findOccurrence(plan, ref);
+  if (!event || !occurrence) throw new Error('This event no longer exists.');
+  const exceptions = plan.exceptions.filter(({ eventId }) => eventId === event.id);
+  return { series: { event, exceptions }, occurrence, slot: slotOf(occurrence) };
+}
+
+export function hasOccurrences({ event, exceptions }: Series): boolean {
+  const deleted = new Set(exceptions.filter(({ kind }) => kind === 'deleted').map(slotOf));
+  let slot = nextSlot(event, toDay(event.startAt));
+  while (slot !== null && deleted.has(slot)) slot = nextSlot(event, slot + 1);
+  return slot !== null;
+}
+
+/** Puts `parts` in the place of `series`, leaving out any with no occurrence left. */
+export function replaceSeries(plan: Plan, series: Series, parts: Series[]): Plan {
+  const { id } = series.event;
+  const kept = parts.filter(hasOccurrences);
+  const index = plan.events.indexOf(series.event);
+  const events = plan.events.slice();
+  events.splice(index, 1, ...kept.map(({ event }) => event));
+  const exceptions = kept.flatMap((part) => part.exceptions);
+  // A collection that keeps its identity is not written again.
+  const sameEvents = kept.length === 1 && kept[0]?.event === series.event;
+  const sameExceptions = series.exceptions.length === 0 && exceptions.length === 0;
+  return {
+    ...plan,
+    events: sameEvents ? plan.events : events,
+    exceptions: sameExceptions
+      ? plan.exceptions
+      : [...plan.exceptions.filter(({ eventId }) => eventId !== id), ...exceptions],
+  };
+}
+
+export const withSlot = (series: Series, slot: number, own: SeriesException[]): Series => ({
+  event: series.event,
+  exceptions: [...series.exceptions.filter((exception) => slotOf(exception) !== slot), ...own],
+});
+
+/** The series, ended the day before `slot`. */
+export const seriesBefore = (
+  { event, exceptions }: Series,
+  slot: number,
+  context: Context,
+): Series => ({
+  event: {
+    ...event,
+    recurrence: event.recurrence && {
+      freq: event.recurrence.freq,
+      endType: 'until',
+      until: toDayId(slot - 1),
+      count: null,
+    },
+    updatedAt: context.now,
+  },
+  exceptions: exceptions.filter((exception) => slotOf(exception) < slot),
+});
+
+/** A repeat that is left with the count's remainder, where the count is still the series' own. */
+export function remainingRecurrence(
+  event: PlannerEvent,
+  slot: number,
+  recurrence: Recurrence | null,
+): Recurrence | null {
+  const own = event.recurrence;
+  if (recurrence?.endType !== 'count' || own?.endType !== 'count') return recurrence;
+  if (recurrence.count === null || recurrence.count !== own.count) return recurrence;
+  return { ...recurrence, count: recurrence.count - countSlotsBefore(event, slot) };
+}
+
+/** A new series of the occurrences from `slot` on. */
+export function seriesFrom({ event, exceptions }: Series, slot: number, context: Context): Series {
+  const recurrence = remainingRecurrence(event, slot, event.recurrence);
+  const tail = offshootOf(event, { ...occurrenceOn(event, slot), recurrence }, context);
+  return {
+    event: tail,
+    exceptions: exceptions
+      .filter((exception) => slotOf(exception) >= slot)
+      .map((exception) => ({ ...exception, eventId: tail.id })),
+  };
+}

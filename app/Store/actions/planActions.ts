@@ -1,0 +1,42 @@
+import { hideNotice, type NoticeAction, showFailure, showNotice } from '@Services/messages';
+
+import { commit, type PlanChange, undo } from '../planStore';
+
+export interface ChangeOptions {
+  /** Offered beside Undo. */
+  offer?: NoticeAction;
+  /** Makes this change and the one before it a single undo. */
+  joinsLastUndo?: boolean;
+  onUndo?: () => void;
+  /** By default a failure is shown as a message, which a modal screen would hide on iOS. */
+  onFailure?: (error: unknown) => void;
+}
+
+/** Commits a change and says so, with Undo. Returns false, having shown why, if it failed. */
+export function changePlan(
+  message: string,
+  change: PlanChange,
+  { offer, joinsLastUndo, onUndo, onFailure = showFailure }: ChangeOptions = {},
+): boolean {
+  const undoAction: NoticeAction = {
+    label: 'Undo',
+    onPress: () => {
+      try {
+        undo();
+        hideNotice();
+        onUndo?.();
+      } catch (error) {
+        showFailure(error);
+      }
+    },
+  };
+  try {
+    if (commit(change, { joinsLastUndo })) {
+      showNotice(message, offer ? [offer, undoAction] : [undoAction]);
+    }
+    return true;
+  } catch (error) {
+    onFailure(error);
+    return false;
+  }
+}
