@@ -3,7 +3,7 @@ import { MessageHost } from '@Components/MessageHost';
 import { PromptHost } from '@Components/PromptHost';
 import { SystemChrome } from '@Components/SystemChrome';
 import { FONT_FILES } from '@Constants/Fonts';
-import { SIZE } from '@Constants/Theme';
+import { METRICS } from '@Constants/Theme';
 import { PortalProvider } from '@gorhom/portal';
 import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
 import { Routes } from '@Routes/Routes';
@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   column: {
     flex: 1,
     width: '100%',
-    maxWidth: SIZE.column,
+    maxWidth: METRICS.column,
     alignSelf: 'center',
     overflow: 'hidden',
   },

@@ -1,4 +1,4 @@
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
@@ -53,7 +53,7 @@ export function Button({
 
 const useStyles = themedStyles((theme) => ({
   button: {
-    minHeight: SIZE.button,
+    minHeight: METRICS.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -64,6 +64,6 @@ const useStyles = themedStyles((theme) => ({
   primary: { backgroundColor: theme.accent },
   secondary: { backgroundColor: theme.card },
   destructive: { backgroundColor: theme.card },
-  link: { minHeight: SIZE.touch, paddingHorizontal: SPACE.xs },
+  link: { minHeight: METRICS.touch, paddingHorizontal: SPACE.xs },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -1,5 +1,5 @@
 import { inkOn } from '@Constants/Ink';
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { EVENT_COLORS, isSameColor } from '@Planner/categories';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -49,8 +49,8 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap' },
   target: { alignItems: 'center' },
   swatch: {
-    width: SIZE.touch - SPACE.sm,
-    height: SIZE.touch - SPACE.sm,
+    width: METRICS.touch - SPACE.sm,
+    height: METRICS.touch - SPACE.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

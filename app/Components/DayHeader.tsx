@@ -1,4 +1,4 @@
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -32,7 +32,7 @@ const useStyles = themedStyles((theme) => ({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
-    paddingHorizontal: SIZE.gutter,
+    paddingHorizontal: METRICS.gutter,
     paddingTop: SPACE.md,
     paddingBottom: SPACE.xs,
     backgroundColor: theme.background,

@@ -1,4 +1,4 @@
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
@@ -44,10 +44,10 @@ export function FormLayout({ footer, scrollRef, children }: Props): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  content: { gap: SPACE.lg, padding: SIZE.gutter },
+  content: { gap: SPACE.lg, padding: METRICS.gutter },
   footer: {
     gap: SPACE.sm,
-    paddingHorizontal: SIZE.gutter,
+    paddingHorizontal: METRICS.gutter,
     paddingTop: SPACE.sm,
     backgroundColor: theme.background,
   },

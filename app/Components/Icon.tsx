@@ -1,4 +1,4 @@
-import { SIZE } from '@Constants/Theme';
+import { METRICS } from '@Constants/Theme';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useTheme } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Decoration: whatever holds it carries the label. */
-export function Icon({ name, size = SIZE.icon, tone = 'text', color }: Props): ReactNode {
+export function Icon({ name, size = METRICS.icon, tone = 'text', color }: Props): ReactNode {
   const theme = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={color ?? theme[tone]} />;
 }

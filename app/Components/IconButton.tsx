@@ -1,4 +1,4 @@
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -26,8 +26,8 @@ export function IconButton({ icon, label, onPress }: Props): ReactNode {
 const useStyles = themedStyles((theme) => ({
   target: { alignItems: 'center' },
   disc: {
-    width: SIZE.touch - SPACE.xs,
-    height: SIZE.touch - SPACE.xs,
+    width: METRICS.touch - SPACE.xs,
+    height: METRICS.touch - SPACE.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

@@ -1,4 +1,4 @@
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -38,14 +38,14 @@ export function IconRow({ icon, iconColor, title, subtitle, tone, onPress }: Pro
   return (
     <Touchable onPress={onPress} style={styles.row}>
       {content}
-      <Icon name="chevron-forward" tone="muted" size={SIZE.smallIcon} />
+      <Icon name="chevron-forward" tone="muted" size={METRICS.smallIcon} />
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
   row: {
-    minHeight: SIZE.button,
+    minHeight: METRICS.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,

@@ -1,4 +1,4 @@
-import { MOTION, RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, MOTION, RADIUS, SPACE } from '@Constants/Theme';
 import { useTabBarClearance } from '@Hooks/useTabBarClearance';
 import { themedStyles } from '@Hooks/useTheme';
 import { hideNotice, type Notice } from '@Services/messages';
@@ -50,7 +50,7 @@ const useStyles = themedStyles((theme) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    marginHorizontal: SIZE.gutter,
+    marginHorizontal: METRICS.gutter,
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xxs,
     borderRadius: RADIUS.card,

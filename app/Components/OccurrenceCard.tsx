@@ -1,4 +1,4 @@
-import { OPACITY, RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, OPACITY, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { categoryOf } from '@Planner/categories';
 import type { Occurrence } from '@Planner/plan';
@@ -76,12 +76,12 @@ export function OccurrenceCard(props: Props): ReactNode {
                     {location}
                   </Text>
                 )}
-                {recurrence && <Icon name="repeat" tone="muted" size={SIZE.smallIcon} />}
+                {recurrence && <Icon name="repeat" tone="muted" size={METRICS.smallIcon} />}
                 {reminder && (
                   <Icon
                     name={reminder.delivery === 'alarm' ? 'alarm-outline' : 'notifications-outline'}
                     tone="muted"
-                    size={SIZE.smallIcon}
+                    size={METRICS.smallIcon}
                   />
                 )}
               </View>
@@ -113,7 +113,7 @@ export const CARD_INDENT = SPACE.xl;
 
 const useStyles = themedStyles((theme) => ({
   card: {
-    marginHorizontal: SIZE.gutter,
+    marginHorizontal: METRICS.gutter,
     marginVertical: SPACE.xs,
     borderRadius: RADIUS.card,
     backgroundColor: theme.card,

@@ -1,4 +1,4 @@
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { formatLongDate, formatTime } from '@Planner/text/format';
 import { useToday } from '@Store/clockStore';
@@ -46,7 +46,7 @@ export function PickerField({
 
 const useStyles = themedStyles((theme) => ({
   box: {
-    minHeight: SIZE.button,
+    minHeight: METRICS.button,
     padding: SPACE.md,
     borderRadius: RADIUS.card,
     borderWidth: 1,

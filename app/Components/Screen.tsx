@@ -1,4 +1,4 @@
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -43,11 +43,11 @@ export function Screen({ testID, title, onBack, isModal, children }: Props): Rea
 const useStyles = themedStyles((theme) => ({
   screen: { flex: 1, backgroundColor: theme.background },
   bar: {
-    minHeight: SIZE.touch + SPACE.md,
+    minHeight: METRICS.touch + SPACE.md,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingHorizontal: SIZE.gutter,
+    paddingHorizontal: METRICS.gutter,
     paddingTop: SPACE.sm,
     paddingBottom: SPACE.xs,
   },

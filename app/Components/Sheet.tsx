@@ -1,4 +1,4 @@
-import { MOTION, OPACITY, RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, MOTION, OPACITY, RADIUS, SPACE } from '@Constants/Theme';
 import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
@@ -112,7 +112,7 @@ const useStyles = themedStyles((theme) => ({
   },
   grip: {
     alignSelf: 'center',
-    width: SIZE.touch,
+    width: METRICS.touch,
     height: SPACE.xs,
     marginVertical: SPACE.sm,
     borderRadius: RADIUS.pill,

@@ -1,4 +1,4 @@
-import { RADIUS, SIZE, SPACE, TYPE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE, TYPE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
@@ -34,7 +34,7 @@ export function TextField({ label, error, style, ...props }: Props): ReactNode {
 const useStyles = themedStyles((theme) => ({
   input: {
     ...TYPE.body,
-    minHeight: SIZE.button,
+    minHeight: METRICS.button,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.md,
     borderRadius: RADIUS.card,
@@ -43,6 +43,6 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.card,
     color: theme.text,
   },
-  multiline: { minHeight: SIZE.button * 2, textAlignVertical: 'top' },
+  multiline: { minHeight: METRICS.button * 2, textAlignVertical: 'top' },
   invalid: { borderColor: theme.error },
 }));

@@ -1,4 +1,4 @@
-import { OPACITY, SIZE } from '@Constants/Theme';
+import { METRICS, OPACITY } from '@Constants/Theme';
 import type { ReactNode } from 'react';
 import {
   Pressable,
@@ -29,7 +29,7 @@ export function Touchable({ style, role = 'button', ...props }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: SIZE.touch, minHeight: SIZE.touch, justifyContent: 'center' },
+  target: { minWidth: METRICS.touch, minHeight: METRICS.touch, justifyContent: 'center' },
   pressed: { opacity: OPACITY.pressed },
   disabled: { opacity: OPACITY.disabled },
 });

@@ -50,28 +50,28 @@ export const LAST_RESORT_INK = '#000000';
 // A browser falls back to a serif for scripts that the typeface lacks, unless told otherwise.
 const family = (name: string): string => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
 
-export const FONTS = {
+export const TYPEFACE = {
   regular: family('SpaceGrotesk_400Regular'),
   medium: family('SpaceGrotesk_500Medium'),
   semiBold: family('SpaceGrotesk_600SemiBold'),
 } as const;
 
 export const TYPE = {
-  display: { fontFamily: FONTS.semiBold, fontSize: 32 },
-  title: { fontFamily: FONTS.semiBold, fontSize: 22 },
-  heading: { fontFamily: FONTS.semiBold, fontSize: 19 },
-  strong: { fontFamily: FONTS.semiBold, fontSize: 16 },
-  body: { fontFamily: FONTS.regular, fontSize: 16 },
-  label: { fontFamily: FONTS.medium, fontSize: 14 },
-  detail: { fontFamily: FONTS.regular, fontSize: 14 },
-  caption: { fontFamily: FONTS.medium, fontSize: 12 },
+  display: { fontFamily: TYPEFACE.semiBold, fontSize: 32 },
+  title: { fontFamily: TYPEFACE.semiBold, fontSize: 22 },
+  heading: { fontFamily: TYPEFACE.semiBold, fontSize: 19 },
+  strong: { fontFamily: TYPEFACE.semiBold, fontSize: 16 },
+  body: { fontFamily: TYPEFACE.regular, fontSize: 16 },
+  label: { fontFamily: TYPEFACE.medium, fontSize: 14 },
+  detail: { fontFamily: TYPEFACE.regular, fontSize: 14 },
+  caption: { fontFamily: TYPEFACE.medium, fontSize: 12 },
 } as const;
 
 export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
 export const RADIUS = { small: 10, card: 15, sheet: 24, pill: 999 } as const;
 
-export const SIZE = {
+export const METRICS = {
   /** The least that a thumb needs. */
   touch: 44,
   button: 52,

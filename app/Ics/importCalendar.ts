@@ -1,7 +1,7 @@
 import type { Series } from '../Planner/edit/series';
 import type { Context, Plan } from '../Planner/plan';
 import { CategoryBook } from './merge/categoryBook';
-import type { Workshop } from './merge/entryEvents';
+import type { ImportSetting } from './merge/entryEvents';
 import { groupIntoFamilies } from './merge/families';
 import { contentOf, knownSeries } from './merge/knownSeries';
 import { type Merge, mergeFamily } from './merge/mergeFamily';
@@ -61,7 +61,7 @@ export async function importCalendar(
 
   const skipped: Remark[] = [];
   const simplified = new Map<Entry, Remark>();
-  const shop: Workshop = {
+  const setting: ImportSetting = {
     context,
     device,
     book: new CategoryBook(plan, listed, context.newId),
@@ -81,14 +81,14 @@ export async function importCalendar(
   });
 
   const families = groupIntoFamilies(entries, device, (entry) =>
-    shop.skip(entry, 'a newer event in the file has the same UID'),
+    setting.skip(entry, 'a newer event in the file has the same UID'),
   );
   const otherParts = entries.flatMap((entry) => entry.otherParts);
   const known = knownSeries(plan, new Set([...families.map(({ uid }) => uid), ...otherParts]));
   const result = { added: 0, updated: 0, overwritten: [] as string[], removed: [] as string[] };
   const merges: Merge[] = [];
   await inTurns(families, (family) => {
-    const merge = mergeFamily(family, known.get(family.uid) ?? [], shop);
+    const merge = mergeFamily(family, known.get(family.uid) ?? [], setting);
     const { replaced, parts } = merge;
     merges.push(merge);
     if (!replaced[0]) result.added += parts.length;
@@ -99,9 +99,9 @@ export async function importCalendar(
 
     for (const entry of [...family.masters, ...family.instances]) {
       if (entry.reachesLaterOnes)
-        shop.simplify(entry, 'changes later dates too; only its own date is changed');
+        setting.simplify(entry, 'changes later dates too; only its own date is changed');
       if (entry.isCancelled || entry.shortened.length === 0) continue;
-      shop.simplify(entry, `shortened to fit: ${entry.shortened.join(', ')}`);
+      setting.simplify(entry, `shortened to fit: ${entry.shortened.join(', ')}`);
     }
   });
 
@@ -112,7 +112,7 @@ export async function importCalendar(
   );
   return {
     ...result,
-    plan: { ...merged, categories: shop.book.categories },
+    plan: { ...merged, categories: setting.book.categories },
     simplified: [...simplified.values()],
     skipped,
   };

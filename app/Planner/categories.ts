@@ -1,5 +1,5 @@
 import { type Category, type EventDetails, LIMITS, type Plan } from './plan';
-import { modificationsFor, slotOf } from './repeat/exceptions';
+import { modificationsFor, ruleDayOf } from './repeat/exceptions';
 import { occurrenceOn } from './repeat/occurrences';
 
 export const EVENT_COLORS = {
@@ -68,8 +68,8 @@ function recategorise(
     exceptions: plan.exceptions.flatMap((exception) => {
       const event = eventsById.get(exception.eventId);
       if (!event || exception.kind === 'deleted') return exception;
-      const occurrence = occurrenceOn(event, slotOf(exception), exception.override);
-      return modificationsFor(moved(event), slotOf(exception), moved(occurrence));
+      const occurrence = occurrenceOn(event, ruleDayOf(exception), exception.override);
+      return modificationsFor(moved(event), ruleDayOf(exception), moved(occurrence));
     }),
   };
 }

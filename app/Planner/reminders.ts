@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { type Occurrence, type Plan, type Reminder, reminderSchema } from './plan';
 import { occurrenceKey, occurrencesOnDay } from './repeat/occurrences';
-import { nextSlot } from './repeat/ruleDays';
+import { nextRuleDay } from './repeat/ruleDays';
 import { type ClockFormat, formatRange, formatShortDate } from './text/format';
-import { dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toDay } from './time/days';
+import { type Day, dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toDay } from './time/days';
 import { instantOf, wallMinuteAt } from './time/zones';
 
 export const REMINDER_DAYS = 14;
@@ -119,14 +119,14 @@ export function alertsToSchedule(plan: Plan, options: AlertOptions): AlertSchedu
 }
 
 /** The reminder of each event and each edited occurrence that falls on `today` or later. */
-export function remindersAhead({ events, exceptions }: Plan, today: number): Reminder[] {
+export function remindersAhead({ events, exceptions }: Plan, today: Day): Reminder[] {
   const edited = exceptions.filter(
     ({ override, originalStart }) => override && toDay(override.startAt ?? originalStart) >= today,
   );
   // An occurrence can be moved past the end of its series.
   const withEdited = new Set(edited.map(({ eventId }) => eventId));
   const ofEvents = events.filter(
-    (event) => event.reminder && (withEdited.has(event.id) || nextSlot(event, today) !== null),
+    (event) => event.reminder && (withEdited.has(event.id) || nextRuleDay(event, today) !== null),
   );
   return [...ofEvents, ...edited.map(({ override }) => override)].flatMap(
     (details) => details?.reminder ?? [],

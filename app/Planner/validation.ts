@@ -1,6 +1,6 @@
 import { draftSchema, type EventDraft, LIMITS, type Recurrence, type Reminder } from './plan';
 import { firstDayOf } from './repeat/ruleDays';
-import { durationOf, MINUTES_PER_DAY, toDay, toSpan } from './time/days';
+import { type Day, durationOf, MINUTES_PER_DAY, toDay, toSpan } from './time/days';
 
 type DraftField = 'title' | 'endAt' | 'location' | 'notes' | 'until' | 'count' | 'reminder';
 export type DraftProblems = Partial<Record<DraftField, string>>;
@@ -17,7 +17,7 @@ function endProblem(draft: EventDraft): string | undefined {
   return duration > MINUTES_PER_DAY ? 'An event can last 24 hours at most.' : undefined;
 }
 
-function endingProblems(recurrence: Recurrence | null, startDay: number): DraftProblems {
+function endingProblems(recurrence: Recurrence | null, startDay: Day): DraftProblems {
   if (recurrence?.endType === 'count' && !((recurrence.count ?? 0) >= 1)) {
     return { count: 'Repeat at least once.' };
   }

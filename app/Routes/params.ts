@@ -1,5 +1,5 @@
 import type { OccurrenceRef } from '@Planner/plan';
-import type { Span } from '@Planner/time/days';
+import type { Minute, Span } from '@Planner/time/days';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
@@ -7,7 +7,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParams = {
   Clock: undefined;
   /** `minute` is a time on the selected date to bring to the top. */
-  Agenda: { minute: number } | undefined;
+  Agenda: { minute: Minute } | undefined;
   Settings: undefined;
 };
 

@@ -1,4 +1,4 @@
-import { type Half, halfOf } from '@Planner/time/days';
+import { type Day, type Half, halfOf, type Minute } from '@Planner/time/days';
 import { dayOf } from '@Planner/time/days';
 import { create } from 'zustand';
 
@@ -7,7 +7,7 @@ import { useSettings } from './settingsStore';
 
 interface ViewState {
   /** The selected date, which the Clock draws and the Agenda starts from. */
-  day: number;
+  day: Day;
   half: Half;
   /** The `occurrenceKey` of the arc that stands out. */
   selectedKey: string | null;
@@ -17,7 +17,7 @@ interface ViewState {
   reveals: number;
 }
 
-const viewAt = (minute: number): Pick<ViewState, 'day' | 'half'> => ({
+const viewAt = (minute: Minute): Pick<ViewState, 'day' | 'half'> => ({
   day: dayOf(minute),
   half: halfOf(minute),
 });
@@ -29,12 +29,12 @@ export const useView = create<ViewState>(() => ({
   reveals: 0,
 }));
 
-export const showDay = (day: number): void => useView.setState({ day, selectedKey: null });
+export const showDay = (day: Day): void => useView.setState({ day, selectedKey: null });
 
 export const showHalf = (half: Half): void => useView.setState({ half, selectedKey: null });
 
 /** Turns to the day and the half that hold `minute`. */
-export const showMinute = (minute: number, selectedKey: string | null = null): void =>
+export const showMinute = (minute: Minute, selectedKey: string | null = null): void =>
   useView.setState(({ reveals }) => ({ ...viewAt(minute), selectedKey, reveals: reveals + 1 }));
 
 export const showNow = (): void => showMinute(useClock.getState().minute);
@@ -42,7 +42,7 @@ export const showNow = (): void => showMinute(useClock.getState().minute);
 export const selectArc = (selectedKey: string | null): void =>
   useView.setState({ selectedKey, isOnlyHighlighted: false });
 
-export function highlightArc(minute: number, key: string): void {
+export function highlightArc(minute: Minute, key: string): void {
   useView.setState({ isOnlyHighlighted: true });
   showMinute(minute, key);
 }

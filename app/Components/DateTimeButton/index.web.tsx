@@ -1,4 +1,4 @@
-import { SIZE } from '@Constants/Theme';
+import { METRICS } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { toDay, toDayId, toMinute, toTimeOfDay } from '@Planner/time/days';
 import { type CSSProperties, type ReactNode, useEffect, useRef, useState } from 'react';
@@ -53,6 +53,6 @@ export function DateTimeButton(props: DateTimeButtonProps): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  target: { minHeight: SIZE.touch, justifyContent: 'center' },
+  target: { minHeight: METRICS.touch, justifyContent: 'center' },
   focused: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: theme.accentText },
 }));

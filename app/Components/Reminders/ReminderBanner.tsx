@@ -1,4 +1,4 @@
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { remindersAhead } from '@Planner/reminders';
 import { useToday } from '@Store/clockStore';
 import { usePlan } from '@Store/planStore';
@@ -30,5 +30,5 @@ export function ReminderBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SIZE.gutter, paddingTop: SPACE.sm },
+  banner: { paddingHorizontal: METRICS.gutter, paddingTop: SPACE.sm },
 });

@@ -1,10 +1,10 @@
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { suggestedSlot } from '@Planner/editor/newSlot';
 import { UPCOMING_DAYS } from '@Planner/lists/upcomingWeek';
 import type { Occurrence } from '@Planner/plan';
 import { formatLongDate } from '@Planner/text/format';
-import { dayOf } from '@Planner/time/days';
+import { type Day, dayOf } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { useClock } from '@Store/clockStore';
 import { memo, type ReactNode } from 'react';
@@ -15,7 +15,7 @@ import { Text } from '../Text';
 import { ClearDial } from './ClearDial';
 
 interface Props {
-  today: number;
+  today: Day;
   furtherOff: Occurrence | undefined;
 }
 
@@ -49,12 +49,17 @@ const useStyles = themedStyles((theme) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.md,
-    marginHorizontal: SIZE.gutter,
+    marginHorizontal: METRICS.gutter,
     marginVertical: SPACE.xs,
     padding: SPACE.lg,
     borderRadius: RADIUS.card,
     backgroundColor: theme.card,
   },
   words: { flex: 1, gap: SPACE.xxs },
-  button: { alignSelf: 'flex-start', maxWidth: '100%', minHeight: SIZE.touch, marginTop: SPACE.sm },
+  button: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    minHeight: METRICS.touch,
+    marginTop: SPACE.sm,
+  },
 }));

@@ -1,4 +1,4 @@
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -30,12 +30,12 @@ export function UpcomingBar({ count, children }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: SIZE.touch,
+    minHeight: METRICS.touch,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACE.sm,
-    paddingHorizontal: SIZE.gutter,
+    paddingHorizontal: METRICS.gutter,
   },
 });

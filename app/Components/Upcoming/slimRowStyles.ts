@@ -1,10 +1,10 @@
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { StyleSheet } from 'react-native';
 
 import { CARD_INDENT } from '../OccurrenceCard';
 
 export const slimRowStyles = StyleSheet.create({
-  row: { flexDirection: 'row', marginHorizontal: SIZE.gutter },
+  row: { flexDirection: 'row', marginHorizontal: METRICS.gutter },
   // Its 44 dp reach into the margins of the cards around it.
   betweenCards: { marginVertical: -SPACE.xs },
   body: {

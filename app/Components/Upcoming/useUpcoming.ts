@@ -2,13 +2,13 @@ import { useStoreWhile } from '@Hooks/useStoreWhile';
 import { occurrencesIn, type UpcomingRow, upcomingRows } from '@Planner/lists/upcomingRows';
 import { firstAfterWeek, upcomingWeek } from '@Planner/lists/upcomingWeek';
 import type { Occurrence } from '@Planner/plan';
-import { dayOf } from '@Planner/time/days';
+import { type Day, dayOf } from '@Planner/time/days';
 import { useClock } from '@Store/clockStore';
 import { usePlanStore } from '@Store/planStore';
 import { useMemo } from 'react';
 
 export interface UpcomingState {
-  today: number;
+  today: Day;
   rows: UpcomingRow[];
   /** The events that are running or still to come. */
   occurrences: Occurrence[];

@@ -1,7 +1,7 @@
 import ICAL from 'ical.js';
 
 import type { Context, Plan, PlannerEvent } from '../../Planner/plan';
-import { byEventAndSlot, occurrencesBetween } from '../../Planner/repeat/occurrences';
+import { byEventAndRuleDay, occurrencesBetween } from '../../Planner/repeat/occurrences';
 import { type DayId, toMinute } from '../../Planner/time/days';
 import { instantOf } from '../../Planner/time/zones';
 import { type CategoryList, OWN_PROPERTY } from '../ownProperties';
@@ -47,7 +47,7 @@ export function exportCalendar(plan: Plan, context: Context, range?: DateRange):
   const inRange =
     range && new Set(occurrencesBetween(plan, range.from, range.to).map(({ eventId }) => eventId));
   const isExported = ({ id }: PlannerEvent): boolean => inRange?.has(id) ?? true;
-  const exceptions = byEventAndSlot(plan.exceptions);
+  const exceptions = byEventAndRuleDay(plan.exceptions);
   const families = familiesIn(plan.events);
   const ids = new Set(plan.events.map(({ id }) => id));
   const now = new Date(instantOf(toMinute(context.now), context.timeZone)).toISOString();

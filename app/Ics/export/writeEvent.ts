@@ -1,9 +1,9 @@
 import { categoryOf, isSameColor } from '../../Planner/categories';
 import type { Series } from '../../Planner/edit/series';
 import type { Category, EventDetails, Frequency, Occurrence, Recurrence } from '../../Planner/plan';
-import { slotOf } from '../../Planner/repeat/exceptions';
+import { ruleDayOf } from '../../Planner/repeat/exceptions';
 import { occurrenceOn } from '../../Planner/repeat/occurrences';
-import { firstDayOf, hasSlot } from '../../Planner/repeat/ruleDays';
+import { firstDayOf, hasRuleDay } from '../../Planner/repeat/ruleDays';
 import { addDays, isAllDay, toDay, type WallClock } from '../../Planner/time/days';
 import { OWN_PROPERTY, plainText } from '../ownProperties';
 import type { Component, Property } from '../parse/jcal';
@@ -88,8 +88,8 @@ export function writeSeries(
   const repeat = [rule(recurrence, isDate)];
   const instances: Component[] = [];
   for (const exception of exceptions) {
-    if (!hasSlot(event, slotOf(exception))) continue;
-    const occurrence = occurrenceOn(event, slotOf(exception), exception.override);
+    if (!hasRuleDay(event, ruleDayOf(exception))) continue;
+    const occurrence = occurrenceOn(event, ruleDayOf(exception), exception.override);
     if (exception.kind === 'deleted') {
       repeat.push(stamp('exdate', occurrence.originalStart, isDate));
     } else {

@@ -16,7 +16,7 @@ import type { Zone } from '../parse/zones';
 import { type CategoryBook, NO_STYLE, type Style } from './categoryBook';
 
 /** What turning a file's entries into events needs. */
-export interface Workshop {
+export interface ImportSetting {
   context: Context;
   device: Zone;
   book: CategoryBook;
@@ -34,8 +34,8 @@ export function detailsOf(entry: Entry, span: Span, style: Style, title = UNTITL
   return { title: entry.title ?? title, ...toTimes(span), location, notes, ...style };
 }
 
-export const instanceStyle = (entry: Entry, series: Style, shop: Workshop): Style =>
-  shop.book.styleFor(entry, shop.isOwnFile ? NO_STYLE : series);
+export const instanceStyle = (entry: Entry, series: Style, setting: ImportSetting): Style =>
+  setting.book.styleFor(entry, setting.isOwnFile ? NO_STYLE : series);
 
 export const eventOf = (
   { id, icsUid, createdAt }: Identity,
@@ -45,20 +45,25 @@ export const eventOf = (
 ): PlannerEvent => ({ id, ...details, recurrence, icsUid, createdAt, updatedAt: now });
 
 /** An event that happens once. Past 24 hours it is a daily series of blocks, the last one shorter. */
-export function oneOff(entry: Entry, identity: Identity, shop: Workshop, title?: string): Series {
-  const span = localSpan(entry.timing, shop.device);
-  const style = shop.book.styleFor(entry, identity);
+export function oneOff(
+  entry: Entry,
+  identity: Identity,
+  setting: ImportSetting,
+  title?: string,
+): Series {
+  const span = localSpan(entry.timing, setting.device);
+  const style = setting.book.styleFor(entry, identity);
   const count = Math.ceil(durationOf(span) / MINUTES_PER_DAY);
   if (count === 1) {
-    const event = eventOf(identity, detailsOf(entry, span, style, title), null, shop.context);
+    const event = eventOf(identity, detailsOf(entry, span, style, title), null, setting.context);
     return { event, exceptions: [] };
   }
 
   const blockMinutes = MINUTES_PER_DAY - Number(entry.timing.start.isDate);
   const first = { startMinute: span.startMinute, endMinute: span.startMinute + blockMinutes };
   const daily: Recurrence = { freq: 'daily', endType: 'count', until: null, count };
-  const event = eventOf(identity, detailsOf(entry, first, style, title), daily, shop.context);
-  const lastSlot = dayOf(span.startMinute) + count - 1;
-  const last = { ...occurrenceOn(event, lastSlot), endAt: toWallClock(span.endMinute) };
-  return { event, exceptions: modificationsFor(event, lastSlot, last) };
+  const event = eventOf(identity, detailsOf(entry, first, style, title), daily, setting.context);
+  const lastRuleDay = dayOf(span.startMinute) + count - 1;
+  const last = { ...occurrenceOn(event, lastRuleDay), endAt: toWallClock(span.endMinute) };
+  return { event, exceptions: modificationsFor(event, lastRuleDay, last) };
 }

@@ -1,8 +1,8 @@
 import type { Series } from '../../Planner/edit/series';
 import type { EventDetails } from '../../Planner/plan';
-import { modificationsFor, slotOf } from '../../Planner/repeat/exceptions';
+import { modificationsFor, ruleDayOf } from '../../Planner/repeat/exceptions';
 import { occurrenceOn } from '../../Planner/repeat/occurrences';
-import { hasSlot } from '../../Planner/repeat/ruleDays';
+import { hasRuleDay } from '../../Planner/repeat/ruleDays';
 
 const STYLE_FIELDS = ['categoryId', 'color', 'reminder'];
 
@@ -13,14 +13,14 @@ const styleIn = (override: Partial<EventDetails> | null): Partial<EventDetails> 
 
 /** The updated series, with the categories, colours and reminders that single occurrences had. */
 export function withKeptStyles({ event, exceptions }: Series, old: Series[]): Series {
-  const bySlot = new Map(exceptions.map((exception) => [slotOf(exception), [exception]]));
+  const byRuleDay = new Map(exceptions.map((exception) => [ruleDayOf(exception), [exception]]));
   for (const before of old.flatMap((series) => series.exceptions)) {
-    const [slot, kept] = [slotOf(before), styleIn(before.override)];
-    const [now] = bySlot.get(slot) ?? [];
-    if (Object.keys(kept).length === 0 || now?.kind === 'deleted' || !hasSlot(event, slot))
+    const [ruleDay, kept] = [ruleDayOf(before), styleIn(before.override)];
+    const [now] = byRuleDay.get(ruleDay) ?? [];
+    if (Object.keys(kept).length === 0 || now?.kind === 'deleted' || !hasRuleDay(event, ruleDay))
       continue;
-    const details = occurrenceOn(event, slot, { ...kept, ...now?.override });
-    bySlot.set(slot, modificationsFor(event, slot, details));
+    const details = occurrenceOn(event, ruleDay, { ...kept, ...now?.override });
+    byRuleDay.set(ruleDay, modificationsFor(event, ruleDay, details));
   }
-  return { event, exceptions: [...bySlot.values()].flat() };
+  return { event, exceptions: [...byRuleDay.values()].flat() };
 }

@@ -1,14 +1,14 @@
 import type { Series } from '../../Planner/edit/series';
 import { draftSchema, type Plan } from '../../Planner/plan';
-import { slotOf } from '../../Planner/repeat/exceptions';
-import { byEventAndSlot } from '../../Planner/repeat/occurrences';
+import { ruleDayOf } from '../../Planner/repeat/exceptions';
+import { byEventAndRuleDay } from '../../Planner/repeat/occurrences';
 
 /**
  * By UID, the plan's events that a file would update. An event answers to its id, which is its UID
  * in an export, and otherwise to the UID that it was imported under or split from.
  */
 export function knownSeries(plan: Plan, namedUids: Set<string>): Map<string, Series[]> {
-  const exceptions = byEventAndSlot(plan.exceptions);
+  const exceptions = byEventAndRuleDay(plan.exceptions);
   const known = new Map<string, Series[]>();
   for (const event of plan.events) {
     const uid = namedUids.has(event.id) ? event.id : event.icsUid;
@@ -27,7 +27,7 @@ export const contentOf = (parts: Series[]): string =>
       JSON.stringify([
         draftSchema.parse(event),
         exceptions
-          .map((one) => [slotOf(one), one.kind, ...Object.entries(one.override ?? {}).sort()])
+          .map((one) => [ruleDayOf(one), one.kind, ...Object.entries(one.override ?? {}).sort()])
           .sort(),
       ]),
     )

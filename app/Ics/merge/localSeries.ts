@@ -1,8 +1,9 @@
 import { whyRepeatCannotMove } from '../../Planner/edit/scopes';
 import type { Frequency, Recurrence } from '../../Planner/plan';
-import { nextSlot } from '../../Planner/repeat/ruleDays';
+import { nextRuleDay } from '../../Planner/repeat/ruleDays';
 import {
   addDays,
+  type Day,
   dayOf,
   durationOf,
   isSameSpan,
@@ -18,28 +19,28 @@ import type { Zone } from '../parse/zones';
 
 const EXACT_DAYS = { before: 368, after: 733 };
 /** A series that ends is also exact for this many occurrences from its start, however long ago. */
-const EXACT_FIRST_SLOTS = 60;
+const EXACT_FIRST_DAYS = 60;
 
 /** A series from another zone, as the device's clock shows it. */
 export interface LocalSeries {
   first: Span;
   recurrence: Recurrence;
-  /** From a day in the series' own zone to its slot here. */
+  /** From a day in the series' own zone to its rule day here. */
   dayShift: number;
-  /** By slot, the true times of the occurrences that the repeat alone would misplace. */
+  /** By rule day, the true times of the occurrences that the repeat alone would misplace. */
   corrections: Map<number, Span>;
 }
 
-function daysToCheck(startAt: string, recurrence: Recurrence, today: number): Set<number> {
+function daysToCheck(startAt: string, recurrence: Recurrence, today: Day): Set<number> {
   const days = new Set<number>();
-  const collect = (from: number, goesOn: (day: number) => boolean): void => {
-    let day = nextSlot({ startAt, recurrence }, from);
+  const collect = (from: number, goesOn: (day: Day) => boolean): void => {
+    let day = nextRuleDay({ startAt, recurrence }, from);
     while (day !== null && goesOn(day)) {
       days.add(day);
-      day = nextSlot({ startAt, recurrence }, day + 1);
+      day = nextRuleDay({ startAt, recurrence }, day + 1);
     }
   };
-  collect(-Infinity, () => days.size < (recurrence.endType === 'never' ? 1 : EXACT_FIRST_SLOTS));
+  collect(-Infinity, () => days.size < (recurrence.endType === 'never' ? 1 : EXACT_FIRST_DAYS));
   collect(today - EXACT_DAYS.before, (day) => day <= today + EXACT_DAYS.after);
   return days;
 }
@@ -56,7 +57,7 @@ function commonest(spans: Span[]): Span | undefined {
   return best?.span;
 }
 
-function canShift(freq: Frequency, day: number, days: number): boolean {
+function canShift(freq: Frequency, day: Day, days: number): boolean {
   const staysInMonth = toMonthDate(day).month === toMonthDate(day + days).month;
   const isByMonth = freq === 'monthly' || freq === 'yearly';
   return !whyRepeatCannotMove(freq, day, day + days) && (staysInMonth || !isByMonth);
@@ -67,7 +68,7 @@ export function toLocalSeries(
   timing: Timing,
   recurrence: Recurrence,
   device: Zone,
-  today: number,
+  today: Day,
 ): LocalSeries {
   const { start } = timing;
   const firstDay = dayOf(start.minute);

@@ -1,5 +1,5 @@
 import type { Frequency, Recurrence } from '../../Planner/plan';
-import { countSlotsBefore } from '../../Planner/repeat/ruleDays';
+import { countRuleDaysBefore } from '../../Planner/repeat/ruleDays';
 import { dayOf, minuteOfDay, toDayId, toWallClock, weekdayOf } from '../../Planner/time/days';
 import { MONTHS_PER_YEAR, toMonthDate } from '../../Planner/time/months';
 import { orUndefined, parseProperty } from './jcal';
@@ -78,11 +78,11 @@ function withEnding(freq: Frequency, rule: Rule, start: Stamp, device: Zone): Re
   // "Until the year 9999" is how some exporters say "for ever".
   if (rule.until.startsWith('9999')) return counted;
   const lastDay = lastDayOf(until, start, device);
-  const slots = countSlotsBefore(
+  const ruleDays = countRuleDaysBefore(
     { startAt: toWallClock(start.minute), recurrence: endless },
     lastDay + 1,
   );
-  return rule.count && rule.count <= slots
+  return rule.count && rule.count <= ruleDays
     ? counted
     : { ...endless, endType: 'until', until: toDayId(lastDay) };
 }

@@ -1,12 +1,12 @@
 import { wallClockSchema } from '../../Planner/plan';
-import { toMinute, toWallClock } from '../../Planner/time/days';
+import { type Minute, toMinute, toWallClock } from '../../Planner/time/days';
 import type { Property } from './jcal';
 import { UTC, type Zone, type ZoneFinder } from './zones';
 
 /** A date or a time, as a file wrote it. */
 export interface Stamp {
   /** On its own zone's wall clock. */
-  minute: number;
+  minute: Minute;
   isDate: boolean;
   /** Null for a date, and for a floating time. */
   zone: Zone | null;

@@ -1,7 +1,14 @@
 import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 
-import { dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toMinute } from '../../Planner/time/days';
+import {
+  dayOf,
+  daySpan,
+  type Minute,
+  MINUTES_PER_DAY,
+  MS_PER_MINUTE,
+  toMinute,
+} from '../../Planner/time/days';
 import { realMinuteOf } from '../../Planner/time/realTime';
 import { instantOf, isKnownZone, wallMinuteAt } from '../../Planner/time/zones';
 import { type Component, parseComponent, propertiesNamed, textOf } from './jcal';
@@ -14,7 +21,7 @@ export interface Zone {
 }
 
 /** Looks an offset up once for each day, except on the days that the clocks change. */
-function byDay(offsetAt: (minute: number) => number): (minute: number) => number {
+function byDay(offsetAt: (minute: Minute) => number): (minute: Minute) => number {
   const offsets = new Map<number, number | null>();
   return (minute) => {
     const day = dayOf(minute);
@@ -32,8 +39,8 @@ function byDay(offsetAt: (minute: number) => number): (minute: number) => number
 /** A zone from its offset in minutes at a wall-clock minute, and at a minute of UTC. */
 function zoneOf(
   name: string,
-  atWall: (minute: number) => number,
-  atUtc: (minute: number) => number,
+  atWall: (minute: Minute) => number,
+  atUtc: (minute: Minute) => number,
 ): Zone {
   const [wallOffset, utcOffset] = [byDay(atWall), byDay(atUtc)];
   return {
@@ -70,7 +77,7 @@ function definedZone(name: string, definition: Component): Zone | undefined {
       offset: textOf(observance, 'tzoffsetfrom') ?? '+00:00',
     }))
     .sort((a, b) => (a.from < b.from ? -1 : 1));
-  const atWall = (minute: number): number => {
+  const atWall = (minute: Minute): number => {
     // Before the first change that it knows of, ical.js takes the zone for UTC.
     if (earliest && minute < toMinute(earliest.from))
       return ICAL.UtcOffset.fromString(earliest.offset).toSeconds() / 60;
@@ -79,7 +86,7 @@ function definedZone(name: string, definition: Component): Zone | undefined {
     return Math.round(zone.utcOffset(ICAL.Time.fromJSDate(date, true)) / 60);
   };
   // ical.js is asked by the wall clock, so try the offset from before any change, then from after.
-  const atUtc = (minute: number): number => {
+  const atUtc = (minute: Minute): number => {
     const earlier = atWall(minute - MINUTES_PER_DAY);
     return atWall(minute + earlier) === earlier ? earlier : atWall(minute + MINUTES_PER_DAY);
   };

@@ -4,9 +4,9 @@ import { anySeries } from '@test/series';
 import fc from 'fast-check';
 
 import { eventSchema, exceptionSchema, FREQUENCIES } from '../plan';
-import { slotOf } from '../repeat/exceptions';
+import { ruleDayOf } from '../repeat/exceptions';
 import { occurrencesBetween } from '../repeat/occurrences';
-import { hasSlot } from '../repeat/ruleDays';
+import { hasRuleDay } from '../repeat/ruleDays';
 import { toTimes } from '../time/days';
 import { deleteOccurrence, editOccurrence } from './edits';
 import { scopesFor } from './scopes';
@@ -39,21 +39,25 @@ function changesFor(target, { days, minutes, duration, title, kind, freq }) {
 
 const isReached = (target, scope) => (other) =>
   other.eventId === target.eventId &&
-  { this: slotOf(other) === slotOf(target), following: slotOf(other) >= slotOf(target), all: true }[
-    scope
-  ];
+  {
+    this: ruleDayOf(other) === ruleDayOf(target),
+    following: ruleDayOf(other) >= ruleDayOf(target),
+    all: true,
+  }[scope];
 
 function expectTidy(plan) {
   for (const event of plan.events) expect(eventSchema.strict().parse(event)).toEqual(event);
   expect(new Set(plan.events.map(({ id }) => id)).size).toBe(plan.events.length);
-  const slots = plan.exceptions.map((exception) => `${exception.eventId} ${slotOf(exception)}`);
-  expect(new Set(slots).size).toBe(slots.length);
+  const ruleDays = plan.exceptions.map(
+    (exception) => `${exception.eventId} ${ruleDayOf(exception)}`,
+  );
+  expect(new Set(ruleDays).size).toBe(ruleDays.length);
   for (const exception of plan.exceptions) {
     expect(exceptionSchema.parse(exception)).toEqual(exception);
     expect(
-      hasSlot(
+      hasRuleDay(
         plan.events.find(({ id }) => id === exception.eventId),
-        slotOf(exception),
+        ruleDayOf(exception),
       ),
     ).toBe(true);
   }

@@ -107,7 +107,7 @@ describe('All', () => {
 });
 
 describe('a change to the repeat', () => {
-  test('drops a deletion with no slot left, and keeps such an edit as a single event', () => {
+  test('drops a deletion with no rule day left, and keeps such an edit as a single event', () => {
     let plan = edit(remove(fiveDailies(), 1, 'this'), 1, { title: 'B' }, 'this');
     plan = edit(plan, 0, { recurrence: repeat('weekly', { count: 2 }) }, 'all');
     expect(shown(plan)).toEqual(['A 01-04T10:00', 'B 01-06T10:00', 'A 01-11T10:00']);

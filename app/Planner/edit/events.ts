@@ -19,7 +19,7 @@ export const newEvent = (draft: EventDraft, context: Context): PlannerEvent => (
 });
 
 /** A new event cut from `origin`. It keeps the UID, so that a re-import replaces it too. */
-export const offshootOf = (
+export const splitOffEvent = (
   origin: PlannerEvent,
   draft: EventDraft,
   context: Context,

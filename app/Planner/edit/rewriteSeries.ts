@@ -1,9 +1,10 @@
 import type { Context, EventDetails, EventDraft, Occurrence, PlannerEvent } from '../plan';
 import { CADENCES } from '../repeat/cadence';
-import { deletionOf, differences, modificationsFor, slotOf } from '../repeat/exceptions';
+import { deletionOf, differences, modificationsFor, ruleDayOf } from '../repeat/exceptions';
 import { occurrenceOn } from '../repeat/occurrences';
-import { hasSlot, isSameRecurrence } from '../repeat/ruleDays';
+import { hasRuleDay, isSameRecurrence } from '../repeat/ruleDays';
 import {
+  type Day,
   durationOf,
   minuteOfDay,
   MINUTES_PER_DAY,
@@ -15,13 +16,13 @@ import {
   toTimes,
 } from '../time/days';
 import { checkedDraft } from '../validation';
-import { offshootOf } from './events';
+import { splitOffEvent } from './events';
 import { whyRepeatCannotMove } from './scopes';
 import type { Series } from './series';
 import { type SeriesShift, seriesShift } from './seriesShift';
 
 /** The series' first times. Only what the edit changed, its time of day or its length, spreads. */
-function firstTimes(event: PlannerEvent, day: number, before: Times, after: Times): Times {
+function firstTimes(event: PlannerEvent, day: Day, before: Times, after: Times): Times {
   const [own, was, is] = [toSpan(event), toSpan(before), toSpan(after)];
   const keptStart = minuteOfDay(was.startMinute) === minuteOfDay(is.startMinute);
   const startMinute = day * MINUTES_PER_DAY + minuteOfDay((keptStart ? own : is).startMinute);
@@ -33,17 +34,17 @@ function rewrittenEvent(
   event: PlannerEvent,
   before: Occurrence,
   after: EventDraft,
-  editedSlot: number,
+  editedRuleDay: Day,
   shift: SeriesShift,
 ): EventDraft {
   const details = { ...event, ...differences(before, after) };
   if (!after.recurrence) {
-    return { ...details, ...firstTimes(event, editedSlot, before, after), recurrence: null };
+    return { ...details, ...firstTimes(event, editedRuleDay, before, after), recurrence: null };
   }
   const { freq, endType, until } = after.recurrence;
   // Under a new repeat, the first day is the earliest that is in step with the edited occurrence.
-  const earliest = Math.min(shift.slot(toDay(event.startAt)), editedSlot);
-  const firstDay = CADENCES[freq].onOrAfter(editedSlot, earliest);
+  const earliest = Math.min(shift.ruleDay(toDay(event.startAt)), editedRuleDay);
+  const firstDay = CADENCES[freq].onOrAfter(editedRuleDay, earliest);
   const untilShifts = endType === 'until' && until !== null && until === event.recurrence?.until;
   return {
     ...details,
@@ -57,7 +58,7 @@ function rewrittenEvent(
 
 /**
  * Applies the edit of one occurrence, from `before` to `after`, to its whole series. Returns the
- * series, then a single event for each edited occurrence that the new repeat has no slot for.
+ * series, then a single event for each edited occurrence that the new repeat has no rule day for.
  */
 export function rewriteSeries(
   series: Series,
@@ -65,53 +66,56 @@ export function rewriteSeries(
   after: EventDraft,
   context: Context,
 ): Series[] {
-  const oldSlot = slotOf(before);
+  const oldRuleDay = ruleDayOf(before);
   const movedDays = toDay(after.startAt) - toDay(before.startAt);
   const freq = after.recurrence?.freq ?? null;
   const keepsFreq = freq === series.event.recurrence?.freq;
-  const canMove = freq !== null && !whyRepeatCannotMove(freq, oldSlot, oldSlot + movedDays);
+  const canMove = freq !== null && !whyRepeatCannotMove(freq, oldRuleDay, oldRuleDay + movedDays);
   const keepsPattern = keepsFreq && canMove;
-  const editedSlot = keepsPattern ? oldSlot + movedDays : toDay(after.startAt);
+  const editedRuleDay = keepsPattern ? oldRuleDay + movedDays : toDay(after.startAt);
   const shift = seriesShift(
     keepsPattern ? freq : null,
-    oldSlot,
-    oldSlot + (canMove ? movedDays : 0),
+    oldRuleDay,
+    oldRuleDay + (canMove ? movedDays : 0),
   );
 
-  const draft = checkedDraft(rewrittenEvent(series.event, before, after, editedSlot, shift));
+  const draft = checkedDraft(rewrittenEvent(series.event, before, after, editedRuleDay, shift));
   const event = { ...series.event, ...(freq ? draft : after), updatedAt: context.now };
   const rewritten: Series = { event, exceptions: [] };
   const parts = [rewritten];
-  const isFree = (slot: number): boolean => slot !== editedSlot && hasSlot(event, slot);
+  const isFree = (ruleDay: Day): boolean => ruleDay !== editedRuleDay && hasRuleDay(event, ruleDay);
   const detach = (details: EventDetails): void => {
-    const single = offshootOf(event, { ...details, recurrence: null }, context);
+    const single = splitOffEvent(event, { ...details, recurrence: null }, context);
     parts.push({ event: single, exceptions: [] });
   };
 
   for (const exception of series.exceptions) {
-    if (slotOf(exception) === oldSlot) continue;
-    const slot = shift.slot(slotOf(exception));
+    if (ruleDayOf(exception) === oldRuleDay) continue;
+    const ruleDay = shift.ruleDay(ruleDayOf(exception));
     if (exception.kind === 'deleted') {
-      if (isFree(slot)) rewritten.exceptions.push(deletionOf(event, slot));
+      if (isFree(ruleDay)) rewritten.exceptions.push(deletionOf(event, ruleDay));
       continue;
     }
     const own = { ...exception.override };
     if (own.startAt ?? own.endAt) {
-      const span = occurrenceOn(series.event, slotOf(exception), own);
-      Object.assign(own, toTimes(shiftSpan(span, (slot - slotOf(exception)) * MINUTES_PER_DAY)));
+      const span = occurrenceOn(series.event, ruleDayOf(exception), own);
+      Object.assign(
+        own,
+        toTimes(shiftSpan(span, (ruleDay - ruleDayOf(exception)) * MINUTES_PER_DAY)),
+      );
     }
-    const details = occurrenceOn({ ...event, ...draft }, slot, own);
-    if (isFree(slot)) rewritten.exceptions.push(...modificationsFor(event, slot, details));
+    const details = occurrenceOn({ ...event, ...draft }, ruleDay, own);
+    if (isFree(ruleDay)) rewritten.exceptions.push(...modificationsFor(event, ruleDay, details));
     else detach(details);
   }
 
-  const edited = modificationsFor(event, editedSlot, after);
+  const edited = modificationsFor(event, editedRuleDay, after);
   const onlyCutShort =
     keepsFreq &&
     !isSameRecurrence(before.recurrence, after.recurrence) &&
     edited.length === 0 &&
     before.startAt === after.startAt;
-  if (hasSlot(event, editedSlot)) rewritten.exceptions.push(...edited);
+  if (hasRuleDay(event, editedRuleDay)) rewritten.exceptions.push(...edited);
   else if (!onlyCutShort) detach(after);
   return parts;
 }

@@ -1,5 +1,5 @@
 import type { EventDraft, Frequency, Occurrence, Scope } from '../plan';
-import { slotOf } from '../repeat/exceptions';
+import { ruleDayOf } from '../repeat/exceptions';
 import { isSameRecurrence } from '../repeat/ruleDays';
 import { toDay } from '../time/days';
 import { isLeapDay, toMonthDate } from '../time/months';
@@ -38,8 +38,8 @@ export function scopesFor(occurrence: Occurrence, changes: Partial<EventDraft>):
       reason: 'The repeat belongs to the series, so it cannot change for one event alone.',
     };
   }
-  const slot = slotOf(occurrence);
-  const movedSlot = slot + toDay(startAt) - toDay(occurrence.startAt);
-  const reason = whyRepeatCannotMove(occurrence.recurrence.freq, slot, movedSlot);
+  const ruleDay = ruleDayOf(occurrence);
+  const movedRuleDay = ruleDay + toDay(startAt) - toDay(occurrence.startAt);
+  const reason = whyRepeatCannotMove(occurrence.recurrence.freq, ruleDay, movedRuleDay);
   return { scopes: reason ? ['this'] : EVERY_SCOPE, reason };
 }

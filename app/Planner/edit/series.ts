@@ -7,11 +7,11 @@ import type {
   Recurrence,
   SeriesException,
 } from '../plan';
-import { slotOf } from '../repeat/exceptions';
+import { ruleDayOf } from '../repeat/exceptions';
 import { findOccurrence, occurrenceOn } from '../repeat/occurrences';
-import { countSlotsBefore, nextSlot } from '../repeat/ruleDays';
-import { toDay, toDayId } from '../time/days';
-import { offshootOf } from './events';
+import { countRuleDaysBefore, nextRuleDay } from '../repeat/ruleDays';
+import { type Day, toDay, toDayId } from '../time/days';
+import { splitOffEvent } from './events';
 
 /** An event with its exceptions: the unit that scoped edits take out of a plan and put back. */
 export interface Series {
@@ -22,7 +22,7 @@ export interface Series {
 interface Located {
   series: Series;
   occurrence: Occurrence;
-  slot: number;
+  ruleDay: Day;
 }
 
 /** Looks the occurrence up afresh, since the caller's copy may be older than the plan. */
@@ -31,14 +31,14 @@ export function locate(plan: Plan, ref: OccurrenceRef): Located {
   const occurrence = findOccurrence(plan, ref);
   if (!event || !occurrence) throw new Error('This event no longer exists.');
   const exceptions = plan.exceptions.filter(({ eventId }) => eventId === event.id);
-  return { series: { event, exceptions }, occurrence, slot: slotOf(occurrence) };
+  return { series: { event, exceptions }, occurrence, ruleDay: ruleDayOf(occurrence) };
 }
 
 export function hasOccurrences({ event, exceptions }: Series): boolean {
-  const deleted = new Set(exceptions.filter(({ kind }) => kind === 'deleted').map(slotOf));
-  let slot = nextSlot(event, toDay(event.startAt));
-  while (slot !== null && deleted.has(slot)) slot = nextSlot(event, slot + 1);
-  return slot !== null;
+  const deleted = new Set(exceptions.filter(({ kind }) => kind === 'deleted').map(ruleDayOf));
+  let ruleDay = nextRuleDay(event, toDay(event.startAt));
+  while (ruleDay !== null && deleted.has(ruleDay)) ruleDay = nextRuleDay(event, ruleDay + 1);
+  return ruleDay !== null;
 }
 
 /** Puts `parts` in the place of `series`, leaving out any with no occurrence left. */
@@ -61,15 +61,18 @@ export function replaceSeries(plan: Plan, series: Series, parts: Series[]): Plan
   };
 }
 
-export const withSlot = (series: Series, slot: number, own: SeriesException[]): Series => ({
+export const withRuleDay = (series: Series, ruleDay: Day, own: SeriesException[]): Series => ({
   event: series.event,
-  exceptions: [...series.exceptions.filter((exception) => slotOf(exception) !== slot), ...own],
+  exceptions: [
+    ...series.exceptions.filter((exception) => ruleDayOf(exception) !== ruleDay),
+    ...own,
+  ],
 });
 
-/** The series, ended the day before `slot`. */
+/** The series, ended the day before `ruleDay`. */
 export const seriesBefore = (
   { event, exceptions }: Series,
-  slot: number,
+  ruleDay: Day,
   context: Context,
 ): Series => ({
   event: {
@@ -77,34 +80,34 @@ export const seriesBefore = (
     recurrence: event.recurrence && {
       freq: event.recurrence.freq,
       endType: 'until',
-      until: toDayId(slot - 1),
+      until: toDayId(ruleDay - 1),
       count: null,
     },
     updatedAt: context.now,
   },
-  exceptions: exceptions.filter((exception) => slotOf(exception) < slot),
+  exceptions: exceptions.filter((exception) => ruleDayOf(exception) < ruleDay),
 });
 
 /** A repeat that is left with the count's remainder, where the count is still the series' own. */
 export function remainingRecurrence(
   event: PlannerEvent,
-  slot: number,
+  ruleDay: Day,
   recurrence: Recurrence | null,
 ): Recurrence | null {
   const own = event.recurrence;
   if (recurrence?.endType !== 'count' || own?.endType !== 'count') return recurrence;
   if (recurrence.count === null || recurrence.count !== own.count) return recurrence;
-  return { ...recurrence, count: recurrence.count - countSlotsBefore(event, slot) };
+  return { ...recurrence, count: recurrence.count - countRuleDaysBefore(event, ruleDay) };
 }
 
-/** A new series of the occurrences from `slot` on. */
-export function seriesFrom({ event, exceptions }: Series, slot: number, context: Context): Series {
-  const recurrence = remainingRecurrence(event, slot, event.recurrence);
-  const tail = offshootOf(event, { ...occurrenceOn(event, slot), recurrence }, context);
+/** A new series of the occurrences from `ruleDay` on. */
+export function seriesFrom({ event, exceptions }: Series, ruleDay: Day, context: Context): Series {
+  const recurrence = remainingRecurrence(event, ruleDay, event.recurrence);
+  const tail = splitOffEvent(event, { ...occurrenceOn(event, ruleDay), recurrence }, context);
   return {
     event: tail,
     exceptions: exceptions
-      .filter((exception) => slotOf(exception) >= slot)
+      .filter((exception) => ruleDayOf(exception) >= ruleDay)
       .map((exception) => ({ ...exception, eventId: tail.id })),
   };
 }

@@ -1,31 +1,31 @@
 import type { Frequency } from '../plan';
 import { CADENCES } from '../repeat/cadence';
-import { clamp } from '../time/days';
+import { clamp, type Day } from '../time/days';
 import { dayInMonth, toMonthDate } from '../time/months';
 
 export interface SeriesShift {
-  slot: (day: number) => number;
-  until: (day: number) => number;
+  ruleDay: (day: Day) => number;
+  until: (day: Day) => number;
 }
 
 /**
- * Where a series' days go when its slot `from` moves to `to`. Months differ in length, so a monthly
- * or yearly series moves by months and date, and its "until" keeps the same slots inside it.
+ * Where a series' days go when its rule day `from` moves to `to`. Months differ in length, so a monthly
+ * or yearly series moves by months and date, and its "until" keeps the same rule days inside it.
  */
 export function seriesShift(freq: Frequency | null, from: number, to: number): SeriesShift {
-  const byDays = (day: number): number => day + to - from;
+  const byDays = (day: Day): number => day + to - from;
   if (from === to || (freq !== 'monthly' && freq !== 'yearly')) {
-    return { slot: byDays, until: byDays };
+    return { ruleDay: byDays, until: byDays };
   }
 
   const target = toMonthDate(to);
   const months = target.month - toMonthDate(from).month;
-  const slot = (day: number): number => dayInMonth(toMonthDate(day).month + months, target.date);
-  const until = (day: number): number => {
-    const firstOutside = slot(CADENCES[freq].onOrAfter(from, day + 1));
+  const ruleDay = (day: Day): number => dayInMonth(toMonthDate(day).month + months, target.date);
+  const until = (day: Day): number => {
+    const firstOutside = ruleDay(CADENCES[freq].onOrAfter(from, day + 1));
     const stepMonths = freq === 'monthly' ? 1 : 12;
     const lastInside = dayInMonth(toMonthDate(firstOutside).month - stepMonths, target.date);
     return clamp(byDays(day), lastInside, firstOutside - 1);
   };
-  return { slot, until };
+  return { ruleDay, until };
 }

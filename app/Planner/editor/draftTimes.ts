@@ -1,4 +1,5 @@
 import {
+  type Day,
   dayOf,
   daySpan,
   durationOf,
@@ -12,7 +13,7 @@ import {
 
 export const endsNextDay = (span: Span): boolean => dayOf(span.endMinute) > dayOf(span.startMinute);
 
-export const withDay = (span: Span, day: number): Span =>
+export const withDay = (span: Span, day: Day): Span =>
   shiftSpan(span, (day - dayOf(span.startMinute)) * MINUTES_PER_DAY);
 
 export const hasValidDuration = (span: Span): boolean =>
@@ -36,7 +37,7 @@ export const withEndOnNextDay = (span: Span, isNextDay: boolean): Span => ({
 });
 
 /** 00:00 to 23:59. */
-export function allDayOn(day: number): Span {
+export function allDayOn(day: Day): Span {
   const { startMinute, endMinute } = daySpan(day);
   return { startMinute, endMinute: endMinute - 1 };
 }

@@ -41,8 +41,8 @@ export function repeatReachingStart({ startAt, recurrence }: EventDraft): Recurr
 
 /** A copy that starts at this occurrence and ends when its series does. */
 export function duplicateOf(plan: Plan, ref: OccurrenceRef): EventDraft {
-  const { series, occurrence, slot } = locate(plan, ref);
-  const recurrence = remainingRecurrence(series.event, slot, occurrence.recurrence);
+  const { series, occurrence, ruleDay } = locate(plan, ref);
+  const recurrence = remainingRecurrence(series.event, ruleDay, occurrence.recurrence);
   const copy = { ...draftOf(occurrence), recurrence };
   return { ...copy, recurrence: repeatReachingStart(copy) };
 }

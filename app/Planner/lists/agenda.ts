@@ -2,7 +2,16 @@ import type { Occurrence, Plan } from '../plan';
 import { nextPlannedDay } from '../repeat/nextPlannedDay';
 import { occurrenceKey, occurrencesBetween } from '../repeat/occurrences';
 import { formatWeekday } from '../text/format';
-import { dayOf, MINUTES_PER_HOUR, modulo, type Span, toDay, toDayId } from '../time/days';
+import {
+  type Day,
+  dayOf,
+  type Minute,
+  MINUTES_PER_HOUR,
+  modulo,
+  type Span,
+  toDay,
+  toDayId,
+} from '../time/days';
 import { plannedMinutes } from './busyTime';
 
 const DAYS_PER_STEP = 7;
@@ -11,8 +20,8 @@ const ROWS_PER_PAGE = 60;
 const END_OF_CALENDAR = toDay('9999-12-31');
 
 export type AgendaRow =
-  | { kind: 'day'; key: string; day: number; plannedMinutes: number }
-  | { kind: 'event'; key: string; day: number; occurrence: Occurrence };
+  | { kind: 'day'; key: string; day: Day; plannedMinutes: number }
+  | { kind: 'event'; key: string; day: Day; occurrence: Occurrence };
 
 /** The part of an agenda that has been loaded. */
 export interface AgendaPages {
@@ -68,7 +77,7 @@ export const agendaFrom = (plan: Plan, from: number, atLeastTo = from): AgendaPa
   withNextPage({ plan, from, to: from, rows: [], isComplete: false }, atLeastTo);
 
 /** The row that begins the hour of `minute`, taking in the events just above that run on into it. */
-export function rowIndexAt(rows: readonly AgendaRow[], minute: number): number {
+export function rowIndexAt(rows: readonly AgendaRow[], minute: Minute): number {
   const day = dayOf(minute);
   const hourStart = minute - modulo(minute, MINUTES_PER_HOUR);
   const runsOn = (row: AgendaRow | undefined): boolean =>
@@ -82,7 +91,7 @@ export function rowIndexAt(rows: readonly AgendaRow[], minute: number): number {
 }
 
 /** How an overnight event is marked on each of its two days. */
-export function continuationOn(span: Span, day: number): string | undefined {
+export function continuationOn(span: Span, day: Day): string | undefined {
   if (dayOf(span.startMinute) < day) return `Continues from ${formatWeekday(day - 1)}`;
   return dayOf(span.endMinute - 1) > day ? `Continues into ${formatWeekday(day + 1)}` : undefined;
 }

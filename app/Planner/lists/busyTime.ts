@@ -1,7 +1,7 @@
-import { clipTo, daySpan, durationOf, isAllDay, overlaps, type Span } from '../time/days';
+import { clipTo, type Day, daySpan, durationOf, isAllDay, overlaps, type Span } from '../time/days';
 
 /** Minutes of a day that are planned, counting overlapping time once. `spans` are by start. */
-export function plannedMinutes(spans: readonly Span[], day: number): number {
+export function plannedMinutes(spans: readonly Span[], day: Day): number {
   const uncounted = daySpan(day);
   let total = 0;
   for (const span of spans) {

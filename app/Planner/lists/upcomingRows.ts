@@ -1,6 +1,6 @@
 import type { Occurrence } from '../plan';
 import { formatDuration } from '../text/format';
-import { dayOf, durationOf, isAllDay, MINUTES_PER_HOUR, type Span } from '../time/days';
+import { type Day, dayOf, durationOf, isAllDay, MINUTES_PER_HOUR, type Span } from '../time/days';
 import { type ClockReading, realMinuteOf } from '../time/realTime';
 import { upcomingDayName, type WeekEntry } from './upcomingWeek';
 
@@ -32,7 +32,7 @@ export interface GapRow extends Span {
 
 /** Rows hold plain values, so that a shallow comparison tells which ones a tick has changed. */
 export type UpcomingRow =
-  | { kind: 'day'; key: string; day: number }
+  | { kind: 'day'; key: string; day: Day }
   | OccurrenceRow<'allDay'>
   | OccurrenceRow<'ended'>
   | CardRow
@@ -75,7 +75,7 @@ export function upcomingRows(week: readonly WeekEntry[], now: ClockReading): Upc
   const today = dayOf(now.minute);
   const realNow = realMinuteOf(now.instantMs);
   const days = new Map<number, UpcomingRow[]>();
-  const add = (day: number, ...rows: UpcomingRow[]): void => {
+  const add = (day: Day, ...rows: UpcomingRow[]): void => {
     if (!days.has(day)) days.set(day, [{ kind: 'day', key: String(day), day }]);
     days.get(day)?.push(...rows);
   };

@@ -2,7 +2,7 @@ import type { Occurrence, Plan } from '../plan';
 import { nextPlannedDay } from '../repeat/nextPlannedDay';
 import { occurrenceKey, occurrencesBetween, occurrencesOnDay } from '../repeat/occurrences';
 import { formatWeekday, nearDayName } from '../text/format';
-import { type Span, toDayId } from '../time/days';
+import { type Day, type Span, toDayId } from '../time/days';
 import { realSpanOf } from '../time/realTime';
 
 /** Upcoming covers the rest of today and this many whole days after it. */
@@ -16,7 +16,7 @@ export interface WeekEntry {
 }
 
 /** All that Upcoming can show in the course of one day, by start: the costly part, done once. */
-export const upcomingWeek = (plan: Plan, today: number, timeZone: string): WeekEntry[] =>
+export const upcomingWeek = (plan: Plan, today: Day, timeZone: string): WeekEntry[] =>
   // From yesterday, since what ended just before midnight lingers after it.
   occurrencesBetween(plan, toDayId(today - 1), toDayId(today + UPCOMING_DAYS + 1)).map(
     (occurrence) => ({
@@ -26,11 +26,11 @@ export const upcomingWeek = (plan: Plan, today: number, timeZone: string): WeekE
     }),
   );
 
-export function firstAfterWeek(plan: Plan, today: number): Occurrence | undefined {
+export function firstAfterWeek(plan: Plan, today: Day): Occurrence | undefined {
   const day = nextPlannedDay(plan, today + UPCOMING_DAYS + 1);
   return day === null ? undefined : occurrencesOnDay(plan, day)[0];
 }
 
 /** "Today", "Tomorrow" or "Friday". The last day shares today's weekday, so it is "Next Wednesday". */
-export const upcomingDayName = (day: number, today: number): string =>
+export const upcomingDayName = (day: Day, today: Day): string =>
   nearDayName(day, today) ?? `${day - today === UPCOMING_DAYS ? 'Next ' : ''}${formatWeekday(day)}`;

@@ -1,5 +1,5 @@
 import type { Frequency } from '../plan';
-import { weekdayOf } from '../time/days';
+import { type Day, weekdayOf } from '../time/days';
 import {
   countMonthsWithDate,
   dayInMonth,
@@ -13,9 +13,9 @@ import {
  * one. `anchor` is any one day of the pattern, which runs both ways from it without end.
  */
 export interface Cadence {
-  onOrAfter: (anchor: number, day: number) => number;
+  onOrAfter: (anchor: Day, day: Day) => number;
   /** How many of the pattern's days lie from `anchor` up to, but not including, `day`. */
-  countBefore: (anchor: number, day: number) => number;
+  countBefore: (anchor: Day, day: Day) => number;
 }
 
 const everyDays = (step: number): Cadence => ({
@@ -25,7 +25,7 @@ const everyDays = (step: number): Cadence => ({
 
 const WORKING_DAYS = 5;
 
-function workingDaysBefore(day: number): number {
+function workingDaysBefore(day: Day): number {
   const weekday = weekdayOf(day);
   return Math.floor((day - weekday) / 7) * WORKING_DAYS + Math.min(weekday, WORKING_DAYS);
 }
@@ -35,7 +35,7 @@ const everyWeekday: Cadence = {
   countBefore: (anchor, day) => workingDaysBefore(day) - workingDaysBefore(anchor),
 };
 
-function firstMonthReaching(date: number, day: number): number {
+function firstMonthReaching(date: number, day: Day): number {
   const from = toMonthDate(day);
   return from.date > date ? from.month + 1 : from.month;
 }

@@ -1,5 +1,5 @@
 import type { EventDetails, PlannerEvent, Reminder, SeriesException } from '../plan';
-import { toDay } from '../time/days';
+import { type Day, toDay } from '../time/days';
 import { occurrenceOn } from './occurrences';
 
 const PLAIN_FIELDS = ['title', 'categoryId', 'color', 'location', 'notes'] as const;
@@ -23,23 +23,23 @@ export function differences(base: EventDetails, details: EventDetails): Partial<
   return changed;
 }
 
-export const slotOf = (exception: Pick<SeriesException, 'originalStart'>): number =>
+export const ruleDayOf = (exception: Pick<SeriesException, 'originalStart'>): number =>
   toDay(exception.originalStart);
 
-export const deletionOf = (event: PlannerEvent, slot: number): SeriesException => ({
+export const deletionOf = (event: PlannerEvent, ruleDay: Day): SeriesException => ({
   eventId: event.id,
-  originalStart: occurrenceOn(event, slot).originalStart,
+  originalStart: occurrenceOn(event, ruleDay).originalStart,
   kind: 'deleted',
   override: null,
 });
 
-/** The exception that gives a slot these details: none, if the series already does. */
+/** The exception that gives a rule day these details: none, if the series already does. */
 export function modificationsFor(
   event: PlannerEvent,
-  slot: number,
+  ruleDay: Day,
   details: EventDetails,
 ): SeriesException[] {
-  const plain = occurrenceOn(event, slot);
+  const plain = occurrenceOn(event, ruleDay);
   const override = differences(plain, details);
   if (Object.keys(override).length === 0) return [];
   return [{ eventId: event.id, originalStart: plain.originalStart, kind: 'modified', override }];

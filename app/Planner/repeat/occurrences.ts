@@ -7,6 +7,7 @@ import type {
   SeriesException,
 } from '../plan';
 import {
+  type Day,
   type DayId,
   durationOf,
   minuteOfDay,
@@ -19,20 +20,20 @@ import {
   toSpan,
   toWallClock,
 } from '../time/days';
-import { hasSlot, nextSlot } from './ruleDays';
+import { hasRuleDay, nextRuleDay } from './ruleDays';
 
 /** Names an occurrence for as long as its series keeps its days. */
 export const occurrenceKey = ({ eventId, originalStart }: OccurrenceRef): string =>
   `${eventId}@${originalStart.slice(0, 10)}`;
 
-/** The occurrence in one of an event's slots, with what it has of its own laid over the series. */
+/** The occurrence in one of an event's rule days, with what it has of its own laid over the series. */
 export function occurrenceOn(
   event: PlannerEvent,
-  slot: number,
+  ruleDay: Day,
   override: Partial<EventDetails> | null = null,
   firstSpan: Span = toSpan(event),
 ): Occurrence {
-  const startMinute = slot * MINUTES_PER_DAY + minuteOfDay(firstSpan.startMinute);
+  const startMinute = ruleDay * MINUTES_PER_DAY + minuteOfDay(firstSpan.startMinute);
   const endMinute = startMinute + durationOf(firstSpan);
   const startAt = toWallClock(startMinute);
   const occurrence: Occurrence = {
@@ -60,11 +61,11 @@ export function occurrenceOn(
 
 type ExceptionIndex = Map<string, Map<number, SeriesException>>;
 
-export function byEventAndSlot(exceptions: SeriesException[]): ExceptionIndex {
+export function byEventAndRuleDay(exceptions: SeriesException[]): ExceptionIndex {
   const byEvent: ExceptionIndex = new Map();
   for (const exception of exceptions) {
-    const bySlot = byEvent.get(exception.eventId) ?? new Map<number, SeriesException>();
-    byEvent.set(exception.eventId, bySlot.set(toDay(exception.originalStart), exception));
+    const byRuleDay = byEvent.get(exception.eventId) ?? new Map<number, SeriesException>();
+    byEvent.set(exception.eventId, byRuleDay.set(toDay(exception.originalStart), exception));
   }
   return byEvent;
 }
@@ -73,7 +74,7 @@ export function byEventAndSlot(exceptions: SeriesException[]): ExceptionIndex {
 function exceptionsTouching(exceptions: SeriesException[], from: DayId, to: DayId): ExceptionIndex {
   const isNear = (start: string | undefined): boolean =>
     start !== undefined && start >= from && start < to;
-  return byEventAndSlot(
+  return byEventAndRuleDay(
     exceptions.filter(
       ({ originalStart, override }) => isNear(originalStart) || isNear(override?.startAt),
     ),
@@ -101,14 +102,14 @@ export function occurrencesBetween(plan: Plan, from: DayId, to: DayId): Occurren
     const firstSpan = toSpan(event);
     const runsOvernight =
       minuteOfDay(firstSpan.startMinute) + durationOf(firstSpan) > MINUTES_PER_DAY;
-    let slot = nextSlot(event, runsOvernight ? fromDay - 1 : fromDay);
-    while (slot !== null && slot < toExcluded) {
-      if (!own?.has(slot)) found.push(occurrenceOn(event, slot, null, firstSpan));
-      slot = nextSlot(event, slot + 1);
+    let ruleDay = nextRuleDay(event, runsOvernight ? fromDay - 1 : fromDay);
+    while (ruleDay !== null && ruleDay < toExcluded) {
+      if (!own?.has(ruleDay)) found.push(occurrenceOn(event, ruleDay, null, firstSpan));
+      ruleDay = nextRuleDay(event, ruleDay + 1);
     }
 
     own?.forEach(({ kind, override }, day) => {
-      if (kind === 'deleted' || !hasSlot(event, day)) return;
+      if (kind === 'deleted' || !hasRuleDay(event, day)) return;
       const occurrence = occurrenceOn(event, day, override, firstSpan);
       if (overlaps(occurrence, range)) found.push(occurrence);
     });
@@ -116,17 +117,17 @@ export function occurrencesBetween(plan: Plan, from: DayId, to: DayId): Occurren
   return found.sort(byStart);
 }
 
-export const occurrencesOnDay = (plan: Plan, day: number): Occurrence[] =>
+export const occurrencesOnDay = (plan: Plan, day: Day): Occurrence[] =>
   occurrencesBetween(plan, toDayId(day), toDayId(day + 1));
 
 /** The occurrence as the plan has it now, or null if it is gone. */
 export function findOccurrence(plan: Plan, ref: OccurrenceRef): Occurrence | null {
   const event = plan.events.find(({ id }) => id === ref.eventId);
   if (!event) return null;
-  const slot = toDay(event.recurrence ? ref.originalStart : event.startAt);
+  const ruleDay = toDay(event.recurrence ? ref.originalStart : event.startAt);
   const exception = plan.exceptions.find(
-    ({ eventId, originalStart }) => eventId === event.id && toDay(originalStart) === slot,
+    ({ eventId, originalStart }) => eventId === event.id && toDay(originalStart) === ruleDay,
   );
-  if (!hasSlot(event, slot) || exception?.kind === 'deleted') return null;
-  return occurrenceOn(event, slot, exception?.override);
+  if (!hasRuleDay(event, ruleDay) || exception?.kind === 'deleted') return null;
+  return occurrenceOn(event, ruleDay, exception?.override);
 }

@@ -1,6 +1,6 @@
 import type { Arc } from '../dial/layout/arcs';
 import type { Occurrence } from '../plan';
-import { dayOf, durationOf, isAllDay, type Span } from '../time/days';
+import { type Day, dayOf, durationOf, isAllDay, type Span } from '../time/days';
 import {
   type ClockFormat,
   formatDuration,
@@ -35,7 +35,7 @@ export function describeChange(before: Span, after: Span): string | null {
 }
 
 /** The duration, and where the span leaves the day in view: "4h · ends Thu". */
-export function describeLength(span: Span, day: number): string {
+export function describeLength(span: Span, day: Day): string {
   const duration = formatDuration(durationOf(span));
   const [firstDay, lastDay] = [dayOf(span.startMinute), dayOf(span.endMinute - 1)];
   if (firstDay !== day) return `${duration} · starts ${formatShortWeekday(firstDay)}`;

@@ -1,8 +1,10 @@
-import { halfOf } from '../time/days';
 import {
+  type Day,
   dayFormatter,
   dayOf,
+  halfOf,
   isAllDay,
+  type Minute,
   minuteOfDay,
   MINUTES_PER_HOUR,
   type Span,
@@ -11,15 +13,15 @@ import {
 
 export type ClockFormat = '12' | '24';
 
-const meridiemOf = (minute: number): string => halfOf(minute).toUpperCase();
+const meridiemOf = (minute: Minute): string => halfOf(minute).toUpperCase();
 
-function twelveHourDigits(minute: number): string {
+function twelveHourDigits(minute: Minute): string {
   const hour = Math.floor(minuteOfDay(minute) / MINUTES_PER_HOUR) % 12 || 12;
   return `${hour}${toTimeOfDay(minute).slice(2)}`;
 }
 
 /** "13:30" or "1:30 PM". */
-export const formatTime = (minute: number, format: ClockFormat): string =>
+export const formatTime = (minute: Minute, format: ClockFormat): string =>
   format === '24' ? toTimeOfDay(minute) : `${twelveHourDigits(minute)} ${meridiemOf(minute)}`;
 
 /** "13:00–14:00", "1:00–2:00 PM", "11:00 AM–1:00 PM" or "All day". */
@@ -55,7 +57,7 @@ export const formatShortWeekday = dayFormatter('ddd');
 const formatYear = dayFormatter('YYYY');
 
 /** A date formatter that adds the year when it is not today's. */
-export function dateFormatter(pattern: string): (day: number, today: number) => string {
+export function dateFormatter(pattern: string): (day: Day, today: Day) => string {
   const format = dayFormatter(pattern);
   return (day, today) =>
     formatYear(day) === formatYear(today) ? format(day) : `${format(day)} ${formatYear(day)}`;
@@ -68,5 +70,4 @@ export const formatLongDate = dateFormatter('dddd, D MMMM');
 
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-export const nearDayName = (day: number, today: number): string | undefined =>
-  NEAR_DAYS[day - today];
+export const nearDayName = (day: Day, today: Day): string | undefined => NEAR_DAYS[day - today];

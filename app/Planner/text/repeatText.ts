@@ -1,6 +1,6 @@
 import type { Frequency, Recurrence } from '../plan';
-import { firstDayOf, nextSlot } from '../repeat/ruleDays';
-import { dayFormatter, toDay, type WallClock } from '../time/days';
+import { firstDayOf, nextRuleDay } from '../repeat/ruleDays';
+import { type Day, dayFormatter, toDay, type WallClock } from '../time/days';
 import { isLeapDay, toMonthDate } from '../time/months';
 import { formatShortDate, formatWeekday } from './format';
 
@@ -8,7 +8,7 @@ const formatOrdinal = dayFormatter('Do');
 const formatDayOfYear = dayFormatter('D MMMM');
 const LAST_NAMEABLE_DAY = toDay('9999-12-31');
 
-const PATTERNS: Record<Frequency, (day: number) => string> = {
+const PATTERNS: Record<Frequency, (day: Day) => string> = {
   daily: () => 'Every day',
   weekdays: () => 'Every weekday',
   weekly: (day) => `Every ${formatWeekday(day)}`,
@@ -22,8 +22,8 @@ const PATTERNS: Record<Frequency, (day: number) => string> = {
 };
 
 /** Found by halving, so that a large count costs no more than a small one. */
-function lastSlot(startAt: WallClock, recurrence: Recurrence): number | null {
-  const reaches = (day: number): boolean => nextSlot({ startAt, recurrence }, day) !== null;
+function lastRuleDay(startAt: WallClock, recurrence: Recurrence): number | null {
+  const reaches = (day: Day): boolean => nextRuleDay({ startAt, recurrence }, day) !== null;
   let [reached, beyond] = [toDay(startAt), LAST_NAMEABLE_DAY];
   if (reaches(beyond)) return null;
   while (beyond - reached > 1) {
@@ -41,7 +41,7 @@ function lastSlot(startAt: WallClock, recurrence: Recurrence): number | null {
 export function describeRepeat(
   recurrence: Recurrence,
   startAt: WallClock,
-  today: number,
+  today: Day,
   { isFirst = true } = {},
 ): string {
   const { freq, endType, until, count } = recurrence;
@@ -49,7 +49,7 @@ export function describeRepeat(
   let lastDay = endType === 'until' && until !== null ? toDay(until) : null;
   if (endType === 'count' && count) {
     parts.push(count === 1 ? 'once' : `${count} times`);
-    if (isFirst && count > 1) lastDay = lastSlot(startAt, recurrence);
+    if (isFirst && count > 1) lastDay = lastRuleDay(startAt, recurrence);
   }
   if (lastDay !== null) parts.push(`until ${formatShortDate(lastDay, today)}`);
   return parts.join(', ');
@@ -59,7 +59,7 @@ export function describeRepeat(
 export function describeLateStart(
   recurrence: Recurrence,
   startAt: WallClock,
-  today: number,
+  today: Day,
 ): string | undefined {
   const day = toDay(startAt);
   const firstDay = firstDayOf(day, recurrence);

@@ -1,14 +1,18 @@
 import moment from 'moment';
 
+/** Whole days since 1970. */
+export type Day = number;
+/** Wall-clock minutes since 1970. */
+export type Minute = number;
 /** `YYYY-MM-DD`. */
 export type DayId = string;
 /** `YYYY-MM-DDTHH:mm` on the wall clock, with no zone. */
 export type WallClock = string;
 
-/** Wall-clock minutes since 1970. The end is excluded, so spans that touch do not overlap. */
+/** The end is excluded, so spans that touch do not overlap. */
 export interface Span {
-  startMinute: number;
-  endMinute: number;
+  startMinute: Minute;
+  endMinute: Minute;
 }
 
 export const MINUTES_PER_HOUR = 60;
@@ -25,14 +29,14 @@ export const clamp = (value: number, least: number, most: number): number =>
 const twoDigits = (text: string, at: number): number =>
   (text.charCodeAt(at) - 48) * 10 + text.charCodeAt(at + 1) - 48;
 
-/** Days since 1970, from a day id or a wall-clock time. */
-export function toDay(date: DayId): number {
+/** Takes a day id or a wall-clock time. */
+export function toDay(date: DayId): Day {
   const year = twoDigits(date, 0) * 100 + twoDigits(date, 2);
   return Date.UTC(year, twoDigits(date, 5) - 1, twoDigits(date, 8)) / MS_PER_DAY;
 }
 
 /** Formats days with moment, once each: a call is far too slow to make for every event. */
-export function dayFormatter(pattern: string): (day: number) => string {
+export function dayFormatter(pattern: string): (day: Day) => string {
   const formatted = new Map<number, string>();
   return (day) => {
     let text = formatted.get(day);
@@ -44,32 +48,32 @@ export function dayFormatter(pattern: string): (day: number) => string {
   };
 }
 
-export const toDayId: (day: number) => DayId = dayFormatter('YYYY-MM-DD');
+export const toDayId: (day: Day) => DayId = dayFormatter('YYYY-MM-DD');
 
-export const dayOf = (minute: number): number => Math.floor(minute / MINUTES_PER_DAY);
+export const dayOf = (minute: Minute): Day => Math.floor(minute / MINUTES_PER_DAY);
 
-export const minuteOfDay = (minute: number): number => modulo(minute, MINUTES_PER_DAY);
+export const minuteOfDay = (minute: Minute): number => modulo(minute, MINUTES_PER_DAY);
 
-export const toMinute = (time: WallClock): number =>
+export const toMinute = (time: WallClock): Minute =>
   toDay(time) * MINUTES_PER_DAY + twoDigits(time, 11) * MINUTES_PER_HOUR + twoDigits(time, 14);
 
 const PADDED = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
 
 /** `HH:mm`. */
-export function toTimeOfDay(minute: number): string {
+export function toTimeOfDay(minute: Minute): string {
   const ofDay = minuteOfDay(minute);
   return `${PADDED[Math.floor(ofDay / MINUTES_PER_HOUR)]}:${PADDED[ofDay % MINUTES_PER_HOUR]}`;
 }
 
-export const toWallClock = (minute: number): WallClock =>
+export const toWallClock = (minute: Minute): WallClock =>
   `${toDayId(dayOf(minute))}T${toTimeOfDay(minute)}`;
 
 export const addDays = (date: DayId, days: number): DayId => toDayId(toDay(date) + days);
 
 /** Monday is 0 and Sunday 6. */
-export const weekdayOf = (day: number): number => modulo(day + 3, 7);
+export const weekdayOf = (day: Day): number => modulo(day + 3, 7);
 
-export const daySpan = (day: number): Span => ({
+export const daySpan = (day: Day): Span => ({
   startMinute: day * MINUTES_PER_DAY,
   endMinute: (day + 1) * MINUTES_PER_DAY,
 });
@@ -111,12 +115,12 @@ export const isAllDay = (span: Span): boolean =>
 export const isSameSpan = (a: Span, b: Span): boolean =>
   a.startMinute === b.startMinute && a.endMinute === b.endMinute;
 
-export const holds = (span: Span, minute: number): boolean =>
+export const holds = (span: Span, minute: Minute): boolean =>
   minute >= span.startMinute && minute < span.endMinute;
 
 export type Half = 'am' | 'pm';
 
 export const MINUTES_PER_HALF = MINUTES_PER_DAY / 2;
 
-export const halfOf = (minute: number): Half =>
+export const halfOf = (minute: Minute): Half =>
   minuteOfDay(minute) < MINUTES_PER_HALF ? 'am' : 'pm';

@@ -1,9 +1,9 @@
-import { durationOf, MS_PER_MINUTE, type Span } from './days';
+import { durationOf, type Minute, MS_PER_MINUTE, type Span } from './days';
 import { instantOf } from './zones';
 
 /** One moment, as the wall clock reads it (`minute`) and as it really is. */
 export interface ClockReading {
-  minute: number;
+  minute: Minute;
   instantMs: number;
   timeZone: string;
 }

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { MS_PER_MINUTE } from './days';
+import { type Minute, MS_PER_MINUTE } from './days';
 
 const zones = new Map<string, moment.MomentZone | null>();
 
@@ -26,7 +26,7 @@ export const wallMinuteAt = (instantMs: number, timeZone: string): number =>
  * The instant at which a zone's wall clock reads `minute`. A time that a clock change repeats is
  * its first reading; one that it skips moves forward by the length of the change.
  */
-export function instantOf(minute: number, timeZone: string): number {
+export function instantOf(minute: Minute, timeZone: string): number {
   const wallMs = minute * MS_PER_MINUTE;
   return wallMs + zoneNamed(timeZone).parse(wallMs) * MS_PER_MINUTE;
 }

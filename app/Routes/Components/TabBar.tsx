@@ -1,7 +1,7 @@
 import { Icon, type IconName } from '@Components/Icon';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import { suggestedSlot } from '@Planner/editor/newSlot';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
@@ -33,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View style={styles.bar}>
-      <TabBarShape height={SIZE.tabBar + insets.bottom} />
+      <TabBarShape height={METRICS.tabBar + insets.bottom} />
       <View role="tablist" style={[styles.tabs, { marginBottom: insets.bottom }]}>
         {state.routes.map(({ key, name }, index) => {
           const isSelected = index === state.index;
@@ -75,10 +75,10 @@ const useStyles = themedStyles((theme) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    paddingTop: SIZE.addButtonRise,
+    paddingTop: METRICS.addButtonRise,
     pointerEvents: 'box-none',
   },
-  tabs: { height: SIZE.tabBar, flexDirection: 'row', marginRight: NOTCH_WIDTH },
+  tabs: { height: METRICS.tabBar, flexDirection: 'row', marginRight: NOTCH_WIDTH },
   tab: { flex: 1, alignItems: 'center', gap: SPACE.xxs },
   indicator: {
     position: 'absolute',
@@ -91,9 +91,9 @@ const useStyles = themedStyles((theme) => ({
   add: {
     position: 'absolute',
     top: 0,
-    right: (NOTCH_WIDTH - SIZE.addButton) / 2,
-    width: SIZE.addButton,
-    height: SIZE.addButton,
+    right: (NOTCH_WIDTH - METRICS.addButton) / 2,
+    width: METRICS.addButton,
+    height: METRICS.addButton,
     alignItems: 'center',
     borderRadius: RADIUS.pill,
     backgroundColor: theme.accent,

@@ -2,7 +2,7 @@ import { Button } from '@Components/Button';
 import { CategorySheet } from '@Components/CategorySheet';
 import { IconRow } from '@Components/IconRow';
 import { Screen } from '@Components/Screen';
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { useTabBarClearance } from '@Hooks/useTabBarClearance';
 import { countEventsByCategory, deleteCategory, UNCATEGORISED } from '@Planner/categories';
 import type { Category } from '@Planner/plan';
@@ -66,6 +66,6 @@ export function Categories({ navigation }: StackScreenProps<'Categories'>): Reac
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACE.sm, padding: SIZE.gutter },
-  footer: { paddingHorizontal: SIZE.gutter, paddingTop: SPACE.sm },
+  list: { gap: SPACE.sm, padding: METRICS.gutter },
+  footer: { paddingHorizontal: METRICS.gutter, paddingTop: SPACE.sm },
 });

@@ -1,6 +1,6 @@
 import { MissingEvent } from '@Components/MissingEvent';
 import { Screen } from '@Components/Screen';
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import type { Occurrence } from '@Planner/plan';
 import { findOccurrence } from '@Planner/repeat/occurrences';
 import type { StackScreenProps } from '@Routes/params';
@@ -50,4 +50,4 @@ export function Details({ navigation, route }: StackScreenProps<'Details'>): Rea
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACE.xl, padding: SIZE.gutter } });
+const styles = StyleSheet.create({ content: { gap: SPACE.xl, padding: METRICS.gutter } });

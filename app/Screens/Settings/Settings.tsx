@@ -3,7 +3,7 @@ import { IconRow } from '@Components/IconRow';
 import { Screen } from '@Components/Screen';
 import { Section } from '@Components/Section';
 import { ThemeChoice } from '@Components/ThemeChoice';
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { useTabBarClearance } from '@Hooks/useTabBarClearance';
 import type { ClockFormat } from '@Planner/text/format';
 import type { TabScreenProps } from '@Routes/params';
@@ -55,4 +55,4 @@ export function Settings({ navigation }: TabScreenProps<'Settings'>): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: SPACE.xl, padding: SIZE.gutter } });
+const styles = StyleSheet.create({ content: { gap: SPACE.xl, padding: METRICS.gutter } });

@@ -4,7 +4,7 @@ import { locate } from '@Planner/edit/series';
 import type { Occurrence, OccurrenceRef, Plan } from '@Planner/plan';
 import { findOccurrence, occurrenceKey } from '@Planner/repeat/occurrences';
 import { formatCount, formatTime } from '@Planner/text/format';
-import { overlaps } from '@Planner/time/days';
+import { type Minute, overlaps } from '@Planner/time/days';
 import { type NoticeAction, showFailure } from '@Services/messages';
 
 import { reloadPlan, usePlanStore } from '../planStore';
@@ -15,7 +15,7 @@ import { changePlan } from './planActions';
  * For a plan that a delay made, where that occurrence was due to end. A second delay straight after
  * counts from there, so that its push still takes in the event that the first one ran into.
  */
-const dueEnds = new WeakMap<Plan, { key: string; endMinute: number }>();
+const dueEnds = new WeakMap<Plan, { key: string; endMinute: Minute }>();
 
 const currentPlan = (): Plan => usePlanStore.getState().plan;
 

@@ -1,3 +1,4 @@
+import type { Minute } from '../../time/days';
 import type { Arc } from './arcs';
 import { degreesOf } from './geometry';
 
@@ -6,13 +7,13 @@ const BADGE_SPACING = 34;
 /** A stretch of time with more overlaps than lanes. */
 export interface Badge {
   count: number;
-  startMinute: number;
+  startMinute: Minute;
   angle: number;
 }
 
 /** One badge for each crowded stretch, nudged along where two would collide at `radius`. */
 export function badgesFor(arcs: readonly Arc[], radius: number): Badge[] {
-  const stretches: { count: number; startMinute: number; from: number; to: number }[] = [];
+  const stretches: { count: number; startMinute: Minute; from: number; to: number }[] = [];
   for (const { overflows, startMinute, from, to } of arcs) {
     if (!overflows) continue;
     const last = stretches.at(-1);

@@ -1,10 +1,12 @@
 import type { ClockFormat } from '../../text/format';
 import {
+  type Day,
   dayOf,
   daySpan,
   durationOf,
   type Half,
   halfOf,
+  type Minute,
   MINUTES_PER_HALF,
   modulo,
   type Span,
@@ -16,23 +18,23 @@ export type Period = Span;
 
 export const SNAP_MINUTES = 5;
 
-export const snap = (minute: number): number => Math.round(minute / SNAP_MINUTES) * SNAP_MINUTES;
+export const snap = (minute: Minute): number => Math.round(minute / SNAP_MINUTES) * SNAP_MINUTES;
 
-export function periodOf(day: number, half: Half, format: ClockFormat): Period {
+export function periodOf(day: Day, half: Half, format: ClockFormat): Period {
   const whole = daySpan(day);
   if (format === '24') return whole;
   const noon = whole.startMinute + MINUTES_PER_HALF;
   return half === 'am' ? { ...whole, endMinute: noon } : { ...whole, startMinute: noon };
 }
 
-export const periodHolding = (minute: number, format: ClockFormat): Period =>
+export const periodHolding = (minute: Minute, format: ClockFormat): Period =>
   periodOf(dayOf(minute), halfOf(minute), format);
 
 export const minutesIn = (degrees: number, period: Period): number =>
   (degrees / FULL_TURN) * durationOf(period);
 
 /** Below 0 or above 360 for a time outside the period. */
-export const angleAt = (minute: number, period: Period): number =>
+export const angleAt = (minute: Minute, period: Period): number =>
   ((minute - period.startMinute) / durationOf(period)) * FULL_TURN;
 
 /** The nearest five minutes to an angle. The top of the dial is the period's start. */

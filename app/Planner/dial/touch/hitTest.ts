@@ -1,4 +1,4 @@
-import { modulo } from '../../time/days';
+import { type Minute, modulo } from '../../time/days';
 import { type Arc, inPaintOrder } from '../layout/arcs';
 import {
   angleOf,
@@ -26,7 +26,7 @@ const RIM_SLOP = 33;
 /** In a gap of these lengths, the middle third is empty ring, however small its neighbours. */
 const KEPT_GAP_MINUTES = { least: 19, most: 120 };
 
-export type Hit = { kind: 'arc'; arc: Arc } | { kind: 'empty'; minute: number } | { kind: 'none' };
+export type Hit = { kind: 'arc'; arc: Arc } | { kind: 'empty'; minute: Minute } | { kind: 'none' };
 
 interface Nearness {
   arc: Arc;

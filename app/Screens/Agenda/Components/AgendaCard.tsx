@@ -3,12 +3,13 @@ import { useOpenDetails } from '@Hooks/useOpenDetails';
 import { continuationOn } from '@Planner/lists/agenda';
 import type { Occurrence } from '@Planner/plan';
 import { formatLongDate } from '@Planner/text/format';
+import type { Day } from '@Planner/time/days';
 import { memo, type ReactNode } from 'react';
 
 interface Props {
   occurrence: Occurrence;
-  day: number;
-  today: number;
+  day: Day;
+  today: Day;
   isFinished: boolean;
 }
 

@@ -3,7 +3,7 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { UpcomingBar } from '@Components/Upcoming/UpcomingBar';
 import type { UpcomingState } from '@Components/Upcoming/useUpcoming';
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -45,7 +45,7 @@ export function PinnedBar({ upcoming, isFolded, onToggle }: Props): ReactNode {
           <Icon
             name={isFolded ? 'chevron-down' : 'chevron-up'}
             tone="muted"
-            size={SIZE.smallIcon}
+            size={METRICS.smallIcon}
           />
         </Touchable>
       </UpcomingBar>

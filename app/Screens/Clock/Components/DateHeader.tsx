@@ -2,7 +2,7 @@ import { DateTimeButton } from '@Components/DateTimeButton';
 import { Icon } from '@Components/Icon';
 import { IconButton } from '@Components/IconButton';
 import { Text } from '@Components/Text';
-import { SIZE, SPACE, TYPE } from '@Constants/Theme';
+import { METRICS, SPACE, TYPE } from '@Constants/Theme';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
 import { widthInEms } from '@Planner/dial/layout/textWidth';
 import {
@@ -12,6 +12,7 @@ import {
   formatShortDate,
   nearDayName,
 } from '@Planner/text/format';
+import type { Day } from '@Planner/time/days';
 import { useToday } from '@Store/clockStore';
 import { showDay } from '@Store/viewStore';
 import type { ReactNode } from 'react';
@@ -22,13 +23,13 @@ const formatHeaderDate = dateFormatter('ddd, D MMMM');
 const ARROWS_WIDTH = 130;
 const TOGGLE_WIDTH = 92;
 
-function relativeDay(day: number, today: number): string {
+function relativeDay(day: Day, today: Day): string {
   const days = formatCount(Math.abs(day - today), 'day');
   return nearDayName(day, today) ?? (day > today ? `In ${days}` : `${days} ago`);
 }
 
 /** `toggle` sits between the date and the arrows. */
-export function DateHeader({ day, toggle }: { day: number; toggle: ReactNode }): ReactNode {
+export function DateHeader({ day, toggle }: { day: Day; toggle: ReactNode }): ReactNode {
   const today = useToday();
   const room = useColumnWidth() - ARROWS_WIDTH - (toggle ? TOGGLE_WIDTH : 0);
   const full = formatHeaderDate(day, today);
@@ -56,7 +57,7 @@ export function DateHeader({ day, toggle }: { day: number; toggle: ReactNode }):
           >
             {date}
           </Text>
-          <Icon name="caret-down" size={SIZE.smallIcon} />
+          <Icon name="caret-down" size={METRICS.smallIcon} />
         </View>
       </DateTimeButton>
       <View style={styles.controls}>
@@ -73,12 +74,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    paddingHorizontal: SIZE.gutter,
+    paddingHorizontal: METRICS.gutter,
     paddingTop: SPACE.sm,
   },
   // With large text the controls wrap to a line of their own.
   controls: { flexDirection: 'row', marginLeft: 'auto' },
-  date: { maxWidth: '100%', minHeight: SIZE.touch + SPACE.xs },
+  date: { maxWidth: '100%', minHeight: METRICS.touch + SPACE.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xxs },
   words: { flexShrink: 1 },
 });

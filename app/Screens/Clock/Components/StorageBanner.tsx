@@ -1,5 +1,5 @@
 import { Banner } from '@Components/Banner';
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { showFailure } from '@Services/messages';
 import { setUnreadablePlanAside, usePlanStore } from '@Store/planStore';
 import { type ReactNode, useState } from 'react';
@@ -36,5 +36,5 @@ export function StorageBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SIZE.gutter, paddingTop: SPACE.sm },
+  banner: { paddingHorizontal: METRICS.gutter, paddingTop: SPACE.sm },
 });

@@ -5,7 +5,7 @@ import { themedStyles } from '@Hooks/useTheme';
 import { plannedMinutes } from '@Planner/lists/busyTime';
 import { occurrencesBetween } from '@Planner/repeat/occurrences';
 import { formatDuration, formatLongDate, formatShortWeekday } from '@Planner/text/format';
-import { MINUTES_PER_HOUR, toDayId, weekdayOf } from '@Planner/time/days';
+import { type Day, MINUTES_PER_HOUR, toDayId, weekdayOf } from '@Planner/time/days';
 import { toMonthDate } from '@Planner/time/months';
 import { useToday } from '@Store/clockStore';
 import { usePlan } from '@Store/planStore';
@@ -19,7 +19,7 @@ const DISC = 32;
 const BAR = { least: 4, most: 28, fullAtMinutes: 18 * MINUTES_PER_HOUR };
 
 /** The selected date's week, with a bar under each day for how much of it is planned. */
-export const WeekStrip = memo(function WeekStrip({ day }: { day: number }): ReactNode {
+export const WeekStrip = memo(function WeekStrip({ day }: { day: Day }): ReactNode {
   const styles = useStyles();
   const plan = usePlan();
   const today = useToday();
@@ -45,8 +45,8 @@ export const WeekStrip = memo(function WeekStrip({ day }: { day: number }): Reac
 });
 
 interface CellProps {
-  day: number;
-  today: number;
+  day: Day;
+  today: Day;
   load: number;
   isSelected: boolean;
 }

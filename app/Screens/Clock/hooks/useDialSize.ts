@@ -1,4 +1,4 @@
-import { SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
 import { clamp } from '@Planner/time/days';
 import { useWindowDimensions } from 'react-native';
@@ -17,7 +17,7 @@ const LARGEST = 560;
  */
 export function useDialSize(): number {
   const { top, bottom } = useSafeAreaInsets();
-  const height = useWindowDimensions().height - top - bottom - HEADER_HEIGHT - SIZE.tabBar;
+  const height = useWindowDimensions().height - top - bottom - HEADER_HEIGHT - METRICS.tabBar;
   const widest = Math.min(useColumnWidth() - SPACE.md - SPACE.sm, LARGEST);
   const least = clamp(height - MESSAGE_HEIGHT, SMALLEST, COMFORTABLE);
   return Math.floor(Math.min(widest, Math.max(least, height - TWO_CARDS_HEIGHT)));

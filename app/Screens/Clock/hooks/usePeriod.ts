@@ -1,11 +1,12 @@
 import { type Period, periodHolding, periodOf } from '@Planner/dial/layout/period';
+import type { Minute } from '@Planner/time/days';
 import { useClockFormat } from '@Store/settingsStore';
 import { useView } from '@Store/viewStore';
 import { useMemo } from 'react';
 
 import { useDrag } from '../touch/dragStore';
 
-function usePeriodFrom(startMinute: number): Period {
+function usePeriodFrom(startMinute: Minute): Period {
   const format = useClockFormat();
   return useMemo(() => periodHolding(startMinute, format), [startMinute, format]);
 }

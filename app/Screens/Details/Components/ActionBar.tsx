@@ -1,7 +1,7 @@
 import { Icon, type IconName } from '@Components/Icon';
 import { Text, type Tone } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -46,7 +46,7 @@ const useStyles = themedStyles((theme) => ({
   bar: {
     flexDirection: 'row',
     gap: SPACE.sm,
-    paddingHorizontal: SIZE.gutter,
+    paddingHorizontal: METRICS.gutter,
     paddingTop: SPACE.sm,
   },
   action: {

@@ -2,7 +2,7 @@ import { CategoryChip } from '@Components/CategoryChip';
 import { Icon, type IconName } from '@Components/Icon';
 import { Text } from '@Components/Text';
 import { inkOn } from '@Constants/Ink';
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import type { Occurrence } from '@Planner/plan';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,7 @@ export function Headline({ occurrence }: { occurrence: Occurrence }): ReactNode 
       <View style={[styles.tile, { backgroundColor: color }]}>
         <Icon
           name={ICONS.get(categoryId) ?? 'time-outline'}
-          size={SIZE.touch}
+          size={METRICS.touch}
           color={inkOn(color)}
         />
       </View>

@@ -1,18 +1,18 @@
 import { ArcShape } from '@Components/ArcShape';
 import { DialCanvas } from '@Components/DialCanvas';
-import { FONTS } from '@Constants/Theme';
+import { TYPEFACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { EVENT_COLORS } from '@Planner/categories';
 import { sectorPath } from '@Planner/dial/draw/paths';
 import { FULL_TURN, pointAt } from '@Planner/dial/layout/geometry';
 import { periodOf, sectorFor } from '@Planner/dial/layout/period';
 import type { ClockFormat } from '@Planner/text/format';
-import { MINUTES_PER_HOUR, overlaps } from '@Planner/time/days';
+import { type Minute, MINUTES_PER_HOUR, overlaps } from '@Planner/time/days';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path, Text } from 'react-native-svg';
 
-const SIZE = 128;
+const METRICS = 128;
 const RING = { inner: 22, outer: 47 };
 const NUMERALS = { '12': ['12', '3', '6', '9'], '24': ['0', '6', '12', '18'] };
 
@@ -20,7 +20,7 @@ const block = (
   fromHour: number,
   toHour: number,
   color: string,
-): { startMinute: number; endMinute: number; color: string } => ({
+): { startMinute: Minute; endMinute: Minute; color: string } => ({
   startMinute: fromHour * MINUTES_PER_HOUR,
   endMinute: toHour * MINUTES_PER_HOUR,
   color,
@@ -40,7 +40,7 @@ export function SampleDial({ format }: { format: ClockFormat }): ReactNode {
   const period = periodOf(0, 'pm', format);
   return (
     <View style={styles.dial}>
-      <DialCanvas size={SIZE}>
+      <DialCanvas size={METRICS}>
         <Path d={sectorPath({ ...RING, from: 0, to: FULL_TURN })} fill={theme.background} />
         {SAMPLE_DAY.filter((span) => overlaps(span, period)).map((span) => (
           <ArcShape key={span.color} sector={sectorFor(span, period, RING)} color={span.color} />
@@ -53,7 +53,7 @@ export function SampleDial({ format }: { format: ClockFormat }): ReactNode {
               x={x}
               y={y + 4}
               textAnchor="middle"
-              fontFamily={FONTS.medium}
+              fontFamily={TYPEFACE.medium}
               fontSize={11}
               fill={theme.muted}
             >
@@ -66,4 +66,4 @@ export function SampleDial({ format }: { format: ClockFormat }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ dial: { width: SIZE, height: SIZE } });
+const styles = StyleSheet.create({ dial: { width: METRICS, height: METRICS } });

@@ -1,5 +1,5 @@
 import { ChoiceChips } from '@Components/ChoiceChips';
-import { SIZE } from '@Constants/Theme';
+import { METRICS } from '@Constants/Theme';
 import { UNCATEGORISED } from '@Planner/categories';
 import type { Occurrence } from '@Planner/plan';
 import { usePlanStore } from '@Store/planStore';
@@ -41,5 +41,5 @@ export function CategoryFilter({ occurrences, value, onChange }: Props): ReactNo
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: SIZE.gutter },
+  content: { paddingHorizontal: METRICS.gutter },
 });

@@ -1,4 +1,4 @@
-import { RADIUS, SIZE } from '@Constants/Theme';
+import { METRICS, RADIUS } from '@Constants/Theme';
 import type { Arc } from '@Planner/dial/layout/arcs';
 import { distanceBetween, sectorCentre } from '@Planner/dial/layout/geometry';
 import { adjustSpan } from '@Planner/dial/touch/drag';
@@ -30,7 +30,7 @@ export const ArcTargets = memo(function ArcTargets({ scene }: { scene: DialScene
     const size = centres.reduce<number>(
       (least, other, at) =>
         at === index ? least : Math.min(least, distanceBetween(centre, other)),
-      SIZE.touch,
+      METRICS.touch,
     );
     return (
       <View

@@ -1,4 +1,4 @@
-import { FONTS } from '@Constants/Theme';
+import { TYPEFACE } from '@Constants/Theme';
 import { curvePath } from '@Planner/dial/draw/paths';
 import { pointAt } from '@Planner/dial/layout/geometry';
 import { isFlipped, type Title, TITLE_LINE_HEIGHT } from '@Planner/dial/layout/titles';
@@ -33,7 +33,13 @@ export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): Rea
         <Path id={id} d={d} />
       </Defs>
       {/* A phone keeps the letters where it laid them out if only their path changes. */}
-      <Text key={d} textAnchor="middle" fontFamily={FONTS.semiBold} fontSize={fontSize} fill={ink}>
+      <Text
+        key={d}
+        textAnchor="middle"
+        fontFamily={TYPEFACE.semiBold}
+        fontSize={fontSize}
+        fill={ink}
+      >
         <TextPath href={`#${id}`} startOffset="50%">
           {text}
         </TextPath>
@@ -70,5 +76,5 @@ export const StraightTitle = memo(function StraightTitle({ title, ink }: Props):
 
 const styles = StyleSheet.create({
   box: { justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
-  text: { fontFamily: FONTS.semiBold, textAlign: 'center', includeFontPadding: false },
+  text: { fontFamily: TYPEFACE.semiBold, textAlign: 'center', includeFontPadding: false },
 });

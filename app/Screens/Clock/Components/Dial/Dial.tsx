@@ -1,7 +1,7 @@
 import { layOutArcs } from '@Planner/dial/layout/arcs';
 import { ringFor } from '@Planner/dial/layout/geometry';
 import type { Occurrence } from '@Planner/plan';
-import { dayOf, durationOf, MINUTES_PER_HOUR } from '@Planner/time/days';
+import { dayOf, durationOf, type Minute, MINUTES_PER_HOUR } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { useView } from '@Store/viewStore';
 import { type ReactNode, useMemo } from 'react';
@@ -51,7 +51,7 @@ export function Dial({ occurrences }: { occurrences: readonly Occurrence[] }): R
   const gesture = useDialGesture(scene, size, selected !== undefined);
   useSelectionLifetime(selectedKey !== null, selected !== undefined);
 
-  const openHour = (minute: number): void =>
+  const openHour = (minute: Minute): void =>
     navigation.navigate('Tabs', { screen: 'Agenda', params: { minute } });
 
   return (

@@ -1,5 +1,5 @@
 import { DialCanvas } from '@Components/DialCanvas';
-import { FONTS } from '@Constants/Theme';
+import { TYPEFACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { sectorPath, spokePath } from '@Planner/dial/draw/paths';
 import { FULL_TURN, pointAt, ringFor } from '@Planner/dial/layout/geometry';
@@ -43,7 +43,7 @@ export const Face = memo(function Face(props: { size: number; hours: number }): 
               x={x}
               y={y + fontSize * 0.35}
               textAnchor="middle"
-              fontFamily={isMajor ? FONTS.semiBold : FONTS.regular}
+              fontFamily={isMajor ? TYPEFACE.semiBold : TYPEFACE.regular}
               fontSize={fontSize}
               fill={color}
             >

@@ -4,7 +4,7 @@ import type { Arc } from '@Planner/dial/layout/arcs';
 import { plannedMinutes } from '@Planner/lists/busyTime';
 import type { Occurrence } from '@Planner/plan';
 import { formatDuration } from '@Planner/text/format';
-import { MINUTES_PER_DAY } from '@Planner/time/days';
+import { type Day, MINUTES_PER_DAY } from '@Planner/time/days';
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextProps, View } from 'react-native';
 
@@ -20,7 +20,7 @@ const MAX_TOTALS_SCALE = 1.15;
 
 interface Props {
   radius: number;
-  day: number;
+  day: Day;
   occurrences: readonly Occurrence[];
   selected: Arc | undefined;
 }

@@ -4,7 +4,7 @@ import { clashes } from '@Planner/lists/busyTime';
 import { occurrenceKey, occurrencesBetween } from '@Planner/repeat/occurrences';
 import { describeChange, describeClashes, describeLength } from '@Planner/text/dialText';
 import { formatRange } from '@Planner/text/format';
-import { clamp, dayOf, toDayId } from '@Planner/time/days';
+import { clamp, type Day, dayOf, toDayId } from '@Planner/time/days';
 import { usePlan } from '@Store/planStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode, useMemo } from 'react';
@@ -52,8 +52,7 @@ const Line = memo(function Line({ name, scale, text }: LineProps): ReactNode {
   );
 });
 
-type Props = Pick<DragPreview, 'arc' | 'span'> &
-  Partial<DragPreview> & { scale: number; day: number };
+type Props = Pick<DragPreview, 'arc' | 'span'> & Partial<DragPreview> & { scale: number; day: Day };
 
 /** The arc in hand: its times, its length, what has changed, and what it would clash with. */
 export function Readout({ scale, day, arc, span, grip, isParked }: Props): ReactNode {

@@ -1,12 +1,13 @@
 import { Icon } from '@Components/Icon';
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
-import { RADIUS, SIZE, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { Arc } from '@Planner/dial/layout/arcs';
 import { badgesFor } from '@Planner/dial/layout/badges';
 import { degreesOf, middleRadius, pointAt } from '@Planner/dial/layout/geometry';
 import { formatTime } from '@Planner/text/format';
+import type { Minute } from '@Planner/time/days';
 import { useClockFormat } from '@Store/settingsStore';
 import { showMinute } from '@Store/viewStore';
 import type { ReactNode } from 'react';
@@ -19,7 +20,7 @@ import { centredOn } from './placement';
 
 interface BadgesProps {
   scene: DialScene;
-  onOpenHour: (minute: number) => void;
+  onOpenHour: (minute: Minute) => void;
 }
 
 /** On the rim, where they cover no arc. */
@@ -32,7 +33,7 @@ export function OverflowBadges({ scene, onOpenHour }: BadgesProps): ReactNode {
       key={startMinute}
       aria-label={`+${count} more at ${formatTime(startMinute, format)}, open in the Agenda`}
       onPress={() => onOpenHour(startMinute)}
-      style={[centredOn(pointAt(angle, radius), SIZE.touch), styles.target]}
+      style={[centredOn(pointAt(angle, radius), METRICS.touch), styles.target]}
     >
       <View style={styles.disc}>
         <Text variant="caption" tone="onAccent" numberOfLines={1} allowFontScaling={false}>
@@ -48,7 +49,7 @@ export function ContinuesButtons({ arc }: { arc: Arc }): ReactNode {
   const styles = useStyles();
   const isDragging = useDrag(({ preview }) => preview !== null);
   const radius = middleRadius(arc);
-  const past = degreesOf(SIZE.touch / 2, radius);
+  const past = degreesOf(METRICS.touch / 2, radius);
   const ends = [
     { isClipped: arc.continuesBefore, side: 'back', angle: -past, minute: arc.startMinute - 1 },
     { isClipped: arc.continuesAfter, side: 'forward', angle: past, minute: arc.endMinute },
@@ -61,10 +62,10 @@ export function ContinuesButtons({ arc }: { arc: Arc }): ReactNode {
           key={side}
           aria-label={side === 'back' ? 'Continues from earlier' : 'Continues later'}
           onPress={() => showMinute(minute, arc.key)}
-          style={[centredOn(pointAt(angle, radius), SIZE.touch), styles.target]}
+          style={[centredOn(pointAt(angle, radius), METRICS.touch), styles.target]}
         >
           <View style={styles.disc}>
-            <Icon name={`arrow-${side}`} tone="onAccent" size={SIZE.smallIcon} />
+            <Icon name={`arrow-${side}`} tone="onAccent" size={METRICS.smallIcon} />
           </View>
         </Touchable>
       ),
