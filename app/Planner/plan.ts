@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { sourceSchema } from './source';
 import type { Span, WallClock } from './time/days';
 
 export const LIMITS = {
@@ -33,6 +34,8 @@ const recurrenceSchema = z.object({
   endType: z.enum(['never', 'until', 'count']),
   until: dayIdSchema.nullable(),
   count: z.int().nullable(),
+  /** For weekly and biweekly: 1 is Monday and 7 is Sunday. Absent means the first day's weekday. */
+  days: z.array(z.int().min(1).max(7)).optional(),
 });
 
 export const reminderSchema = z.object({
@@ -55,8 +58,13 @@ export const draftSchema = detailsSchema.extend({ recurrence: recurrenceSchema.n
 
 export const eventSchema = draftSchema.extend({
   id: z.string(),
-  /** The calendar-file UID that this event came from. The parts of a split series share it. */
+  /** Shared by the parts of a split series. Read it through `seriesIdOf`. */
+  seriesId: z.string().optional(),
+  /** The calendar-file UID that this event came from. */
   icsUid: z.string().nullable(),
+  source: sourceSchema.optional(),
+  /** The zone whose clock its times, rule days and ending are on. Absent means the wall clock. */
+  timeZone: z.string().optional(),
   createdAt: z.string(),
   updatedAt: z.string(),
 });
@@ -68,6 +76,8 @@ export const exceptionSchema = z.object({
   kind: z.enum(['deleted', 'modified']),
   /** Only what differs from the series. The start and the end go together. */
   override: detailsSchema.partial().nullable(),
+  /** The zone whose clock the override's times are on. Absent means the wall clock. */
+  timeZone: z.string().optional(),
 });
 
 export const categorySchema = z.object({
@@ -93,7 +103,20 @@ export interface Plan {
   events: PlannerEvent[];
   exceptions: SeriesException[];
   categories: Category[];
+  /** The device's zone, in which events that have a zone of their own are shown. Never stored. */
+  timeZone?: string;
 }
+
+/** Names the series as the user sees it. Parts that were split in format 1 share only a UID. */
+export const seriesIdOf = (event: PlannerEvent): string =>
+  event.seriesId ?? event.icsUid ?? event.id;
+
+/** The plan as a device in `timeZone` reads it: the same object, unless that makes a difference. */
+export const inZone = (plan: Plan, timeZone: string): Plan =>
+  plan.timeZone === timeZone ||
+  (plan.timeZone === undefined && !plan.events.some((event) => event.timeZone))
+    ? plan
+    : { ...plan, timeZone };
 
 export interface OccurrenceRef {
   eventId: string;
