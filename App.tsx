@@ -9,6 +9,7 @@ import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
 import { Routes } from '@Routes/Routes';
 import { followOtherTabs } from '@Store/actions/otherTabs';
 import { startClock } from '@Store/clockStore';
+import { followClock } from '@Store/viewStore';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
@@ -23,6 +24,7 @@ export function App(): ReactNode {
   const theme = useChosenTheme();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
 
+  useEffect(() => followClock(), []);
   useEffect(() => startClock(), []);
   useEffect(() => followOtherTabs(), []);
 

@@ -3,6 +3,7 @@ import { storage } from '@Services/storage';
 import { useClock } from '@Store/clockStore';
 import { usePlanStore } from '@Store/planStore';
 import { usePrompt } from '@Store/promptStore';
+import { selectArc } from '@Store/selectionStore';
 import { reloadSettings } from '@Store/settingsStore';
 import { readPlan } from '@Store/storage/planStorage';
 import { showNow } from '@Store/viewStore';
@@ -21,6 +22,7 @@ export function prepareDevice({ plan = aPlan(), settings = {}, now = '2027-01-06
   usePrompt.setState({ prompt: null });
   useClock.setState(readNow());
   reloadSettings();
+  selectArc(null);
   showNow();
 }
 

@@ -3,6 +3,8 @@ import { create } from 'zustand';
 interface PromptOption<Value> {
   label: string;
   value: Value;
+  /** What this answer will do, shown under its label. */
+  detail?: string;
   isDestructive?: boolean;
 }
 

@@ -9,49 +9,38 @@ interface ViewState {
   /** The selected date, which the Clock draws and the Agenda starts from. */
   day: Day;
   half: Half;
-  /** The `occurrenceKey` of the arc that stands out. */
-  selectedKey: string | null;
-  /** It was pointed out rather than taken hold of, so it has no handles and a swipe leaves it be. */
-  isOnlyHighlighted: boolean;
-  /** Counts requests to show a time, each of which brings the dial back into sight. */
-  reveals: number;
 }
 
-const viewAt = (minute: Minute): Pick<ViewState, 'day' | 'half'> => ({
-  day: dayOf(minute),
-  half: halfOf(minute),
-});
+const viewAt = (minute: Minute): ViewState => ({ day: dayOf(minute), half: halfOf(minute) });
 
-export const useView = create<ViewState>(() => ({
-  ...viewAt(useClock.getState().minute),
-  selectedKey: null,
-  isOnlyHighlighted: false,
-  reveals: 0,
-}));
+export const useView = create<ViewState>(() => viewAt(useClock.getState().minute));
 
-export const showDay = (day: Day): void => useView.setState({ day, selectedKey: null });
+export const showDay = (day: Day): void => useView.setState({ day });
 
-export const showHalf = (half: Half): void => useView.setState({ half, selectedKey: null });
+export const showHalf = (half: Half): void => useView.setState({ half });
 
-/** Turns to the day and the half that hold `minute`. */
-export const showMinute = (minute: Minute, selectedKey: string | null = null): void =>
-  useView.setState(({ reveals }) => ({ ...viewAt(minute), selectedKey, reveals: reveals + 1 }));
+const revealListeners = new Set<() => void>();
+
+/** Listens for requests to show a time, until the returned function is called. */
+export function onReveal(listener: () => void): () => void {
+  revealListeners.add(listener);
+  return () => revealListeners.delete(listener);
+}
+
+/** Turns to the day and the half that hold `minute`, and brings the dial into sight. */
+export function showMinute(minute: Minute): void {
+  useView.setState(viewAt(minute));
+  revealListeners.forEach((listener) => listener());
+}
 
 export const showNow = (): void => showMinute(useClock.getState().minute);
 
-export const selectArc = (selectedKey: string | null): void =>
-  useView.setState({ selectedKey, isOnlyHighlighted: false });
-
-export function highlightArc(minute: Minute, key: string): void {
-  useView.setState({ isOnlyHighlighted: true });
-  showMinute(minute, key);
-}
-
-// The view follows the clock past noon and midnight only for someone who was looking at now.
-useClock.subscribe((now, before) => {
-  const { day, half } = useView.getState();
-  const was = viewAt(before.minute);
-  const wasOnNow =
-    day === was.day && (half === was.half || useSettings.getState().clockFormat === '24');
-  if (wasOnNow) useView.setState(viewAt(now.minute));
-});
+/** The view follows the clock past noon and midnight only for someone who was looking at now. */
+export const followClock = (): (() => void) =>
+  useClock.subscribe((now, before) => {
+    const { day, half } = useView.getState();
+    const was = viewAt(before.minute);
+    const wasOnNow =
+      day === was.day && (half === was.half || useSettings.getState().clockFormat === '24');
+    if (wasOnNow) useView.setState(viewAt(now.minute));
+  });

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { confirmAndDelete } from '@Store/actions/occurrenceActions';
 import { delayOccurrence, skipOccurrence } from '@Store/actions/quickActions';
 import { useClock } from '@Store/clockStore';
-import { highlightArc } from '@Store/viewStore';
+import { highlightArc } from '@Store/selectionStore';
 import type { AccessibilityProps } from 'react-native';
 
 import type { IconName } from '../Icon';

@@ -4,7 +4,7 @@ import { commit, type PlanChange, undo } from '../planStore';
 
 export interface ChangeOptions {
   /** Offered beside Undo. */
-  offer?: NoticeAction;
+  offers?: NoticeAction[];
   /** Makes this change and the one before it a single undo. */
   joinsLastUndo?: boolean;
   onUndo?: () => void;
@@ -16,7 +16,7 @@ export interface ChangeOptions {
 export function changePlan(
   message: string,
   change: PlanChange,
-  { offer, joinsLastUndo, onUndo, onFailure = showFailure }: ChangeOptions = {},
+  { offers = [], joinsLastUndo, onUndo, onFailure = showFailure }: ChangeOptions = {},
 ): boolean {
   const undoAction: NoticeAction = {
     label: 'Undo',
@@ -32,7 +32,7 @@ export function changePlan(
   };
   try {
     if (commit(change, { joinsLastUndo })) {
-      showNotice(message, offer ? [offer, undoAction] : [undoAction]);
+      showNotice(message, [...offers, undoAction]);
     }
     return true;
   } catch (error) {

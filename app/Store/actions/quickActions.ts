@@ -48,7 +48,7 @@ function delayCurrent(ref: OccurrenceRef, delay: Delay): void {
   const isSaved = changePlan(
     `“${occurrence.title}” now ${outcome}${clash}`,
     (plan, context) => applyMoves(plan, [{ occurrence, to }], context),
-    { offer: pushes.length > 0 ? pushOffer(pushes) : undefined },
+    { offers: pushes.length > 0 ? [pushOffer(pushes)] : [] },
   );
 
   const delayed = isSaved && findOccurrence(currentPlan(), occurrence);

@@ -1,24 +1,18 @@
 import { useTabBarClearance } from '@Hooks/useTabBarClearance';
-import { useView } from '@Store/viewStore';
+import { onReveal } from '@Store/viewStore';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { useDrag } from '../touch/dragStore';
+import { useIsDragging } from '../touch/useDialState';
 
 /** The Clock's page. It holds still during a drag, and returns to the dial when asked to show a time. */
 export function ClockScroll({ children }: { children: ReactNode }): ReactNode {
   const scroll = useRef<ScrollView>(null);
-  const isDragging = useDrag(({ preview }) => preview !== null);
+  const isDragging = useIsDragging();
   const animated = !useReducedMotion();
 
-  useEffect(
-    () =>
-      useView.subscribe((view, before) => {
-        if (view.reveals !== before.reveals) scroll.current?.scrollTo({ y: 0, animated });
-      }),
-    [animated],
-  );
+  useEffect(() => onReveal(() => scroll.current?.scrollTo({ y: 0, animated })), [animated]);
 
   return (
     <ScrollView

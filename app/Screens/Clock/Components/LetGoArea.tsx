@@ -1,10 +1,10 @@
-import { selectArc, useView } from '@Store/viewStore';
+import { selectArc, useSelection } from '@Store/selectionStore';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 /** While an arc is selected, a tap in here lets go of it and does nothing else. */
 export function LetGoArea({ children }: { children: ReactNode }): ReactNode {
-  const hasSelection = useView(({ selectedKey }) => selectedKey !== null);
+  const hasSelection = useSelection(({ selectedKey }) => selectedKey !== null);
   return (
     <View>
       {children}

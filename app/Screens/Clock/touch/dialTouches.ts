@@ -10,8 +10,8 @@ import type { Occurrence } from '@Planner/plan';
 import { isSameSpan, type Span, toTimes } from '@Planner/time/days';
 import { haptics } from '@Services/haptics';
 import { askEditScope } from '@Store/actions/occurrenceActions';
+import { selectArc, useSelection } from '@Store/selectionStore';
 import { useSettings } from '@Store/settingsStore';
-import { selectArc, useView } from '@Store/viewStore';
 
 import { showPreview, useDrag } from './dragStore';
 import { retimeAfterPaint } from './retime';
@@ -33,10 +33,12 @@ let pressed: Point = { x: 0, y: 0 };
 let finger: { drag: Drag; arc: Arc | null } | null = null;
 
 const selectedIn = ({ arcs }: DialScene): Arc | undefined =>
-  arcs.find(({ key }) => key === useView.getState().selectedKey);
+  arcs.find(({ key }) => key === useSelection.getState().selectedKey);
 
 const handleGrip = (arc: Arc, point: Point): Grip | null =>
-  isDraggable(arc) && !useView.getState().isOnlyHighlighted ? gripOnSelected(arc, point) : null;
+  isDraggable(arc) && !useSelection.getState().isOnlyHighlighted
+    ? gripOnSelected(arc, point)
+    : null;
 
 function publish(drag: Drag, arc: Arc | null): void {
   const { grip, isParked } = drag;

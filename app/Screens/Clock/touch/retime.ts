@@ -8,8 +8,9 @@ import { describeDrop } from '@Planner/text/dialText';
 import { type Span, toTimes } from '@Planner/time/days';
 import { changePlan } from '@Store/actions/planActions';
 import { usePlanStore } from '@Store/planStore';
+import { selectArc, useSelection } from '@Store/selectionStore';
 import { useSettings } from '@Store/settingsStore';
-import { selectArc, showMinute, useView } from '@Store/viewStore';
+import { showMinute } from '@Store/viewStore';
 
 import { useDrag } from './dragStore';
 
@@ -23,20 +24,24 @@ interface Retiming {
 
 function followOnDial({ occurrence, span, period }: Retiming): void {
   const key = occurrenceKey(occurrence);
-  showMinute(minuteShowing(span, period), useView.getState().selectedKey === key ? key : null);
+  if (useSelection.getState().selectedKey !== key) selectArc(null);
+  showMinute(minuteShowing(span, period));
 }
 
 function save({ occurrence, span, scope, period }: Retiming): void {
   const changes = toTimes(span);
   const before = usePlanStore.getState().plan;
-  const goBack = (): void => showMinute(minuteShowing(occurrence, period));
+  const goBack = (): void => {
+    selectArc(null);
+    showMinute(minuteShowing(occurrence, period));
+  };
   const isSaved = changePlan(
     describeDrop(occurrence, span, useSettings.getState().clockFormat),
     (plan, context) => editOccurrence(plan, occurrence, changes, scope, context),
     { onUndo: goBack },
   );
   if (!isSaved) return goBack();
-  if (useView.getState().selectedKey === null) return;
+  if (useSelection.getState().selectedKey === null) return;
   // A split or a new date gives the occurrence a new key.
   const edited = findEdited(before, usePlanStore.getState().plan, occurrence, changes);
   selectArc(edited && occurrenceKey(edited));

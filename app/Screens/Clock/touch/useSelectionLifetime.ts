@@ -1,6 +1,6 @@
 import { useBackButton } from '@Hooks/useBackButton';
 import { useNavigation } from '@react-navigation/native';
-import { selectArc } from '@Store/viewStore';
+import { selectArc } from '@Store/selectionStore';
 import { useEffect } from 'react';
 
 const letGo = (): void => selectArc(null);

@@ -3,7 +3,7 @@ import { ringFor } from '@Planner/dial/layout/geometry';
 import type { Occurrence } from '@Planner/plan';
 import { dayOf, durationOf, type Minute, MINUTES_PER_HOUR } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
-import { useView } from '@Store/viewStore';
+import { useSelection } from '@Store/selectionStore';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -46,7 +46,7 @@ export function Dial({ occurrences }: { occurrences: readonly Occurrence[] }): R
     [isOnChosen, occurrences, shownPeriod, scene],
   );
 
-  const selectedKey = useView((view) => view.selectedKey);
+  const selectedKey = useSelection((view) => view.selectedKey);
   const selected = scene.arcs.find(({ key }) => key === selectedKey);
   const gesture = useDialGesture(scene, size, selected !== undefined);
   useSelectionLifetime(selectedKey !== null, selected !== undefined);

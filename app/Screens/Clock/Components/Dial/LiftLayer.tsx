@@ -12,7 +12,7 @@ import type { Period } from '@Planner/dial/layout/period';
 import { titlesFor } from '@Planner/dial/layout/titles';
 import { handleSpread, isDraggable } from '@Planner/dial/touch/grips';
 import { overlaps } from '@Planner/time/days';
-import { useView } from '@Store/viewStore';
+import { useSelection } from '@Store/selectionStore';
 import { memo, type ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 
@@ -31,7 +31,7 @@ interface Props {
 /** The selected or dragged arc, over a veil: the only drawing that changes during a drag. */
 export function LiftLayer({ size, period, selected }: Props): ReactNode {
   const preview = useDrag((state) => state.preview);
-  const isOnlyHighlighted = useView((view) => view.isOnlyHighlighted);
+  const isOnlyHighlighted = useSelection((view) => view.isOnlyHighlighted);
   useBackButton(preview !== null, abandon);
   const resting = selected && { arc: selected, span: selected.occurrence, period };
   const lift = preview ?? resting;

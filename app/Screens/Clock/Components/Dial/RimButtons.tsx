@@ -61,7 +61,7 @@ export function ContinuesButtons({ arc }: { arc: Arc }): ReactNode {
         <Touchable
           key={side}
           aria-label={side === 'back' ? 'Continues from earlier' : 'Continues later'}
-          onPress={() => showMinute(minute, arc.key)}
+          onPress={() => showMinute(minute)}
           style={[centredOn(pointAt(angle, radius), METRICS.touch), styles.target]}
         >
           <View style={styles.disc}>

@@ -1,0 +1,3 @@
+import { useDrag } from './dragStore';
+
+export const useIsDragging = (): boolean => useDrag(({ preview }) => preview !== null);
