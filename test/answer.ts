@@ -4,8 +4,11 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { settle } from './renderApp';
 
 /** Presses an option of the open question, even if the screen behind has a button of that name. */
-export async function answer(name) {
-  const sheet = screen.getByLabelText(usePrompt.getState().prompt.title);
+export async function answer(label) {
+  const { title, options } = usePrompt.getState().prompt;
+  const sheet = screen.getByLabelText(title);
+  const detail = options.find((option) => option.label === label)?.detail;
+  const name = detail ? `${label}, ${detail}` : label;
   fireEvent.press(within(sheet).getByRole('button', { name }));
   await settle();
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-interface PromptOption<Value> {
+export interface PromptOption<Value> {
   label: string;
   value: Value;
   /** What this answer will do, shown under its label. */
