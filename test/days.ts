@@ -30,7 +30,7 @@ export const ordinaryPlan = () =>
       ...inCategory('study'),
       location: 'Library',
     }),
-    anEvent('ImportSetting', '2027-01-08T10:00', '15:30', { location: 'Room 2' }),
+    anEvent('Workshop', '2027-01-08T10:00', '15:30', { location: 'Room 2' }),
   ]);
 
 const TITLES = [

@@ -1,5 +1,5 @@
-import { durationOf, type Minute, MS_PER_MINUTE, type Span } from './days';
-import { instantOf } from './zones';
+import { durationOf, type Minute, MINUTES_PER_DAY, MS_PER_MINUTE, type Span } from './days';
+import { instantOf, wallMinuteAt } from './zones';
 
 /** One moment, as the wall clock reads it (`minute`) and as it really is. */
 export interface ClockReading {
@@ -24,3 +24,16 @@ export function realSpanOf(span: Span, timeZone: string): Span {
 
 export const hasEnded = (span: Span, now: ClockReading): boolean =>
   realSpanOf(span, now.timeZone).endMinute <= realMinuteOf(now.instantMs);
+
+/** Two zones' clocks differ by 26 hours at most, so their dates differ by this many days at most. */
+export const ZONE_REACH_DAYS = 2;
+
+/** A span on one zone's clock, as another's reads it. */
+export function spanInZone(span: Span, fromZone: string, toZone: string): Span {
+  const real = realSpanOf(span, fromZone);
+  const startMinute = wallMinuteAt(real.startMinute * MS_PER_MINUTE, toZone);
+  const wallLength = wallMinuteAt(real.endMinute * MS_PER_MINUTE, toZone) - startMinute;
+  // A clock change can put the end first, or stretch a day past the 24 hours that an event may last.
+  const length = wallLength > 0 ? wallLength : durationOf(real);
+  return { startMinute, endMinute: startMinute + Math.min(length, MINUTES_PER_DAY) };
+}
