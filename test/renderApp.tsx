@@ -1,7 +1,8 @@
+import { inZone } from '@Planner/plan';
 import { readNow } from '@Services/deviceTime';
 import { storage } from '@Services/storage';
 import { useClock } from '@Store/clockStore';
-import { usePlanStore } from '@Store/planStore';
+import { openPlan } from '@Store/planStore';
 import { usePrompt } from '@Store/promptStore';
 import { selectArc } from '@Store/selectionStore';
 import { reloadSettings } from '@Store/settingsStore';
@@ -18,7 +19,7 @@ export function prepareDevice({ plan = aPlan(), settings = {}, now = '2027-01-06
   jest.useFakeTimers({ now: new Date(now) });
   storage.clearAll();
   for (const [key, value] of Object.entries(storedEntries(plan, settings))) storage.set(key, value);
-  usePlanStore.setState({ ...readPlan(), previous: null });
+  openPlan();
   usePrompt.setState({ prompt: null });
   useClock.setState(readNow());
   reloadSettings();
@@ -43,4 +44,4 @@ export async function press(name, role = 'button') {
 }
 
 /** The plan as the next launch would read it. */
-export const storedPlan = () => readPlan().plan;
+export const storedPlan = () => inZone(readPlan().plan, readNow().timeZone);

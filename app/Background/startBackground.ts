@@ -6,7 +6,7 @@ import { runDaily } from '@Services/dailyTask';
 import { homeWidget } from '@Services/homeWidget';
 import { notificationAccess } from '@Services/notificationAccess';
 import { useClock } from '@Store/clockStore';
-import { usePlanStore } from '@Store/planStore';
+import { onCommit, usePlanStore } from '@Store/planStore';
 import { askForNotifications, refreshAccess, useReminders } from '@Store/reminderStore';
 import { useSettings } from '@Store/settingsStore';
 import debounce from 'lodash.debounce';
@@ -21,7 +21,7 @@ const QUIET_MS = 1000;
 const hourOf = ({ minute }: ClockReading): number => Math.floor(minute / MINUTES_PER_HOUR);
 
 /** At once rather than debounced, since a browser prompts only in answer to a tap. */
-function askIfReminderWasAdded(plan: Plan, before: Plan): void {
+function askIfReminderWasAdded(before: Plan, plan: Plan): void {
   if ((useReminders.getState().access?.permission ?? 'askable') !== 'askable') return;
   const today = dayOf(useClock.getState().minute);
   if (remindersAhead(plan, today).length > remindersAhead(before, today).length) {
@@ -54,11 +54,8 @@ export function startBackground(): () => void {
     () => appState.remove(),
     syncSoon.cancel,
     notificationAccess.onChange?.(onArrival),
-    usePlanStore.subscribe(({ plan, previous }, before) => {
-      // Only a save made here leaves a plan to undo; a reload or another tab's save does not.
-      if (previous) askIfReminderWasAdded(plan, before.plan);
-      onPlanChange();
-    }),
+    onCommit(askIfReminderWasAdded),
+    usePlanStore.subscribe(onPlanChange),
     useSettings.subscribe((settings, before) => {
       if (settings.clockFormat !== before.clockFormat) syncSoon();
     }),

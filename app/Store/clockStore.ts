@@ -3,6 +3,8 @@ import { readNow } from '@Services/deviceTime';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
+import { showPlanInZone } from './planStore';
+
 /** The app's one clock. It ticks on the minute, and on return from the background. */
 export const useClock = create(readNow);
 
@@ -13,6 +15,7 @@ export function startClock(): () => void {
   const tick = (): void => {
     clearTimeout(timer);
     const now = readNow();
+    showPlanInZone(now.timeZone);
     useClock.setState(now);
     timer = setTimeout(tick, MS_PER_MINUTE - (now.instantMs % MS_PER_MINUTE));
   };

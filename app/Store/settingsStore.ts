@@ -4,7 +4,7 @@ import { showFailure } from '@Services/messages';
 import { z } from 'zod';
 import { create } from 'zustand';
 
-import { storedValue } from './storage/storedValue';
+import { storedFields } from './storage/storedValue';
 
 const settingsSchema = z.object({
   clockFormat: z.enum(['12', '24']),
@@ -12,16 +12,19 @@ const settingsSchema = z.object({
   defaultReminder: reminderSchema.nullable(),
   onboarded: z.boolean(),
   upcomingFolded: z.boolean(),
+  /** Whether an arc has ever been dragged. Until then the Clock says how. */
+  hasDragged: z.boolean(),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-const stored = storedValue('settings', settingsSchema, {
+const stored = storedFields('settings', settingsSchema, {
   clockFormat: '24',
   theme: 'system',
   defaultReminder: null,
   onboarded: false,
   upcomingFolded: false,
+  hasDragged: false,
 });
 
 export const useSettings = create<Settings>(stored.read);

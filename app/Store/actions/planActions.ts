@@ -1,6 +1,6 @@
-import { hideNotice, type NoticeAction, showFailure, showNotice } from '@Services/messages';
+import { type NoticeAction, showFailure, showNotice } from '@Services/messages';
 
-import { commit, type PlanChange, undo } from '../planStore';
+import { commit, type PlanChange, redo, undo } from '../planStore';
 
 export interface ChangeOptions {
   /** Offered beside Undo. */
@@ -12,6 +12,20 @@ export interface ChangeOptions {
   onFailure?: (error: unknown) => void;
 }
 
+function travel(word: string, move: typeof undo): boolean {
+  try {
+    showNotice(`${word}: ${move().message}`);
+    return true;
+  } catch (error) {
+    showFailure(error);
+    return false;
+  }
+}
+
+export const undoChange = (): boolean => travel('Undone', undo);
+
+export const redoChange = (): boolean => travel('Redone', redo);
+
 /** Commits a change and says so, with Undo. Returns false, having shown why, if it failed. */
 export function changePlan(
   message: string,
@@ -21,17 +35,11 @@ export function changePlan(
   const undoAction: NoticeAction = {
     label: 'Undo',
     onPress: () => {
-      try {
-        undo();
-        hideNotice();
-        onUndo?.();
-      } catch (error) {
-        showFailure(error);
-      }
+      if (undoChange()) onUndo?.();
     },
   };
   try {
-    if (commit(change, { joinsLastUndo })) {
+    if (commit(change, { message, joinsLastUndo })) {
       showNotice(message, [...offers, undoAction]);
     }
     return true;

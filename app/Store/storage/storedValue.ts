@@ -1,5 +1,5 @@
 import { storage } from '@Services/storage';
-import type { ZodType } from 'zod';
+import { z, type ZodObject, type ZodType } from 'zod';
 
 import { readJson, writeToStorage } from './access';
 import { setAside } from './setAside';
@@ -28,4 +28,22 @@ export function storedValue<Value>(
         storage.set(key, JSON.stringify(value));
       }),
   };
+}
+
+/** A stored object in which a field that is missing or unreadable takes its default alone. */
+export function storedFields<Schema extends ZodObject<Record<string, ZodType>>>(
+  key: string,
+  schema: Schema,
+  defaults: z.infer<Schema>,
+): StoredValue<z.infer<Schema>> {
+  const { write, isUnreadable } = storedValue<unknown>(key, schema.partial(), defaults);
+  const read = (): z.infer<Schema> => {
+    const stored = z.record(z.string(), z.unknown()).safeParse(readJson(key)).data ?? {};
+    const readable = Object.entries(schema.shape).flatMap(([name, field]) => {
+      const { success, data } = field.safeParse(stored[name]);
+      return success ? [[name, data] as const] : [];
+    });
+    return { ...defaults, ...Object.fromEntries(readable) };
+  };
+  return { read, write, isUnreadable };
 }
