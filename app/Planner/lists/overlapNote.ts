@@ -17,19 +17,18 @@ const isBlockAround = (block: Span, span: Span): boolean =>
   block.startMinute <= span.startMinute &&
   span.endMinute <= block.endMinute;
 
-/** What to say about the others among `all` (by start) that share an occurrence's time. */
-export function overlapNote(
-  occurrence: Occurrence,
-  all: readonly Occurrence[],
-): OverlapNote | undefined {
-  const sharing = all.filter((other) => other !== occurrence && clashes(other, occurrence));
-  const [first, ...more] = sharing.filter(
-    (other) => !isBlockAround(other, occurrence) && !isBlockAround(occurrence, other),
-  );
+/** Shared time that is worth a warning: neither is all day, or a long block around the other. */
+export const isClash = (a: Span, b: Span): boolean =>
+  clashes(a, b) && !isBlockAround(a, b) && !isBlockAround(b, a);
+
+/** What the dial and the lists say about the others among `all` (by start) that share a span. */
+export function overlapNote(span: Span, all: readonly Occurrence[]): OverlapNote | undefined {
+  const sharing = all.filter((other) => other !== span && clashes(other, span));
+  const [first, ...more] = sharing.filter((other) => isClash(other, span));
   if (first) {
     const rest = more.length > 0 ? ` and ${more.length} more` : '';
     return { text: `Overlaps ${first.title}${rest}`, isClash: true };
   }
-  const innermost = sharing.filter((other) => isBlockAround(other, occurrence)).at(-1);
+  const innermost = sharing.filter((other) => isBlockAround(other, span)).at(-1);
   return innermost && { text: `During ${innermost.title}`, isClash: false };
 }
