@@ -2,6 +2,7 @@ import { BehindSheets } from '@Components/BehindSheets';
 import { MessageHost } from '@Components/MessageHost';
 import { PromptHost } from '@Components/PromptHost';
 import { SystemChrome } from '@Components/SystemChrome';
+import { TapGuard } from '@Components/TapGuard';
 import { FONT_FILES } from '@Constants/Fonts';
 import { METRICS } from '@Constants/Theme';
 import { PortalProvider } from '@gorhom/portal';
@@ -35,15 +36,17 @@ export function App(): ReactNode {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <SystemChrome />
-            <View style={styles.column}>
-              <PortalProvider>
-                <BehindSheets>
-                  <Routes onReady={SplashScreen.hide} />
-                  <MessageHost />
-                </BehindSheets>
-                <PromptHost />
-              </PortalProvider>
-            </View>
+            <TapGuard>
+              <View style={styles.column}>
+                <PortalProvider>
+                  <BehindSheets>
+                    <Routes onReady={SplashScreen.hide} />
+                    <MessageHost />
+                  </BehindSheets>
+                  <PromptHost />
+                </PortalProvider>
+              </View>
+            </TapGuard>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

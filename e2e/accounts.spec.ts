@@ -10,6 +10,7 @@ import {
   openTab,
   storedPlan,
 } from './support/app';
+import { confirmErase, tapRepeatedly } from './support/taps';
 
 const ADA = { email: 'ada@example.com', password: 'correct horse' };
 const UNREACHABLE = "Couldn't reach the sign-in service";
@@ -45,7 +46,7 @@ const hideMessage = (page, text) => page.getByTestId('message').getByText(text).
 
 async function deleteAccount(page) {
   await row(page, 'Delete account').tap();
-  await answer(page, 'Delete account');
+  await confirmErase(page, 'Delete account');
 }
 
 const browserStorage = (page) =>
@@ -83,10 +84,16 @@ test('register at first run, sign out, and sign in again', async ({ page, servic
   await expect(row(page, 'Sign out')).toContainText(ADA.email);
 });
 
-test('deleting the account can keep the plan', async ({ page, service }) => {
+test('deleting the account can keep the plan, however often it is tapped', async ({
+  page,
+  service,
+}) => {
   await openSignedIn(page);
   expect(service.storedBytes().includes(ADA.email)).toBe(true);
-  await deleteAccount(page);
+  await row(page, 'Delete account').tap();
+  await page.getByRole('checkbox').tap();
+  // The offer to wipe arrives under these taps.
+  await tapRepeatedly(button(page.getByRole('dialog'), 'Delete account'), [100, 400, 700]);
   await answer(page, 'Keep my plan');
 
   await expect(row(page, 'Sign in / create account')).toBeVisible();
@@ -97,7 +104,7 @@ test('deleting the account can keep the plan', async ({ page, service }) => {
 test('deleting the account can wipe the device too', async ({ page, service }) => {
   await openSignedIn(page);
   await deleteAccount(page);
-  await answer(page, 'Wipe local data');
+  await confirmErase(page, 'Wipe local data');
 
   await expect(page.getByTestId('setup-screen')).toBeVisible();
   expect(service.storedBytes().includes(ADA.email)).toBe(false);
@@ -138,7 +145,7 @@ test('a session that the service has ended asks for the password', async ({ page
 
   await password(page).fill(ADA.password);
   await button(page, 'Delete account').tap();
-  await answer(page, 'Wipe local data');
+  await confirmErase(page, 'Wipe local data');
   await expect(page.getByTestId('setup-screen')).toBeVisible();
   expect(service.storedBytes().includes(ADA.email)).toBe(false);
 });

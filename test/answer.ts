@@ -7,7 +7,8 @@ import { settle } from './renderApp';
 export async function answer(label) {
   const { title, options } = usePrompt.getState().prompt;
   const sheet = screen.getByLabelText(title);
-  const detail = options.find((option) => option.label === label)?.detail;
+  const { detail, erases } = options.find((option) => option.label === label) ?? {};
+  if (erases) fireEvent.press(within(sheet).getByRole('checkbox'));
   const name = detail ? `${label}, ${detail}` : label;
   fireEvent.press(within(sheet).getByRole('button', { name }));
   await settle();

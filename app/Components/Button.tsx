@@ -1,7 +1,12 @@
 import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  type GestureResponderEvent,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -16,11 +21,12 @@ const TONES = {
 
 interface Props {
   label: string;
-  onPress: () => void;
+  onPress: (event: GestureResponderEvent) => void;
   kind?: keyof typeof TONES;
   icon?: IconName;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +36,7 @@ export function Button({
   kind = 'primary',
   icon,
   isBusy,
+  isDisabled,
   style,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -39,6 +46,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
+      disabled={isDisabled}
       onPress={isBusy ? undefined : onPress}
       style={[styles.button, styles[kind], style]}
     >

@@ -4,6 +4,7 @@ import { type Prompt, type PromptOption, usePrompt } from '@Store/promptStore';
 import type { ReactNode } from 'react';
 
 import { Button } from './Button';
+import { EraseConfirmation } from './EraseConfirmation';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -31,8 +32,10 @@ interface AnswerProps {
   onPress: () => void;
 }
 
-function Answer({ option: { label, detail, isDestructive }, onPress }: AnswerProps): ReactNode {
+function Answer({ option, onPress }: AnswerProps): ReactNode {
   const styles = useStyles();
+  const { label, detail, isDestructive, erases } = option;
+  if (erases) return <EraseConfirmation action={label} onConfirm={onPress} />;
   if (!detail) {
     return (
       <Button kind={isDestructive ? 'destructive' : 'secondary'} label={label} onPress={onPress} />

@@ -8,14 +8,15 @@ import { useBackButton } from '@Hooks/useBackButton';
 import { useModalFocus } from '@Hooks/useModalFocus';
 import { themedStyles } from '@Hooks/useTheme';
 import { countOpenSheet } from '@Store/sheetStore';
-import { Fragment, type ReactNode, useEffect, useId } from 'react';
-import { Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { raiseShield } from '@Store/tapStore';
+import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 
 import { Text } from './Text';
+import { WindowLayer } from './WindowLayer';
 
 interface Props {
   title: string;
@@ -27,9 +28,6 @@ interface Props {
 }
 
 const ANIMATION = { duration: MOTION.fadeMs };
-
-// On iOS a sheet hosted at the root would open behind the editor, which is a native modal.
-const Layer = Platform.OS === 'ios' ? FullWindowOverlay : Fragment;
 
 /**
  * A bottom sheet that is open for as long as it is mounted. It is not the library's modal, which
@@ -46,7 +44,7 @@ export function Sheet({ title, onDismiss, hasOwnGestures, children }: Props): Re
 
   return (
     <Portal>
-      <Layer key={id}>
+      <WindowLayer key={id} isModal>
         <GestureHandlerRootView style={styles.layer}>
           <Animated.View entering={FadeIn.duration(MOTION.fadeMs)} style={StyleSheet.absoluteFill}>
             <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={styles.scrim} />
@@ -70,7 +68,7 @@ export function Sheet({ title, onDismiss, hasOwnGestures, children }: Props): Re
             </BottomSheetScrollView>
           </BottomSheet>
         </GestureHandlerRootView>
-      </Layer>
+      </WindowLayer>
     </Portal>
   );
 }
@@ -79,6 +77,10 @@ function Dialog({ title, onDismiss, children }: Props): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const dialog = useModalFocus();
+  useLayoutEffect(() => {
+    raiseShield();
+    return raiseShield;
+  }, []);
   return (
     <View
       ref={dialog}

@@ -8,6 +8,7 @@ import { Editor } from '@Screens/Editor/Editor';
 import { Setup } from '@Screens/Setup/Setup';
 import { Upcoming } from '@Screens/Upcoming/Upcoming';
 import { useSettings } from '@Store/settingsStore';
+import { raiseShield } from '@Store/tapStore';
 import { type ReactNode, useMemo } from 'react';
 
 import { ExternalLinks } from './ExternalLinks';
@@ -30,7 +31,10 @@ export function Routes({ onReady }: { onReady: () => void }): ReactNode {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ focus: raiseShield }}
+      >
         {isOnboarded ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Agenda } from '@Screens/Agenda/Agenda';
 import { Clock } from '@Screens/Clock/Clock';
 import { Settings } from '@Screens/Settings/Settings';
+import { raiseShield } from '@Store/tapStore';
 import type { ReactNode } from 'react';
 
 import { TabBar } from './Components/TabBar';
@@ -11,7 +12,11 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs(): ReactNode {
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenListeners={{ focus: raiseShield }}
+    >
       <Tab.Screen name="Clock" component={Clock} />
       <Tab.Screen name="Agenda" component={Agenda} />
       <Tab.Screen name="Settings" component={Settings} />

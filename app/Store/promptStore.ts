@@ -6,6 +6,8 @@ export interface PromptOption<Value> {
   /** What this answer will do, shown under its label. */
   detail?: string;
   isDestructive?: boolean;
+  /** It cannot be undone, so the user must tick a box first. */
+  erases?: boolean;
 }
 
 interface Question<Value> {
@@ -38,9 +40,11 @@ export function ask<Value>(question: Question<Value>): Promise<Value | null> {
 }
 
 /** Asks before something that loses data; `action` names the button that goes ahead. */
-export async function confirm(
-  question: Omit<Question<true>, 'options'> & { action: string },
-): Promise<boolean> {
-  const options = [{ label: question.action, value: true, isDestructive: true }];
+export async function confirm({
+  action,
+  erases,
+  ...question
+}: Omit<Question<true>, 'options'> & { action: string; erases?: boolean }): Promise<boolean> {
+  const options = [{ label: action, value: true, isDestructive: true, erases }];
   return (await ask({ ...question, options })) ?? false;
 }

@@ -48,7 +48,8 @@ test('a wipe leaves nothing behind, and returns to first run', async () => {
   expect(storage.getAllKeys()).toEqual([]);
   expect(usePlanStore.getState()).toMatchObject({
     plan: { events: [], categories: STARTING_CATEGORIES },
-    previous: null,
+    undoSteps: [],
+    redoSteps: [],
   });
   expect(useView.getState().day).toBe(today);
   expect(BlobUtil.fs.files.size).toBe(0);

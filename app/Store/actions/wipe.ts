@@ -3,15 +3,13 @@ import { hideNotice, showFailure, showNotice } from '@Services/messages';
 import { storage } from '@Services/storage';
 
 import { useAccount } from '../accountStore';
-import { usePlanStore } from '../planStore';
+import { openPlan } from '../planStore';
 import { confirm } from '../promptStore';
 import { reloadSettings } from '../settingsStore';
-import { readPlan } from '../storage/planStorage';
 import { showNow } from '../viewStore';
 import { signOut } from './accountActions';
 
-const WHAT_GOES =
-  'Every event, category, reminder and setting on this device will be erased. This cannot be undone.';
+const WHAT_GOES = 'Every event, category, reminder and setting on this device will be erased.';
 
 /** The largest memory page that a phone has. */
 const PAGE_BYTES = 16 * 1024;
@@ -27,8 +25,7 @@ async function wipe(): Promise<void> {
   try {
     await signOut();
     storage.clearAll();
-    // Not `reloadPlan`, which would keep a plan that had been recovered without its head.
-    usePlanStore.setState({ ...readPlan(), previous: null });
+    openPlan();
     reloadSettings();
     showNow();
     hideNotice();
@@ -46,6 +43,7 @@ export async function confirmAndWipe(): Promise<void> {
       ? WHAT_GOES
       : `${WHAT_GOES} You will be signed out, and your account will remain.`,
     action: 'Wipe local data',
+    erases: true,
   });
   if (isConfirmed) await wipe();
 }
@@ -55,6 +53,7 @@ export async function offerWipeAfterDeletion(): Promise<void> {
     title: 'Account deleted. Wipe local data too?',
     message: WHAT_GOES,
     action: 'Wipe local data',
+    erases: true,
     cancelLabel: 'Keep my plan',
   });
   if (isConfirmed) await wipe();

@@ -25,6 +25,7 @@ export function SignedInRows({ userId, email }: Props): ReactNode {
       title: 'Delete your account?',
       message: `${email} will be removed for good. You then choose whether to keep the plan on this device.`,
       action: 'Delete account',
+      erases: true,
     });
     if (!isConfirmed) return;
     setIsDeleting(true);
