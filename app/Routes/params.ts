@@ -12,7 +12,9 @@ export type TabParams = {
 };
 
 export type EditorParams =
-  { mode: 'new'; span: Span } | { mode: 'edit' | 'duplicate'; occurrence: OccurrenceRef };
+  /** A swept length is the user's own, so a title chip leaves it alone. */
+  | { mode: 'new'; span: Span; isSwept?: boolean }
+  | { mode: 'edit' | 'duplicate'; occurrence: OccurrenceRef };
 
 export type StackParams = {
   Setup: undefined;
