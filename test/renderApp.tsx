@@ -6,7 +6,7 @@ import { openPlan } from '@Store/planStore';
 import { usePrompt } from '@Store/promptStore';
 import { selectArc } from '@Store/selectionStore';
 import { reloadSettings } from '@Store/settingsStore';
-import { readPlan } from '@Store/storage/planStorage';
+import { readPlan } from '@Store/storage/readPlan';
 import { showNow } from '@Store/viewStore';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';

@@ -1,4 +1,5 @@
 import type { Plan } from '@Planner/plan';
+import { recordsChanged } from '@Planner/records/splices';
 import { remindersAhead } from '@Planner/reminders';
 import { dayOf, MINUTES_PER_HOUR } from '@Planner/time/days';
 import type { ClockReading } from '@Planner/time/realTime';
@@ -24,9 +25,11 @@ const hourOf = ({ minute }: ClockReading): number => Math.floor(minute / MINUTES
 function askIfReminderWasAdded(before: Plan, plan: Plan): void {
   if ((useReminders.getState().access?.permission ?? 'askable') !== 'askable') return;
   const today = dayOf(useClock.getState().minute);
-  if (remindersAhead(plan, today).length > remindersAhead(before, today).length) {
-    askForNotifications();
-  }
+  const events = recordsChanged(before.events, plan.events);
+  const exceptions = recordsChanged(before.exceptions, plan.exceptions);
+  const countIn = (side: 'added' | 'removed'): number =>
+    remindersAhead({ ...plan, events: events[side], exceptions: exceptions[side] }, today).length;
+  if (countIn('added') > countIn('removed')) askForNotifications();
 }
 
 /** Keeps reminders and the widget in step with the plan, until the returned function is called. */

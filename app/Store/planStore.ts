@@ -4,7 +4,9 @@ import { readNow } from '@Services/deviceTime';
 import { hideNotice } from '@Services/messages';
 import { create } from 'zustand';
 
-import { isCurrent, readPlan, type StoredPlan, writePlan } from './storage/planStorage';
+import { isCurrent, readPlan, type StoredPlan } from './storage/readPlan';
+import { refreshSetAside } from './storage/setAside';
+import { migrated, writePlan } from './storage/writePlan';
 
 const UNDO_DEPTH = 20;
 
@@ -38,18 +40,24 @@ const stateOf = (stored: StoredPlan, history: History): PlanState => ({
   plan: { ...stored.plan, timeZone: readNow().timeZone },
 });
 
-export const usePlanStore = create<PlanState>(() => stateOf(readPlan(), NO_HISTORY));
+function opened(stored: StoredPlan): PlanState {
+  refreshSetAside();
+  return stateOf(stored, NO_HISTORY);
+}
+
+export const usePlanStore = create<PlanState>(() => opened(migrated(readPlan())));
 
 export const usePlan = (): Plan => usePlanStore((state) => state.plan);
 
 /** Starts afresh from what storage holds, as a launch does. */
-export const openPlan = (): void => usePlanStore.setState(stateOf(readPlan(), NO_HISTORY));
+export const openPlan = (): void => usePlanStore.setState(opened(migrated(readPlan())));
 
 /** Takes in what another tab stored. Undo is dropped, since it would erase that tab's work. */
 export function reloadPlan(): void {
   if (isCurrent(usePlanStore.getState())) return;
   if (lastChange()) hideNotice();
-  openPlan();
+  // No migration here: the tab that wrote may be in the middle of its own.
+  usePlanStore.setState(opened(readPlan()));
 }
 
 /** Follows the device to another zone. Nothing is written, and Undo is kept. */
@@ -121,5 +129,6 @@ export function redo(): UndoStep {
 /** Moves what could not be read out of the way, and carries on with what could. */
 export function setUnreadablePlanAside(): void {
   reloadPlan();
-  store(usePlanStore.getState().plan, NO_HISTORY);
+  const { plan, undoSteps, redoSteps } = usePlanStore.getState();
+  store(plan, { undoSteps, redoSteps });
 }

@@ -40,8 +40,15 @@ export async function openApp(page, options = {}) {
 export const storedPlan = (page) =>
   page.evaluate(() => {
     const read = (key) => JSON.parse(localStorage.getItem(`planner\\${key}`));
-    const { events, exceptions, categories } = read('plan.head');
-    return { events: read(events), exceptions: read(exceptions), categories: read(categories) };
+    const head = read('plan.head');
+    const keysOf = (name) =>
+      head.format === 1
+        ? [head[name]]
+        : (head[name].match(/\S+/g) ?? []).map((id) => `plan.${name}.${id}`);
+    const [events, exceptions, categories] = ['events', 'exceptions', 'categories'].map((name) =>
+      keysOf(name).flatMap(read),
+    );
+    return { events, exceptions, categories };
   });
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });

@@ -1,8 +1,8 @@
 import { storage } from '@Services/storage';
 import { z, type ZodObject, type ZodType } from 'zod';
 
-import { readJson, writeToStorage } from './access';
-import { setAside } from './setAside';
+import { readJson, writeEntries } from './access';
+import { refreshSetAside, setAsideCopy } from './setAside';
 
 interface StoredValue<Value> {
   read: () => Value;
@@ -22,11 +22,11 @@ export function storedValue<Value>(
   return {
     isUnreadable,
     read: () => schema.safeParse(readJson(key)).data ?? fallback,
-    write: (value) =>
-      writeToStorage(() => {
-        if (isUnreadable()) setAside([key]);
-        storage.set(key, JSON.stringify(value));
-      }),
+    write: (value) => {
+      const copies = isUnreadable() ? [setAsideCopy([key, storage.getString(key) ?? ''])] : [];
+      writeEntries([...copies, [key, JSON.stringify(value)]]);
+      if (copies.length > 0) refreshSetAside();
+    },
   };
 }
 

@@ -1,8 +1,7 @@
 import { IconRow } from '@Components/IconRow';
 import { shareTextFile } from '@Services/calendarFiles';
 import { showFailure } from '@Services/messages';
-import { usePlanStore } from '@Store/planStore';
-import { setAsideKeys, setAsideText } from '@Store/storage/setAside';
+import { setAsideText, useSetAside } from '@Store/storage/setAside';
 import type { ReactNode } from 'react';
 
 const share = (): void =>
@@ -14,8 +13,7 @@ const share = (): void =>
 
 /** The way out for data that could not be read. It shows only when there is some. */
 export function SetAsideRow(): ReactNode {
-  // Data is set aside as the plan is written, so that is when to look again.
-  const hasAny = usePlanStore(() => setAsideKeys().length > 0);
+  const hasAny = useSetAside((setAside) => setAside.hasAny);
   if (!hasAny) return null;
   return (
     <IconRow
