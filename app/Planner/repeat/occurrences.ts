@@ -29,6 +29,9 @@ import { hasRuleDay, nextRuleDay } from './ruleDays';
 export const occurrenceKey = ({ eventId, originalStart }: OccurrenceRef): string =>
   `${eventId}@${originalStart.slice(0, 10)}`;
 
+export const isSameOccurrence = (a: OccurrenceRef, b: OccurrenceRef): boolean =>
+  a.eventId === b.eventId && occurrenceKey(a) === occurrenceKey(b);
+
 /** The occurrence in one of an event's rule days, with what it has of its own laid over the series. */
 export function occurrenceOn(
   event: PlannerEvent,

@@ -1,0 +1,123 @@
+import { isClash } from '../lists/overlapNote';
+import type { Occurrence, OccurrenceRef, Plan } from '../plan';
+import { byStart, isSameOccurrence, occurrencesBetween } from '../repeat/occurrences';
+import {
+  clipTo,
+  dayOf,
+  durationOf,
+  isAllDay,
+  type Minute,
+  MINUTES_PER_DAY,
+  shiftSpan,
+  type Span,
+  toDayId,
+} from '../time/days';
+
+/** An occurrence at the times `to`, whether or not the plan has it there yet. */
+export interface Arrival {
+  occurrence: OccurrenceRef;
+  to: Span;
+  /** Where it came from, if that is known. */
+  from?: Span;
+}
+
+export interface Push {
+  occurrence: Occurrence;
+  to: Span;
+}
+
+/** A plan with no gap at all would be pushed for ever, so a push reaches this far each way. */
+const REACH_MINUTES = MINUTES_PER_DAY;
+
+/** The timed occurrences within a push's reach of the arrival, by start, without its own. */
+export function neighboursOf(plan: Plan, { occurrence, to }: Arrival): Occurrence[] {
+  const [first, last] = [to.startMinute - REACH_MINUTES, to.endMinute + REACH_MINUTES];
+  return occurrencesBetween(plan, toDayId(dayOf(first)), toDayId(dayOf(last) + 1)).filter(
+    (other) => !isAllDay(other) && !isSameOccurrence(other, occurrence),
+  );
+}
+
+const sharedMinutes = (a: Span, b: Span): number => durationOf(clipTo(a, b));
+
+/** What the arrival runs into. An overlap that it already had counts only if it eats further in. */
+export const hitBy = ({ from, to }: Arrival, neighbours: readonly Occurrence[]): Occurrence[] =>
+  neighbours.filter((other) => {
+    if (!isClash(other, to)) return false;
+    if (!from || !isClash(other, from)) return true;
+    const shared = sharedMinutes(other, to);
+    return shared > sharedMinutes(other, from) && shared < durationOf(to);
+  });
+
+/** The same span with time running backwards, so that one rule serves both sides. */
+const mirrored = ({ startMinute, endMinute }: Span): Span => ({
+  startMinute: -endMinute,
+  endMinute: -startMinute,
+});
+
+interface Link extends Span {
+  occurrence: Occurrence;
+  isHit: boolean;
+}
+
+/** How far each event is delayed. Events that overlapped by choice do not push one another. */
+function delaysAfter(obstacle: Span, links: Link[]): Map<Link, number> {
+  const delays = new Map<Link, number>();
+  for (const link of links.sort(byStart)) {
+    if (link.startMinute >= obstacle.endMinute + REACH_MINUTES) break;
+    let delay = link.isHit ? obstacle.endMinute - link.startMinute : 0;
+    delays.forEach((minutes, pushed) => {
+      const landed = shiftSpan(pushed, minutes);
+      const isSheltered = sharedMinutes(landed, link) > 0 && !isClash(landed, link);
+      if (pushed.endMinute > link.startMinute || isSheltered) return;
+      delay = Math.max(delay, landed.endMinute - link.startMinute);
+    });
+    if (delay > 0) delays.set(link, delay);
+  }
+  return delays;
+}
+
+function pushToward(
+  side: 1 | -1,
+  obstacle: Span,
+  hit: readonly Occurrence[],
+  neighbours: readonly Occurrence[],
+): Push[] {
+  const facing = side === 1 ? (span: Span): Span => span : mirrored;
+  const links = neighbours.map((occurrence): Link => {
+    return { ...facing(occurrence), occurrence, isHit: hit.includes(occurrence) };
+  });
+  return [...delaysAfter(facing(obstacle), links)].map(([{ occurrence }, minutes]) => ({
+    occurrence,
+    to: shiftSpan(occurrence, side * minutes),
+  }));
+}
+
+const middleOf = (span: Span): number => (span.startMinute + span.endMinute) / 2;
+
+/**
+ * The least moves that clear the way for an arrival. Each event that it hit goes to the side where
+ * its middle lies, and every gap takes up some of the delay. Nothing that has ended moves, and the
+ * earlier side stays as it is if it has no room before `now`.
+ */
+export function pushesFor(plan: Plan, arrival: Arrival, now: Minute): Push[] {
+  const { to } = arrival;
+  const neighbours = neighboursOf(plan, arrival);
+  const hit = hitBy(arrival, neighbours).filter(({ endMinute }) => endMinute > now);
+  const laterHit = hit.filter((other) => middleOf(other) >= middleOf(to));
+  const earlierHit = hit.filter((other) => !laterHit.includes(other));
+  const earlier = pushToward(-1, to, earlierHit, neighbours);
+  const hasRoomEarlier = earlier.every((push) => push.to.startMinute >= now);
+  return [...pushToward(1, to, laterHit, neighbours), ...(hasRoomEarlier ? earlier : [])];
+}
+
+/** For an event that runs late: whatever it has run into or passed since `from` goes after it. */
+export function pushesAfterDelay(plan: Plan, arrival: Required<Arrival>, now: Minute): Push[] {
+  const { from, to } = arrival;
+  const neighbours = neighboursOf(plan, arrival);
+  const overrun = { startMinute: from.startMinute, endMinute: to.endMinute };
+  const hit = neighbours.filter(
+    (other) =>
+      other.startMinute >= from.endMinute && other.endMinute > now && isClash(other, overrun),
+  );
+  return pushToward(1, to, hit, neighbours);
+}
