@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { FREQUENCIES } from '../app/Planner/plan';
-import { toDay, toDayId, toWallClock } from '../app/Planner/time/days';
+import { addDays, toDay, toDayId, toWallClock } from '../app/Planner/time/days';
 import { anEvent, repeat } from './plans';
 
 const AWKWARD_DAYS = [
@@ -35,4 +35,15 @@ export const anySeries = (endings = ['never', 'until', 'count']) =>
       const until = toDayId(day + reach * ({ monthly: 5, yearly: 35 }[freq] ?? 1));
       const recurrence = repeat(freq, { never: {}, until: { until }, count: { count } }[ending]);
       return anEvent('Series', toWallClock(start), toWallClock(start + duration), { recurrence });
+    });
+
+export const anyChosenDays = fc.subarray([1, 2, 3, 4, 5, 6, 7], { minLength: 1 });
+
+/** A weekly or biweekly series with chosen days, which need not include its start's. */
+export const anySeriesWithDays = (endings = ['never', 'until', 'count']) =>
+  fc
+    .tuple(anySeries(endings), fc.constantFrom('weekly', 'biweekly'), anyChosenDays)
+    .map(([event, freq, days]) => {
+      const until = event.recurrence.until && addDays(event.recurrence.until, 4);
+      return { ...event, recurrence: { ...event.recurrence, freq, days, until } };
     });

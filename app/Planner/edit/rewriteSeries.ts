@@ -1,5 +1,5 @@
 import type { Context, EventDetails, EventDraft, Occurrence, PlannerEvent } from '../plan';
-import { CADENCES } from '../repeat/cadence';
+import { cadenceOf } from '../repeat/cadence';
 import { deletionOf, differences, modificationsFor, ruleDayOf } from '../repeat/exceptions';
 import { occurrenceOn } from '../repeat/occurrences';
 import { hasRuleDay, isSameRecurrence } from '../repeat/ruleDays';
@@ -41,10 +41,10 @@ function rewrittenEvent(
   if (!after.recurrence) {
     return { ...details, ...firstTimes(event, editedRuleDay, before, after), recurrence: null };
   }
-  const { freq, endType, until } = after.recurrence;
+  const { endType, until } = after.recurrence;
   // Under a new repeat, the first day is the earliest that is in step with the edited occurrence.
   const earliest = Math.min(shift.ruleDay(toDay(event.startAt)), editedRuleDay);
-  const firstDay = CADENCES[freq].onOrAfter(editedRuleDay, earliest);
+  const firstDay = cadenceOf(after.recurrence, editedRuleDay).onOrAfter(earliest);
   const untilShifts = endType === 'until' && until !== null && until === event.recurrence?.until;
   return {
     ...details,

@@ -78,7 +78,7 @@ export const seriesBefore = (
   event: {
     ...event,
     recurrence: event.recurrence && {
-      freq: event.recurrence.freq,
+      ...event.recurrence,
       endType: 'until',
       until: toDayId(ruleDay - 1),
       count: null,

@@ -1,5 +1,5 @@
 import type { Frequency } from '../plan';
-import { CADENCES } from '../repeat/cadence';
+import { cadenceOf } from '../repeat/cadence';
 import { clamp, type Day } from '../time/days';
 import { dayInMonth, toMonthDate } from '../time/months';
 
@@ -22,7 +22,7 @@ export function seriesShift(freq: Frequency | null, from: number, to: number): S
   const months = target.month - toMonthDate(from).month;
   const ruleDay = (day: Day): number => dayInMonth(toMonthDate(day).month + months, target.date);
   const until = (day: Day): number => {
-    const firstOutside = ruleDay(CADENCES[freq].onOrAfter(from, day + 1));
+    const firstOutside = ruleDay(cadenceOf({ freq }, from).onOrAfter(day + 1));
     const stepMonths = freq === 'monthly' ? 1 : 12;
     const lastInside = dayInMonth(toMonthDate(firstOutside).month - stepMonths, target.date);
     return clamp(byDays(day), lastInside, firstOutside - 1);

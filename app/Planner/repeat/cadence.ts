@@ -1,63 +1,168 @@
-import type { Frequency } from '../plan';
+import type { Frequency, Recurrence } from '../plan';
 import { type Day, weekdayOf } from '../time/days';
 import {
   countMonthsWithDate,
   dayInMonth,
+  LAST_MONTH,
+  type Month,
+  type MonthDate,
   monthHas,
   MONTHS_PER_YEAR,
   toMonthDate,
 } from '../time/months';
 
 /**
- * The days on which a repeat falls, in closed form, so that an old series costs no more than a new
- * one. `anchor` is any one day of the pattern, which runs both ways from it without end.
+ * The days on which a repeat falls, whatever its ending. It is in closed form, so an old series
+ * costs no more than a new one.
  */
 export interface Cadence {
-  onOrAfter: (anchor: Day, day: Day) => number;
-  /** How many of the pattern's days lie from `anchor` up to, but not including, `day`. */
-  countBefore: (anchor: Day, day: Day) => number;
+  /** The day on which it begins. */
+  readonly first: Day;
+  /** The pattern runs both ways from `first`, so `day` may be earlier. */
+  onOrAfter(day: Day): Day;
+  /** How many of its days lie from `first` up to, but not including, `day`. */
+  countBefore(day: Day): number;
+  /** The day that has `index` others before it. */
+  dayAt(index: number): Day;
 }
 
-const everyDays = (step: number): Cadence => ({
-  onOrAfter: (anchor, day) => anchor + Math.ceil((day - anchor) / step) * step,
-  countBefore: (anchor, day) => Math.ceil((day - anchor) / step),
-});
+export type Pattern = Pick<Recurrence, 'freq' | 'days'>;
 
-const WORKING_DAYS = 5;
+export const DAYS_PER_WEEK = 7;
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+const WORKING_DAYS = [1, 2, 3, 4, 5];
 
-function workingDaysBefore(day: Day): number {
-  const weekday = weekdayOf(day);
-  return Math.floor((day - weekday) / 7) * WORKING_DAYS + Math.min(weekday, WORKING_DAYS);
+export const takesChosenDays = (freq: Frequency): boolean =>
+  freq === 'weekly' || freq === 'biweekly';
+
+/** Monday is 1 and Sunday 7, as in `Recurrence.days`. */
+export const weekdayNumber = (day: Day): number => weekdayOf(day) + 1;
+
+function weekdaysOf({ freq, days }: Pattern, start: Day): readonly number[] {
+  if (freq === 'daily') return EVERY_DAY;
+  if (freq === 'weekdays') return WORKING_DAYS;
+  return days?.length ? days : [weekdayNumber(start)];
 }
 
-const everyWeekday: Cadence = {
-  onOrAfter: (_anchor, day) => (weekdayOf(day) < WORKING_DAYS ? day : day + 7 - weekdayOf(day)),
-  countBefore: (anchor, day) => workingDaysBefore(day) - workingDaysBefore(anchor),
-};
-
-function firstMonthReaching(date: number, day: Day): number {
-  const from = toMonthDate(day);
-  return from.date > date ? from.month + 1 : from.month;
+/** The weekdays of a repeat that is started on `start`, in order. None if it goes by dates. */
+export function chosenDays(pattern: Pattern, start: Day): number[] {
+  if (pattern.freq === 'monthly' || pattern.freq === 'yearly') return [];
+  const weekdays = weekdaysOf(pattern, start);
+  return EVERY_DAY.filter((weekday) => weekdays.includes(weekday));
 }
 
-const everyMonths = (step: number): Cadence => ({
-  onOrAfter: (anchor, day) => {
-    const { month: anchorMonth, date } = toMonthDate(anchor);
-    let month = everyDays(step).onOrAfter(anchorMonth, firstMonthReaching(date, day));
-    while (!monthHas(month, date)) month += step;
-    return dayInMonth(month, date);
-  },
-  countBefore: (anchor, day) => {
-    const first = toMonthDate(anchor);
-    return countMonthsWithDate(first, step, firstMonthReaching(first.date, day));
-  },
-});
+/** One or two weeks from a Monday, as tables by the day's position in them. */
+interface Cycle {
+  length: number;
+  /** The positions that are chosen. */
+  chosen: number[];
+  chosenBefore: number[];
+  daysToNext: number[];
+}
 
-export const CADENCES: Record<Frequency, Cadence> = {
-  daily: everyDays(1),
-  weekdays: everyWeekday,
-  weekly: everyDays(7),
-  biweekly: everyDays(14),
-  monthly: everyMonths(1),
-  yearly: everyMonths(MONTHS_PER_YEAR),
-};
+const cycles = new Map<number, Cycle>();
+
+function cycleOf(weekdays: readonly number[], weeks: number): Cycle {
+  let key = weeks << (DAYS_PER_WEEK + 1);
+  for (const weekday of weekdays) key |= 1 << weekday;
+  let cycle = cycles.get(key);
+  if (!cycle) {
+    const length = weeks * DAYS_PER_WEEK;
+    const positions = Array.from({ length }, (_, position) => position);
+    const chosen = positions.filter((position) => weekdays.includes(position + 1));
+    const chosenBefore = positions.map((at) => chosen.filter((one) => one < at).length);
+    const daysToNext = positions.map((at) =>
+      Math.min(...chosen.map((one) => (one - at + length) % length)),
+    );
+    cycle = { length, chosen, chosenBefore, daysToNext };
+    cycles.set(key, cycle);
+  }
+  return cycle;
+}
+
+class WeekCadence implements Cadence {
+  readonly first: Day;
+  private readonly cycle: Cycle;
+  private readonly monday: Day;
+  /** The chosen days of the first week that were over before it began. */
+  private readonly missed: number;
+
+  constructor(weekdays: readonly number[], weeks: number, start: Day) {
+    // Weeks are counted from the first chosen day, which may be in the week after `start`.
+    this.first = start + (cycleOf(weekdays, 1).daysToNext[weekdayOf(start)] ?? 0);
+    this.cycle = cycleOf(weekdays, weeks);
+    this.monday = this.first - weekdayOf(this.first);
+    this.missed = this.cycle.chosenBefore[this.first - this.monday] ?? 0;
+  }
+
+  onOrAfter(day: Day): Day {
+    const { length, daysToNext } = this.cycle;
+    const position = (day - this.monday) % length;
+    return day + (daysToNext[position < 0 ? position + length : position] ?? 0);
+  }
+
+  countBefore(day: Day): number {
+    const { length, chosen, chosenBefore } = this.cycle;
+    const whole = Math.floor((day - this.monday) / length);
+    const inLast = chosenBefore[day - this.monday - whole * length] ?? 0;
+    return whole * chosen.length + inLast - this.missed;
+  }
+
+  dayAt(index: number): Day {
+    const { length, chosen } = this.cycle;
+    const place = index + this.missed;
+    const whole = Math.floor(place / chosen.length);
+    return this.monday + whole * length + (chosen[place - whole * chosen.length] ?? 0);
+  }
+}
+
+class MonthCadence implements Cadence {
+  readonly first: Day;
+  private readonly step: number;
+  private readonly start: MonthDate;
+
+  constructor(step: number, first: Day) {
+    this.first = first;
+    this.step = step;
+    this.start = toMonthDate(first);
+  }
+
+  private firstMonthReaching(day: Day): Month {
+    const { month, date } = toMonthDate(day);
+    return date > this.start.date ? month + 1 : month;
+  }
+
+  private dayFromMonth(earliest: Month): Day {
+    const { start, step } = this;
+    let month = start.month + Math.ceil((earliest - start.month) / step) * step;
+    while (!monthHas(month, start.date)) month += step;
+    return dayInMonth(month, start.date);
+  }
+
+  onOrAfter(day: Day): Day {
+    return this.dayFromMonth(this.firstMonthReaching(day));
+  }
+
+  countBefore(day: Day): number {
+    return countMonthsWithDate(this.start, this.step, this.firstMonthReaching(day));
+  }
+
+  dayAt(index: number): Day {
+    let month = this.start.month;
+    // Each round makes up for the months that the last one found to lack the date.
+    for (let missing = index; missing > 0;) {
+      month += missing * this.step;
+      if (month > LAST_MONTH) return Infinity;
+      missing = index - countMonthsWithDate(this.start, this.step, month);
+    }
+    return this.dayFromMonth(month);
+  }
+}
+
+/** The cadence of a repeat that is started on `start`. */
+export function cadenceOf(pattern: Pattern, start: Day): Cadence {
+  if (pattern.freq === 'monthly') return new MonthCadence(1, start);
+  if (pattern.freq === 'yearly') return new MonthCadence(MONTHS_PER_YEAR, start);
+  const days = weekdaysOf(pattern, start);
+  return new WeekCadence(days, pattern.freq === 'biweekly' ? 2 : 1, start);
+}

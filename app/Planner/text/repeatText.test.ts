@@ -10,6 +10,14 @@ test.each([
   ['2027-01-09', repeat('weekdays', { count: 5 }), 'Every weekday, 5 times, until Fri 15 Jan'],
   ['2027-01-06', repeat('weekly', { until: '2027-03-26' }), 'Every Wednesday, until Fri 26 Mar'],
   ['2027-01-06', repeat('biweekly', { count: 1 }), 'Every 2 weeks on Wednesday, once'],
+  [
+    '2027-01-11',
+    { ...repeat('weekly', { count: 7 }), days: [5, 1, 3] },
+    'Every Mon, Wed and Fri, 7 times, until Mon 25 Jan',
+  ],
+  ['2027-01-06', { ...repeat('biweekly'), days: [6, 7] }, 'Every 2 weeks on Sat and Sun'],
+  ['2027-01-06', { ...repeat('weekly'), days: [4] }, 'Every Thursday'],
+  ['2027-01-06', { ...repeat('weekly'), days: [1, 2, 3, 4, 5, 6, 7] }, 'Every day'],
   ['2027-01-22', repeat('monthly'), 'Every month on the 22nd'],
   [
     '2027-01-31',
@@ -34,7 +42,10 @@ test("a count's last day is not named where the first is unknown", () => {
   expect(words).toBe('Every day, 5 times');
 });
 
-test('only a weekdays repeat that is started on a weekend begins late', () => {
+test('only a repeat that is started outside its days begins late', () => {
+  expect(
+    describeLateStart({ ...repeat('biweekly'), days: [1, 3] }, '2027-01-07T09:00', TODAY),
+  ).toBe('Thursday is not one of its days, so this begins on Mon 11 Jan.');
   expect(describeLateStart(repeat('weekdays'), '2027-01-10T09:00', TODAY)).toBe(
     'Sunday is not a weekday, so this begins on Mon 11 Jan.',
   );

@@ -1,18 +1,28 @@
 import type { Frequency, Recurrence } from '../plan';
-import { firstDayOf, nextRuleDay } from '../repeat/ruleDays';
-import { type Day, dayFormatter, toDay, type WallClock } from '../time/days';
+import { chosenDays, DAYS_PER_WEEK, type Pattern } from '../repeat/cadence';
+import { firstDayOf, lastRuleDay, ruleOf } from '../repeat/ruleDays';
+import { type Day, dayFormatter, toDay, type WallClock, weekdayOf } from '../time/days';
 import { isLeapDay, toMonthDate } from '../time/months';
-import { formatShortDate, formatWeekday } from './format';
+import { formatShortDate, formatShortWeekday, formatWeekday } from './format';
 
 const formatOrdinal = dayFormatter('Do');
 const formatDayOfYear = dayFormatter('D MMMM');
 const LAST_NAMEABLE_DAY = toDay('9999-12-31');
 
-const PATTERNS: Record<Frequency, (day: Day) => string> = {
+/** "Monday", or "Mon, Wed and Fri". */
+function describeChosenDays(pattern: Pattern, start: Day): string {
+  const days = chosenDays(pattern, start).map((weekday) => start - weekdayOf(start) + weekday - 1);
+  if (days.length === 1) return days.map(formatWeekday).join();
+  if (days.length === DAYS_PER_WEEK) return pattern.freq === 'weekly' ? 'day' : 'every day';
+  const names = days.map(formatShortWeekday);
+  return `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}
+
+const PATTERNS: Record<Frequency, (day: Day, pattern: Pattern) => string> = {
   daily: () => 'Every day',
   weekdays: () => 'Every weekday',
-  weekly: (day) => `Every ${formatWeekday(day)}`,
-  biweekly: (day) => `Every 2 weeks on ${formatWeekday(day)}`,
+  weekly: (day, pattern) => `Every ${describeChosenDays(pattern, day)}`,
+  biweekly: (day, pattern) => `Every 2 weeks on ${describeChosenDays(pattern, day)}`,
   monthly: (day) =>
     toMonthDate(day).date > 28
       ? `Every month that has a ${formatOrdinal(day)}`
@@ -21,18 +31,9 @@ const PATTERNS: Record<Frequency, (day: Day) => string> = {
     `Every ${isLeapDay(toMonthDate(day)) ? 'leap year' : 'year'} on ${formatDayOfYear(day)}`,
 };
 
-/** Found by halving, so that a large count costs no more than a small one. */
-function lastRuleDay(startAt: WallClock, recurrence: Recurrence): number | null {
-  const reaches = (day: Day): boolean => nextRuleDay({ startAt, recurrence }, day) !== null;
-  let [reached, beyond] = [toDay(startAt), LAST_NAMEABLE_DAY];
-  if (reaches(beyond)) return null;
-  while (beyond - reached > 1) {
-    const middle = Math.floor((reached + beyond) / 2);
-    if (reaches(middle)) reached = middle;
-    else beyond = middle;
-  }
-  return reached;
-}
+/** "Every Mon, Wed and Fri", for a repeat that is started on `start`. */
+export const describePattern = (pattern: Pattern, start: Day): string =>
+  PATTERNS[pattern.freq](start, pattern);
 
 /**
  * "Every weekday, 5 times, until Fri 15 Jan". A count's last day is named only where `startAt` is
@@ -44,14 +45,14 @@ export function describeRepeat(
   today: Day,
   { isFirst = true } = {},
 ): string {
-  const { freq, endType, until, count } = recurrence;
-  const parts = [PATTERNS[freq](toDay(startAt))];
-  let lastDay = endType === 'until' && until !== null ? toDay(until) : null;
+  const { endType, until, count } = recurrence;
+  const parts = [describePattern(recurrence, toDay(startAt))];
+  let lastDay = endType === 'until' && until !== null ? toDay(until) : Infinity;
   if (endType === 'count' && count) {
     parts.push(count === 1 ? 'once' : `${count} times`);
-    if (isFirst && count > 1) lastDay = lastRuleDay(startAt, recurrence);
+    if (isFirst && count > 1) lastDay = lastRuleDay(ruleOf({ startAt, recurrence }));
   }
-  if (lastDay !== null) parts.push(`until ${formatShortDate(lastDay, today)}`);
+  if (lastDay <= LAST_NAMEABLE_DAY) parts.push(`until ${formatShortDate(lastDay, today)}`);
   return parts.join(', ');
 }
 
@@ -64,5 +65,6 @@ export function describeLateStart(
   const day = toDay(startAt);
   const firstDay = firstDayOf(day, recurrence);
   if (firstDay === day) return undefined;
-  return `${formatWeekday(day)} is not a weekday, so this begins on ${formatShortDate(firstDay, today)}.`;
+  const kind = recurrence.freq === 'weekdays' ? 'a weekday' : 'one of its days';
+  return `${formatWeekday(day)} is not ${kind}, so this begins on ${formatShortDate(firstDay, today)}.`;
 }

@@ -7,6 +7,9 @@ const LEAP_DATE = 29;
 /** Months since the year 0. */
 export type Month = number;
 
+/** December 9999: a day id has four digits for its year. */
+export const LAST_MONTH: Month = 10_000 * MONTHS_PER_YEAR - 1;
+
 export interface MonthDate {
   month: Month;
   /** 1 to 31. */
