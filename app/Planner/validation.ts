@@ -17,7 +17,7 @@ function endProblem(draft: EventDraft): string | undefined {
   return duration > MINUTES_PER_DAY ? 'An event can last 24 hours at most.' : undefined;
 }
 
-function endingProblems(recurrence: Recurrence | null, startDay: Day): DraftProblems {
+export function endingProblems(recurrence: Recurrence | null, startDay: Day): DraftProblems {
   if (recurrence?.endType === 'count' && !((recurrence.count ?? 0) >= 1)) {
     return { count: 'Repeat at least once.' };
   }

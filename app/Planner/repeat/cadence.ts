@@ -1,5 +1,5 @@
 import type { Frequency, Recurrence } from '../plan';
-import { type Day, weekdayOf } from '../time/days';
+import { type Day, modulo, weekdayOf } from '../time/days';
 import {
   countMonthsWithDate,
   dayInMonth,
@@ -37,6 +37,9 @@ export const takesChosenDays = (freq: Frequency): boolean =>
 
 /** Monday is 1 and Sunday 7, as in `Recurrence.days`. */
 export const weekdayNumber = (day: Day): number => weekdayOf(day) + 1;
+
+export const weekdayAfter = (weekday: number, days: number): number =>
+  modulo(weekday - 1 + days, DAYS_PER_WEEK) + 1;
 
 function weekdaysOf({ freq, days }: Pattern, start: Day): readonly number[] {
   if (freq === 'daily') return EVERY_DAY;

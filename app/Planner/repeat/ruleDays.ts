@@ -1,6 +1,13 @@
 import type { Recurrence } from '../plan';
-import { type Day, toDay, type WallClock } from '../time/days';
-import { type Cadence, cadenceOf, chosenDays, type Pattern, takesChosenDays } from './cadence';
+import { addDays, type Day, toDay, toDayId, type WallClock } from '../time/days';
+import {
+  type Cadence,
+  cadenceOf,
+  chosenDays,
+  type Pattern,
+  takesChosenDays,
+  weekdayAfter,
+} from './cadence';
 
 // A rule day is a day on which a series' rule falls, whatever its exceptions then do with it.
 
@@ -71,10 +78,32 @@ export function isSamePattern(a: Pattern, b: Pattern, start?: Day): boolean {
   return a.freq === b.freq && (!takesChosenDays(a.freq) || daysOf(a) === daysOf(b));
 }
 
-export const isSameEnding = (a: Recurrence, b: Recurrence): boolean =>
+export type Ending = Pick<Recurrence, 'endType' | 'until' | 'count'>;
+
+export const endingOf = {
+  never: { endType: 'never', until: null, count: null } satisfies Ending,
+  until: (day: Day): Ending => ({ endType: 'until', until: toDayId(day), count: null }),
+  count: (count: number): Ending => ({ endType: 'count', until: null, count }),
+};
+
+export const isSameEnding = (a: Ending, b: Ending): boolean =>
   a.endType === b.endType &&
   (a.endType !== 'until' || a.until === b.until) &&
   (a.endType !== 'count' || a.count === b.count);
 
 export const isSameRecurrence = (a: Recurrence | null, b: Recurrence | null): boolean =>
   a && b ? isSamePattern(a, b) && isSameEnding(a, b) : a === b;
+
+/** The repeat with its chosen days and its last day moved by `days`. */
+export function shiftRecurrence(recurrence: Recurrence, days: number): Recurrence {
+  if (days === 0) return recurrence;
+  const shifted = { ...recurrence, until: recurrence.until && addDays(recurrence.until, days) };
+  if (recurrence.freq !== 'weekdays' && !recurrence.days?.length) return shifted;
+  return {
+    ...shifted,
+    freq: recurrence.freq === 'weekdays' ? 'weekly' : recurrence.freq,
+    days: chosenDays(recurrence, 0)
+      .map((weekday) => weekdayAfter(weekday, days))
+      .sort(),
+  };
+}

@@ -1,6 +1,7 @@
+import type { WholeRepeat } from '../edit/wholeSeries';
 import type { Frequency, Recurrence } from '../plan';
 import { chosenDays, DAYS_PER_WEEK, type Pattern } from '../repeat/cadence';
-import { firstDayOf, lastRuleDay, ruleOf } from '../repeat/ruleDays';
+import { type Ending, firstDayOf, lastRuleDay, ruleOf } from '../repeat/ruleDays';
 import { type Day, dayFormatter, toDay, type WallClock, weekdayOf } from '../time/days';
 import { isLeapDay, toMonthDate } from '../time/months';
 import { formatShortDate, formatShortWeekday, formatWeekday } from './format';
@@ -35,25 +36,30 @@ const PATTERNS: Record<Frequency, (day: Day, pattern: Pattern) => string> = {
 export const describePattern = (pattern: Pattern, start: Day): string =>
   PATTERNS[pattern.freq](start, pattern);
 
-/**
- * "Every weekday, 5 times, until Fri 15 Jan". A count's last day is named only where `startAt` is
- * known to be the series' first.
- */
+function describeEnding({ endType, until, count }: Ending, lastDay: Day, today: Day): string[] {
+  const untilDay = (day: Day): string => `until ${formatShortDate(day, today)}`;
+  if (endType === 'until' && until !== null) return [untilDay(toDay(until))];
+  if (endType !== 'count' || !count) return [];
+  if (count === 1) return ['once'];
+  return [`${count} times`, ...(lastDay <= LAST_NAMEABLE_DAY ? [untilDay(lastDay)] : [])];
+}
+
+/** "Every weekday, 5 times, until Fri 15 Jan". A count's last day is left out if it is Infinity. */
+export const describeWholeRepeat = (
+  { recurrence, usualDay, lastDay }: Pick<WholeRepeat, 'recurrence' | 'usualDay' | 'lastDay'>,
+  today: Day,
+): string =>
+  [describePattern(recurrence, usualDay), ...describeEnding(recurrence, lastDay, today)].join(', ');
+
+/** A count's last day is named only where `startAt` is known to be the series' first. */
 export function describeRepeat(
   recurrence: Recurrence,
   startAt: WallClock,
   today: Day,
   { isFirst = true } = {},
 ): string {
-  const { endType, until, count } = recurrence;
-  const parts = [describePattern(recurrence, toDay(startAt))];
-  let lastDay = endType === 'until' && until !== null ? toDay(until) : Infinity;
-  if (endType === 'count' && count) {
-    parts.push(count === 1 ? 'once' : `${count} times`);
-    if (isFirst && count > 1) lastDay = lastRuleDay(ruleOf({ startAt, recurrence }));
-  }
-  if (lastDay <= LAST_NAMEABLE_DAY) parts.push(`until ${formatShortDate(lastDay, today)}`);
-  return parts.join(', ');
+  const lastDay = isFirst ? lastRuleDay(ruleOf({ startAt, recurrence })) : Infinity;
+  return describeWholeRepeat({ recurrence, usualDay: toDay(startAt), lastDay }, today);
 }
 
 /** Says when a repeat begins, if that is not on the day it was given. */

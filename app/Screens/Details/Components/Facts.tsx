@@ -2,10 +2,11 @@ import { IconRow } from '@Components/IconRow';
 import { Text } from '@Components/Text';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
+import { wholeRepeatOf } from '@Planner/edit/wholeSeries';
 import type { Occurrence } from '@Planner/plan';
 import { formatDuration, formatLongDate, formatRange } from '@Planner/text/format';
 import { describeReminder } from '@Planner/text/occurrenceText';
-import { describeRepeat } from '@Planner/text/repeatText';
+import { describeWholeRepeat } from '@Planner/text/repeatText';
 import { dayOf, durationOf, isAllDay } from '@Planner/time/days';
 import { useToday } from '@Store/clockStore';
 import { usePlanStore } from '@Store/planStore';
@@ -14,12 +15,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 export function Facts({ occurrence }: { occurrence: Occurrence }): ReactNode {
-  const { eventId, startMinute, endMinute, recurrence, reminder, location, notes } = occurrence;
+  const { startMinute, endMinute, reminder, location, notes } = occurrence;
   const styles = useStyles();
   const today = useToday();
-  const seriesStartAt = usePlanStore(
-    ({ plan }) => plan.events.find(({ id }) => id === eventId)?.startAt ?? occurrence.originalStart,
-  );
+  const repeat = usePlanStore(({ plan }) => {
+    const whole = wholeRepeatOf(plan, occurrence);
+    return whole && describeWholeRepeat(whole, today);
+  });
   const times = [
     formatRange(occurrence, useClockFormat()),
     !isAllDay(occurrence) && formatDuration(durationOf(occurrence)),
@@ -33,9 +35,7 @@ export function Facts({ occurrence }: { occurrence: Occurrence }): ReactNode {
         title={formatLongDate(dayOf(startMinute), today)}
         subtitle={times.filter(Boolean).join(' · ')}
       />
-      {recurrence && (
-        <IconRow icon="repeat" title={describeRepeat(recurrence, seriesStartAt, today)} />
-      )}
+      {repeat && <IconRow icon="repeat" title={repeat} />}
       {reminder && <IconRow icon="notifications-outline" title={describeReminder(reminder)} />}
       {location !== '' && <IconRow icon="location-outline" title={location} />}
       {notes !== '' && (
