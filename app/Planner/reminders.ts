@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { type Occurrence, type Plan, type Reminder, reminderSchema } from './plan';
-import { occurrenceKey, occurrencesOnDay } from './repeat/occurrences';
+import { eventById, eventsNear, exceptionsNear } from './records/records';
+import { occurrenceKey, occurrencesOnDay, startInstantOf } from './repeat/occurrences';
 import { nextRuleDay } from './repeat/ruleDays';
 import { type ClockFormat, formatRange, formatShortDate } from './text/format';
 import { type Day, dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toDay } from './time/days';
+import { ZONE_REACH_DAYS } from './time/realTime';
 import { instantOf, wallMinuteAt } from './time/zones';
 
 export const REMINDER_DAYS = 14;
@@ -63,11 +65,15 @@ function longestOffsetMs({ events, exceptions }: Plan): number {
   );
 }
 
-function withRemindersOnly(plan: Plan): Plan {
-  const withOwn = new Set(
-    plan.exceptions.filter(({ override }) => override?.reminder).map(({ eventId }) => eventId),
-  );
-  return { ...plan, events: plan.events.filter(({ id, reminder }) => reminder || withOwn.has(id)) };
+/** The part of a plan that can remind of anything from `first` to `last`. */
+function remindingPart(plan: Plan, first: Day, last: Day): Plan {
+  const [earliest, latest] = [first - ZONE_REACH_DAYS, last + ZONE_REACH_DAYS];
+  const exceptions = exceptionsNear(plan, earliest, latest);
+  const events = new Set([
+    ...eventsNear(plan, earliest, latest).filter(({ reminder }) => reminder),
+    ...exceptions.flatMap(({ eventId, override }) => (override && eventById(plan, eventId)) ?? []),
+  ]);
+  return { ...plan, events: [...events], exceptions };
 }
 
 function toAlert({ occurrence, fireAtMs }: Due, options: AlertOptions): Alert {
@@ -89,12 +95,10 @@ function toAlert({ occurrence, fireAtMs }: Due, options: AlertOptions): Alert {
 /** What the system should hold: the reminders still to fire for the next 14 days' occurrences. */
 export function alertsToSchedule(plan: Plan, options: AlertOptions): AlertSchedule {
   const { instantMs, timeZone, capacity } = options;
-  const reminding = withRemindersOnly(plan);
   const nowMinute = wallMinuteAt(instantMs, timeZone);
   const lastMinute = nowMinute + REMINDER_DAYS * MINUTES_PER_DAY;
+  const reminding = { ...remindingPart(plan, dayOf(nowMinute), dayOf(lastMinute)), timeZone };
   const leadMs = longestOffsetMs(reminding);
-  // Looking up a zone's offset is the slow part, and a busy plan's starts coincide.
-  const startInstants = new Map<number, number>();
   let due: Due[] = [];
 
   for (let day = dayOf(nowMinute); day <= dayOf(lastMinute); day++) {
@@ -105,9 +109,7 @@ export function alertsToSchedule(plan: Plan, options: AlertOptions): AlertSchedu
     for (const occurrence of occurrencesOnDay(reminding, day)) {
       const { startMinute, reminder } = occurrence;
       if (!reminder || dayOf(startMinute) !== day || startMinute > lastMinute) continue;
-      const startMs = startInstants.get(startMinute) ?? instantOf(startMinute, timeZone);
-      startInstants.set(startMinute, startMs);
-      const fireAtMs = fireInstantOf(startMs, reminder);
+      const fireAtMs = fireInstantOf(startInstantOf(reminding, occurrence, timeZone), reminder);
       if (fireAtMs > instantMs && fireAtMs < fullAtMs) due.push({ occurrence, fireAtMs });
     }
     due = due.sort((a, b) => a.fireAtMs - b.fireAtMs).slice(0, capacity + 1);

@@ -1,31 +1,36 @@
-import type { Plan } from '../plan';
-import { dayOf, MINUTES_PER_DAY, toDayId, toSpan } from '../time/days';
-import { byEventAndRuleDay, occurrenceOn } from './occurrences';
+import type { Occurrence, Plan } from '../plan';
+import { eventById, exceptionOn } from '../records/records';
+import { type Day, dayOf, MINUTES_PER_DAY, toDay, toDayId } from '../time/days';
+import { ZONE_REACH_DAYS } from '../time/realTime';
+import { shownOccurrence } from './occurrences';
 import { hasRuleDay, nextRuleDay } from './ruleDays';
 
 /** The first day, `from` or later, that has anything on it, however far off. Null if none has. */
-export function nextPlannedDay(plan: Plan, from: number): number | null {
-  const exceptions = byEventAndRuleDay(plan.exceptions);
-  const fromId = toDayId(from);
+export function nextPlannedDay(plan: Plan, from: Day): Day | null {
+  const earliest = from - 1 - ZONE_REACH_DAYS;
+  const earliestId = toDayId(earliest);
   let first = Infinity;
+  const consider = ({ startMinute, endMinute }: Occurrence): void => {
+    if (endMinute > from * MINUTES_PER_DAY) first = Math.min(first, dayOf(startMinute));
+  };
 
   for (const event of plan.events) {
     if (first <= from) break;
-    if (!event.recurrence && event.endAt < fromId) continue;
+    if (!event.recurrence && event.startAt < earliestId) continue;
+    let ruleDay = nextRuleDay(event, earliest);
+    while (ruleDay !== null && ruleDay - ZONE_REACH_DAYS < first) {
+      if (!exceptionOn(plan, event.id, ruleDay)) consider(shownOccurrence(plan, event, ruleDay));
+      ruleDay = nextRuleDay(event, ruleDay + 1);
+    }
+  }
 
-    const own = exceptions.get(event.id);
-    const { startMinute, endMinute } = toSpan(event);
-    const nights = dayOf(endMinute - 1) - dayOf(startMinute);
-    let ruleDay = nextRuleDay(event, from - nights);
-    while (ruleDay !== null && own?.has(ruleDay)) ruleDay = nextRuleDay(event, ruleDay + 1);
-    first = Math.min(first, ruleDay ?? Infinity);
-
-    for (const [day, { kind, override }] of own ?? []) {
-      if (kind === 'deleted' || !hasRuleDay(event, day)) continue;
-      const moved = occurrenceOn(event, day, override);
-      if (moved.endMinute > from * MINUTES_PER_DAY) {
-        first = Math.min(first, dayOf(moved.startMinute));
-      }
+  for (const exception of plan.exceptions) {
+    if (first <= from) break;
+    const { kind, eventId, originalStart, override } = exception;
+    if (kind === 'deleted' || (override?.startAt ?? originalStart) < earliestId) continue;
+    const [event, ruleDay] = [eventById(plan, eventId), toDay(originalStart)];
+    if (event && hasRuleDay(event, ruleDay)) {
+      consider(shownOccurrence(plan, event, ruleDay, exception));
     }
   }
   return first === Infinity ? null : Math.max(first, from);

@@ -23,6 +23,7 @@ import {
   toWallClock,
 } from '../time/days';
 import { spanInZone, ZONE_REACH_DAYS } from '../time/realTime';
+import { instantOf } from '../time/zones';
 import { hasRuleDay, nextRuleDay } from './ruleDays';
 
 /** Names an occurrence for as long as its series keeps its days. */
@@ -76,6 +77,10 @@ export function byEventAndRuleDay(exceptions: readonly SeriesException[]): Excep
   return byEvent;
 }
 
+/** The zone whose clock an occurrence's stored times are on; undefined for the wall clock. */
+const zoneOfTimes = (event: PlannerEvent, exception?: SeriesException): string | undefined =>
+  (exception?.override?.startAt ? exception : event).timeZone;
+
 /** As `occurrenceOn`, but on the clock of the plan's zone if its times are on another's. */
 export function shownOccurrence(
   plan: Plan,
@@ -83,9 +88,8 @@ export function shownOccurrence(
   ruleDay: Day,
   exception?: SeriesException,
 ): Occurrence {
-  const override = exception?.override;
-  const occurrence = occurrenceOn(event, ruleDay, override);
-  const zone = override?.startAt ? exception?.timeZone : event.timeZone;
+  const occurrence = occurrenceOn(event, ruleDay, exception?.override);
+  const zone = zoneOfTimes(event, exception);
   if (!zone || !plan.timeZone || zone === plan.timeZone) return occurrence;
   const span = spanInZone(occurrence, zone, plan.timeZone);
   return { ...occurrence, ...span, ...toTimes(span) };
@@ -160,4 +164,15 @@ export function findOccurrence(plan: Plan, ref: OccurrenceRef): Occurrence | nul
   const exception = exceptionOn(plan, event.id, ruleDay);
   if (!hasRuleDay(event, ruleDay) || exception?.kind === 'deleted') return null;
   return shownOccurrence(plan, event, ruleDay, exception);
+}
+
+/** Exact even in the hour that the device's clock repeats, where a zoned event can be the second. */
+export function startInstantOf(plan: Plan, occurrence: Occurrence, timeZone: string): number {
+  const event = eventById(plan, occurrence.eventId);
+  const ruleDay = toDay(occurrence.originalStart);
+  const exception = exceptionOn(plan, occurrence.eventId, ruleDay);
+  const zone = event && zoneOfTimes(event, exception);
+  return zone
+    ? instantOf(occurrenceOn(event, ruleDay, exception?.override).startMinute, zone)
+    : instantOf(occurrence.startMinute, timeZone);
 }
