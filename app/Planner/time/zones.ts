@@ -1,32 +1,54 @@
 import moment from 'moment-timezone';
 
-import { type Minute, MS_PER_MINUTE } from './days';
+import { type Minute, MINUTES_PER_DAY, MS_PER_MINUTE } from './days';
+import { type Offset, offsetsBy, rulesNamed } from './zoneRules';
 
-const zones = new Map<string, moment.MomentZone | null>();
+// A zone is named as IANA names it, or by its own rules (`zoneRules.ts`).
 
-// moment normalises the name on each call, which is most of the cost of a conversion.
-function lookUp(timeZone: string): moment.MomentZone | null {
-  if (!zones.has(timeZone)) zones.set(timeZone, moment.tz.zone(timeZone));
-  return zones.get(timeZone) ?? null;
+type Offsets = (utcMinute: Minute) => Offset;
+
+function offsetsNamed(timeZone: string): Offsets | null {
+  const rules = rulesNamed(timeZone);
+  if (rules) return offsetsBy(rules);
+  const zone = moment.tz.zone(timeZone);
+  return zone && ((utcMinute) => 0 - zone.utcOffset(utcMinute * MS_PER_MINUTE));
+}
+
+const zones = new Map<string, Offsets | null>();
+
+function lookUp(timeZone: string): Offsets | null {
+  let offsets = zones.get(timeZone);
+  if (offsets === undefined) zones.set(timeZone, (offsets = offsetsNamed(timeZone)));
+  return offsets;
 }
 
 export const isKnownZone = (timeZone: string): boolean => lookUp(timeZone) !== null;
 
-function zoneNamed(timeZone: string): moment.MomentZone {
-  const zone = lookUp(timeZone);
-  if (!zone) throw new Error(`The time zone "${timeZone}" is not known.`);
-  return zone;
+export const ianaNames = (): string[] => moment.tz.names();
+
+/** A zone's offset at each minute of UTC. */
+export function offsetsOf(timeZone: string): Offsets {
+  const offsets = lookUp(timeZone);
+  if (!offsets) throw new Error(`The time zone "${timeZone}" is not known.`);
+  return offsets;
 }
 
 /** What the wall clock in a zone reads at an instant, in minutes since 1970. */
-export const wallMinuteAt = (instantMs: number, timeZone: string): number =>
-  Math.floor(instantMs / MS_PER_MINUTE - zoneNamed(timeZone).utcOffset(instantMs));
+export function wallMinuteAt(instantMs: number, timeZone: string): Minute {
+  const utcMinute = instantMs / MS_PER_MINUTE;
+  // In milliseconds, since old local mean times are not whole minutes from UTC.
+  const offsetMs = Math.round(offsetsOf(timeZone)(utcMinute) * MS_PER_MINUTE);
+  return Math.floor((instantMs + offsetMs) / MS_PER_MINUTE);
+}
 
 /**
  * The instant at which a zone's wall clock reads `minute`. A time that a clock change repeats is
  * its first reading; one that it skips moves forward by the length of the change.
  */
 export function instantOf(minute: Minute, timeZone: string): number {
-  const wallMs = minute * MS_PER_MINUTE;
-  return wallMs + zoneNamed(timeZone).parse(wallMs) * MS_PER_MINUTE;
+  const offsetAt = offsetsOf(timeZone);
+  const [before, after] = [offsetAt(minute - MINUTES_PER_DAY), offsetAt(minute + MINUTES_PER_DAY)];
+  const hasChanged =
+    before !== after && offsetAt(minute - before) !== before && offsetAt(minute - after) === after;
+  return Math.round((minute - (hasChanged ? after : before)) * MS_PER_MINUTE);
 }
