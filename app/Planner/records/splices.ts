@@ -22,12 +22,23 @@ function finderIn<Item>(records: readonly Item[]): (record: Item, from: number) 
   };
 }
 
-/** What turns one version of a collection into another, in order. Records compare by identity. */
-export function splicesBetween<Item extends object>(
+/** How many records in a row the two have in common. It runs for the whole plan at every save. */
+function commonRun(
+  before: readonly object[],
+  from: number,
+  after: readonly object[],
+  to: number,
+): number {
+  const [end, shift] = [before.length, to - from];
+  let at = from;
+  while (at < end && before[at] === after[at + shift]) at++;
+  return at - from;
+}
+
+function findSplices<Item extends object>(
   before: readonly Item[],
   after: readonly Item[],
 ): Splice<Item>[] {
-  if (before === after) return [];
   const find = finderIn(after);
 
   /** The next positions, in `before` and in `after`, at which the two agree again. */
@@ -43,18 +54,28 @@ export function splicesBetween<Item extends object>(
   }
 
   const splices: Splice<Item>[] = [];
-  const beforeLength = before.length;
-  let [from, to] = [0, 0];
-  for (;;) {
-    while (from < beforeLength && before[from] === after[to]) {
-      from++;
-      to++;
-    }
-    if (from >= beforeLength && to >= after.length) return splices;
-    const [fromEnd, toEnd] = nextAgreement(from, to);
-    splices.push({ at: from, removed: before.slice(from, fromEnd), added: after.slice(to, toEnd) });
-    [from, to] = [fromEnd, toEnd];
+  for (let [from, to] = [0, 0]; ;) {
+    const common = commonRun(before, from, after, to);
+    const [at, addedAt] = [from + common, to + common];
+    if (at === before.length && addedAt === after.length) return splices;
+    [from, to] = nextAgreement(at, addedAt);
+    splices.push({ at, removed: before.slice(at, from), added: after.slice(addedAt, to) });
   }
+}
+
+// Storage, Undo and the reminders each ask about the same change.
+const known = new WeakMap<object, WeakMap<object, Splice<object>[]>>();
+
+/** What turns one version of a collection into another, in order. Records compare by identity. */
+export function splicesBetween<Item extends object>(
+  before: readonly Item[],
+  after: readonly Item[],
+): Splice<Item>[] {
+  if (before === after) return [];
+  const fromBefore = known.get(before) ?? new WeakMap<object, Splice<object>[]>();
+  const splices = fromBefore.get(after) ?? findSplices(before, after);
+  known.set(before, fromBefore.set(after, splices));
+  return splices as Splice<Item>[];
 }
 
 /** The records that only the older version has, and those that only the newer has. */
