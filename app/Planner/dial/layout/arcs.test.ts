@@ -32,6 +32,17 @@ test('a crowded hour does not thin the rest of the day', () => {
   ]);
 });
 
+test('an arc spreads into the lanes that are free for all of its time', () => {
+  expect(
+    lanes(['A 09:00 11:00', 'B 09:00 10:00', 'C 09:00 09:30', 'D 10:30 12:00', 'E 11:00 11:30']),
+  ).toEqual(['A 1 28', 'B 2 28', 'C 3 28', 'D 2 56', 'E 1 28']);
+});
+
+test('a lane of long blocks leaves most of the ring to the events within them', () => {
+  expect(lanes(['Shift 08:00 17:00', 'Break 12:00 12:30'])).toEqual(['Shift 1 28', 'Break 2 56']);
+  expect(lanes(['Shift 08:00 17:00', 'Course 09:00 15:00'])).toEqual(['Shift 1 42', 'Course 2 42']);
+});
+
 test('an all-day event is a thin outer ring, and a 24-hour one fills the dial', () => {
   expect(lanes(['Holiday 00:00 23:59', 'Swim 09:00 10:00'])).toEqual(['Holiday 1 21', 'Swim 2 63']);
   expect(dialOf(['Fast 00:00 2027-01-07T00:00']).arcs).toMatchObject([

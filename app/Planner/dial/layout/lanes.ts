@@ -1,29 +1,24 @@
 import type { Span } from '../../time/days';
 
-export interface LanePlace {
-  /** From 0, without limit. */
-  lane: number;
-  /** How many lanes its group of overlapping spans uses. */
-  groupLanes: number;
-}
+/** `lane` counts from 0, without limit. */
+export type InLane<Item> = Item & { lane: number };
 
-/** Gives each span, taken by start, the lowest lane whose last end is at or before its start. */
-export function assignLanes<Item extends Span>(items: readonly Item[]): (Item & LanePlace)[] {
-  const groups: { laneEnds: number[]; members: (Item & { lane: number })[] }[] = [];
-  let groupEnd = -Infinity;
+/**
+ * Gives each span, taken by start, the lowest lane whose last end is at or before its start.
+ * Returns them in groups: no span overlaps one of another group.
+ */
+export function assignLanes<Item extends Span>(items: readonly Item[]): InLane<Item>[][] {
+  const groups: InLane<Item>[][] = [];
+  let laneEnds: number[] = [];
   for (const item of items) {
-    let group = groups.at(-1);
-    if (!group || item.startMinute >= groupEnd) {
-      group = { laneEnds: [], members: [] };
-      groups.push(group);
+    if (laneEnds.every((end) => end <= item.startMinute)) {
+      groups.push([]);
+      laneEnds = [];
     }
-    const free = group.laneEnds.findIndex((end) => end <= item.startMinute);
-    const lane = free === -1 ? group.laneEnds.length : free;
-    group.laneEnds[lane] = item.endMinute;
-    group.members.push({ ...item, lane });
-    groupEnd = Math.max(groupEnd, item.endMinute);
+    const free = laneEnds.findIndex((end) => end <= item.startMinute);
+    const lane = free === -1 ? laneEnds.length : free;
+    laneEnds[lane] = item.endMinute;
+    groups.at(-1)?.push({ ...item, lane });
   }
-  return groups.flatMap(({ laneEnds, members }) =>
-    members.map((member) => ({ ...member, groupLanes: laneEnds.length })),
-  );
+  return groups;
 }
