@@ -1,9 +1,7 @@
-import { type Day, type Half, halfOf, type Minute } from '@Planner/time/days';
-import { dayOf } from '@Planner/time/days';
+import { type Day, dayOf, type Half, halfOf, type Minute } from '@Planner/time/days';
 import { create } from 'zustand';
 
 import { useClock } from './clockStore';
-import { useSettings } from './settingsStore';
 
 interface ViewState {
   /** The selected date, which the Clock draws and the Agenda starts from. */
@@ -35,12 +33,38 @@ export function showMinute(minute: Minute): void {
 
 export const showNow = (): void => showMinute(useClock.getState().minute);
 
-/** The view follows the clock past noon and midnight only for someone who was looking at now. */
+/** The clock ticks every minute, so a longer step means that the app was put away. */
+const AWAY_MINUTES = 5;
+
+/**
+ * A view of today, on either half, returns to now at noon, at midnight and after time away. So does
+ * a view of a later day once that day has come. Any other day stays.
+ */
+function catchUp(before: Minute, now: Minute): void {
+  const { day } = useView.getState();
+  const [was, is] = [viewAt(before), viewAt(now)];
+  const hasMovedOn = was.day !== is.day || was.half !== is.half || now - before >= AWAY_MINUTES;
+  if (hasMovedOn && (day === was.day || (day > was.day && day <= is.day))) useView.setState(is);
+}
+
+let isHeld = false;
+
+/**
+ * Makes noon and midnight wait, as for a drag, until the returned function is called. The view then
+ * catches up, unless it has been set meanwhile.
+ */
+export function holdView(): () => void {
+  const heldAt = useClock.getState().minute;
+  const heldView = useView.getState();
+  isHeld = true;
+  return () => {
+    isHeld = false;
+    if (useView.getState() === heldView) catchUp(heldAt, useClock.getState().minute);
+  };
+}
+
+/** Keeps the view up with the clock, until the returned function is called. */
 export const followClock = (): (() => void) =>
   useClock.subscribe((now, before) => {
-    const { day, half } = useView.getState();
-    const was = viewAt(before.minute);
-    const wasOnNow =
-      day === was.day && (half === was.half || useSettings.getState().clockFormat === '24');
-    if (wasOnNow) useView.setState(viewAt(now.minute));
+    if (!isHeld) catchUp(before.minute, now.minute);
   });

@@ -5,7 +5,8 @@ import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { Arc } from '@Planner/dial/layout/arcs';
 import { badgesFor } from '@Planner/dial/layout/badges';
-import { degreesOf, middleRadius, pointAt } from '@Planner/dial/layout/geometry';
+import { type Band, degreesOf, middleRadius, pointAt } from '@Planner/dial/layout/geometry';
+import type { Period } from '@Planner/dial/layout/period';
 import { formatTime } from '@Planner/text/format';
 import type { Minute } from '@Planner/time/days';
 import { useClockFormat } from '@Store/settingsStore';
@@ -13,13 +14,12 @@ import { showMinute } from '@Store/viewStore';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { DialScene } from '../../touch/dialTouches';
-import { useDrag } from '../../touch/dragStore';
+import { useIsDragging } from '../../touch/useDialState';
 import { NUMERAL_OFFSET } from './Face';
 import { centredOn } from './placement';
 
 interface BadgesProps {
-  scene: DialScene;
+  scene: { arcs: readonly Arc[]; ring: Band; period: Period };
   onOpenHour: (minute: Minute) => void;
 }
 
@@ -47,7 +47,7 @@ export function OverflowBadges({ scene, onOpenHour }: BadgesProps): ReactNode {
 /** In place of a handle, just past a selected arc's clipped end: it leads to the other piece. */
 export function ContinuesButtons({ arc }: { arc: Arc }): ReactNode {
   const styles = useStyles();
-  const isDragging = useDrag(({ preview }) => preview !== null);
+  const isDragging = useIsDragging();
   const radius = middleRadius(arc);
   const past = degreesOf(METRICS.touch / 2, radius);
   const ends = [
