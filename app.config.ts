@@ -49,6 +49,8 @@ const config: ExpoConfig = {
   plugins: [
     // The first plugin listed is the last to edit the files, so it can undo the libraries' additions.
     './plugins/withPermissions.ts',
+    // Built with Xcode 27, an app that has not adopted scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/mark.png', imageWidth: 200, backgroundColor: ACCENT },

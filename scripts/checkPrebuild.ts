@@ -94,7 +94,7 @@ test('Android asks for the permissions that the app uses, and no others', () => 
   assert.match(manifest(), /SCHEDULE_EXACT_ALARM" android:maxSdkVersion="32"/);
 });
 
-test('Android keeps the data off its cloud backup, and draws edge to edge', () => {
+test("Android keeps the data off Google's cloud backup, and draws edge to edge", () => {
   assert.match(manifest(), /android:allowBackup="false"/);
   assert.match(read(MAIN, 'res/values/styles.xml'), /name="AppTheme" parent="Theme.EdgeToEdge"/);
 });
@@ -148,6 +148,15 @@ test('the native module is linked, and agrees with the widget library', () => {
     authority(read(MODULE, 'AndroidManifest.xml')),
     authority(read(WIDGET_LIBRARY, 'AndroidManifestNew.xml')),
   );
+});
+
+test('iOS starts through a scene, as Xcode 27 requires', () => {
+  const info = read(IOS, 'Info.plist').replace(/>\s+</g, '><');
+  assert.match(
+    info,
+    /<key>UIApplicationSceneManifest<\/key>.*<key>UISceneDelegateClassName<\/key><string>EXExpoAppSceneDelegate</,
+  );
+  assert.doesNotMatch(read(IOS, 'AppDelegate.swift'), /startReactNative/);
 });
 
 test('iOS may run the daily task, and asks for neither push nor anything else', () => {
