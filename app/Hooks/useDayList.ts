@@ -12,6 +12,7 @@ interface DayListProps<Row> {
   data: readonly Row[];
   keyExtractor: (row: Row) => string;
   stickyHeaderIndices: number[];
+  removeClippedSubviews: false;
   contentContainerStyle: ViewStyle;
 }
 
@@ -25,6 +26,8 @@ export function useDayList<Row extends KeyedRow>(rows: readonly Row[]): DayListP
       data: rows,
       keyExtractor,
       stickyHeaderIndices: rows.flatMap((row, index) => (row.kind === 'day' ? index : [])),
+      // Android clips a list only while it has no sticky rows, and can crash as that flips.
+      removeClippedSubviews: false,
       contentContainerStyle: { paddingBottom },
     }),
     [rows, paddingBottom],
