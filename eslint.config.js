@@ -21,6 +21,14 @@ const MAY_IMPORT = {
 };
 const PURE = ['Planner', 'Ics'];
 
+// The type checker refuses all that came after ES2023. Hermes lacks these older ones too.
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((name) => ({ ...name, message: 'Hermes lacks it, so it would throw on a phone.' }));
+
 const layerRules = Object.entries(MAY_IMPORT).map(([layer, allowed]) => {
   const patterns = Object.keys(MAY_IMPORT)
     .filter((other) => other !== layer && !allowed.includes(other))
@@ -61,6 +69,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       'max-lines': ['error', 260],
     },
+  },
+  {
+    files: ['app/**', 'App.tsx', 'index.ts', 'server/src/credentials.ts'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...NOT_IN_HERMES] },
   },
   ...layerRules,
   {
