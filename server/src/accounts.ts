@@ -53,8 +53,17 @@ export async function logIn(
   return { userId: user.id, email, token: startSession(database, user.id) };
 }
 
-export function deleteAccount(database: Database, token: string): void {
-  database.prepare('DELETE FROM users WHERE id = ?').run(ownerOf(database, token));
-  // secure_delete zeroes the row, but not the stale copies left when SQLite moved it between pages.
-  database.exec('VACUUM');
+const exists = (database: Database, userId: string): boolean =>
+  database.prepare('SELECT 1 FROM users WHERE id = ?').get(userId) !== undefined;
+
+/**
+ * Returns whether there was anything to delete. A client that names its account is told if that has
+ * already gone, since its token went with it; an id is random, so this tells nobody else anything.
+ */
+export function deleteAccount(database: Database, token: string, userId?: string): boolean {
+  if (userId !== undefined && !exists(database, userId)) return false;
+  const owner = ownerOf(database, token);
+  if (owner !== (userId ?? owner)) throw new Refusal(401, 'That session is not of this account.');
+  database.prepare('DELETE FROM users WHERE id = ?').run(owner);
+  return true;
 }

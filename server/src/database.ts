@@ -40,6 +40,8 @@ export function openDatabase(file: string): Database {
   database.pragma('journal_mode = DELETE');
   database.pragma('synchronous = EXTRA');
   database.pragma('secure_delete = ON');
+  // A rebuild is then quicker, and leaves no copy of the accounts in a temporary file.
+  database.pragma('temp_store = MEMORY');
   database.pragma('foreign_keys = ON');
   database.transaction(migrate).immediate(database);
   return database;

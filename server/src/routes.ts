@@ -12,6 +12,7 @@ import {
   passwordProblem,
 } from './credentials';
 import { MALFORMED_BODY, Refusal } from './refusal';
+import { Scrubber } from './scrubber';
 import { endSession } from './sessions';
 
 type Routes = FastifyPluginAsync<{ database: Database }>;
@@ -19,6 +20,7 @@ type Routes = FastifyPluginAsync<{ database: Database }>;
 const ATTEMPTS_PER_MINUTE = 10;
 
 const bodySchema = z.object({ email: z.string(), password: z.string() });
+const deletionSchema = z.object({ userId: z.string().min(1).optional() });
 
 function credentialsIn(body: unknown, passwordRule: typeof passwordProblem): Credentials {
   const given = bodySchema.safeParse(body).data;
@@ -46,6 +48,7 @@ export const passwordRoutes: Routes = async (app, { database }) => {
 };
 
 export const tokenRoutes: Routes = async (app, { database }) => {
+  const scrubber = new Scrubber(database);
   // These take no body, but many clients declare a JSON one on every request.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async () => undefined);
@@ -54,8 +57,11 @@ export const tokenRoutes: Routes = async (app, { database }) => {
     endSession(database, tokenIn(request));
     return reply.code(204).send();
   });
-  app.delete('/account', (request, reply) => {
-    deleteAccount(database, tokenIn(request));
+  app.delete('/account', async (request, reply) => {
+    const query = deletionSchema.safeParse(request.query).data;
+    if (!query) throw new Refusal(400, 'Give one "userId", or none.');
+    if (deleteAccount(database, tokenIn(request), query.userId)) scrubber.noteDeletion();
+    await scrubber.whenClean();
     return reply.code(204).send();
   });
 };

@@ -41,7 +41,8 @@ export function aService(environment: Record<string, string> = { TRUST_PROXY: 'l
     login: (user: unknown, headers = {}) =>
       call('POST', '/auth/login', JSON.stringify(user), headers),
     logout: (token: string) => call('POST', '/auth/logout', undefined, bearer(token)),
-    deleteAccount: (token: string) => call('DELETE', '/account', undefined, bearer(token)),
+    deleteAccount: (token: string, userId?: string) =>
+      call('DELETE', userId ? `/account?userId=${userId}` : '/account', undefined, bearer(token)),
     withDatabase<Result>(run: (database: Sqlite.Database) => Result): Result {
       const database = new Sqlite(service.databasePath);
       try {

@@ -45,6 +45,10 @@ export class TestService {
     this.child?.kill('SIGSTOP');
   }
 
+  resume(): void {
+    this.child?.kill('SIGCONT');
+  }
+
   /** Resolves with the exit code, which is null after a kill. */
   async stop(signal: NodeJS.Signals = 'SIGKILL'): Promise<unknown> {
     this.child?.kill(signal);

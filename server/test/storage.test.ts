@@ -57,6 +57,42 @@ test('deletion leaves no trace of the address, not even a stale copy', async () 
   assert.ok(stored.includes(bystander.email));
 });
 
+test('deletions that come together share a rebuild, and each waits for it', async () => {
+  const users = Array.from({ length: 10 }, () => aUser());
+  const sessions = await Promise.all(users.map((user) => service.register(user)));
+  service.withDatabase((database) => {
+    database.exec('CREATE TABLE copies AS SELECT zeroblob(9000), email FROM users');
+    database.exec('DROP TABLE copies');
+  });
+  // Each rebuild adds one to this.
+  const rebuilds = () =>
+    service.withDatabase(
+      (database) => database.pragma('schema_version', { simple: true }) as number,
+    );
+  const before = rebuilds();
+
+  await Promise.all(
+    sessions.map(async ({ body }) => {
+      assert.equal((await service.deleteAccount(body.token)).status, 204);
+      assert.ok(!service.storedBytes().includes(body.email));
+    }),
+  );
+  assert.ok(rebuilds() - before <= 3);
+});
+
+test('a deletion that names its account can be repeated, and deletes no other', async () => {
+  const { token, userId } = (await service.register(aUser())).body;
+  const other = (await service.register(aUser())).body;
+  assert.equal((await service.deleteAccount('', userId)).status, 401);
+  assert.equal((await service.deleteAccount(other.token, userId)).status, 401);
+
+  for (const sent of [token, token, '', other.token]) {
+    assert.equal((await service.deleteAccount(sent, userId)).status, 204);
+  }
+  assert.equal((await service.deleteAccount(token)).status, 401);
+  assert.equal((await service.logout(other.token)).status, 204);
+});
+
 test('a write that fails is not acknowledged, and leaves no half of an account', async () => {
   const user = aUser();
   service.withDatabase((database) =>
