@@ -180,3 +180,39 @@ test('a stalled service is given up on, and a guest carries on', async ({ page, 
   await openTab(page, 'Settings');
   await expect(row(page, 'Sign in / create account')).toBeVisible();
 });
+
+test('a deletion that answers after the timeout signs the app out then', async ({
+  page,
+  service,
+}) => {
+  await openSignedIn(page);
+  service.stall();
+  await Promise.all([page.waitForRequest(/\/account/), deleteAccount(page)]);
+  await page.clock.fastForward(10_000);
+  await expect(page.getByTestId('message')).toContainText(UNREACHABLE);
+
+  service.resume();
+  await expect(page.getByTestId('message')).toContainText('Account deleted');
+  await expect(row(page, 'Sign in / create account')).toBeVisible();
+  expect(await storedPlan(page)).toEqual(plan);
+});
+
+test('a deletion whose answer was lost is finished by a second try', async ({
+  page,
+  context,
+  service,
+}) => {
+  await openSignedIn(page);
+  const tokenless = await context.newPage();
+  await tokenless.goto('/');
+  await openTab(tokenless, 'Settings');
+  await deleteAccount(tokenless);
+  const token = (await browserStorage(page)).thisTab.slice(-43);
+  const headers = { authorization: `Bearer ${token}` };
+  await fetch(`${service.url}/account`, { method: 'DELETE', headers });
+
+  await password(tokenless).fill(ADA.password);
+  await button(tokenless, 'Delete account').tap();
+  await answer(tokenless, 'Keep my plan');
+  await expect(row(page, 'Sign in / create account')).toBeVisible();
+});

@@ -30,7 +30,7 @@ test.each([
 ])('a %i with %s neither signs in nor counts as a deletion', async (status, text) => {
   answerWith(status, text);
   await expect(authApi.login(ADA)).rejects.toEqual(UNREACHABLE);
-  await expect(authApi.deleteAccount('token')).rejects.toEqual(UNREACHABLE);
+  await expect(authApi.deleteAccount('token', { userId: 'user-1' })).rejects.toEqual(UNREACHABLE);
 });
 
 test.each([
@@ -46,4 +46,34 @@ test.each([
   await jest.advanceTimersByTimeAsync(1);
   expect(onFailure).toHaveBeenCalledWith(UNREACHABLE);
   expect(fetch.mock.calls[0][1].signal.aborted).toBe(true);
+});
+
+test('a deletion that is confirmed after the timeout is reported then', async () => {
+  let respond;
+  fetch.mockReturnValue(new Promise((resolve) => (respond = resolve)));
+  const [onFailure, onLateSuccess] = [jest.fn(), jest.fn()];
+  authApi.deleteAccount('token', { userId: 'user-1', onLateSuccess }).catch(onFailure);
+  await jest.advanceTimersByTimeAsync(10_000);
+  expect(onFailure).toHaveBeenCalledWith(UNREACHABLE);
+  expect(onLateSuccess).not.toHaveBeenCalled();
+
+  respond({ status: 204 });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onLateSuccess).toHaveBeenCalledTimes(1);
+});
+
+test('a release build with no address sends nothing, and says why', async () => {
+  const release = jest.replaceProperty(global, '__DEV__', false);
+  const calls = [
+    authApi.register(ADA),
+    authApi.login(ADA),
+    authApi.logout('token'),
+    authApi.deleteAccount('token', { userId: 'user-1' }),
+  ];
+  release.restore();
+
+  for (const { reason } of await Promise.allSettled(calls)) {
+    expect(reason).toEqual(new Error('Sign-in is not set up in this build.'));
+  }
+  expect(fetch).not.toHaveBeenCalled();
 });

@@ -1,10 +1,13 @@
+import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import type { Credentials } from '../../server/src/credentials';
 
-const SERVICE_URL = process.env.EXPO_PUBLIC_AUTH_URL || 'http://127.0.0.1:4100';
+const DEVELOPMENT_URL = 'http://127.0.0.1:4100';
+const OWN_COMPUTER = ['127.0.0.1', 'localhost', '[::1]'];
 const TIMEOUT_MS = 10_000;
 const UNREACHABLE = "Couldn't reach the sign-in service";
+export const NOT_SET_UP = 'Sign-in is not set up in this build.';
 /** The refusals whose message is meant for the user. */
 const EXPLAINED_STATUSES = [400, 401, 409, 429];
 
@@ -18,7 +21,22 @@ export interface AuthApi {
   register: (credentials: Credentials) => Promise<Session>;
   login: (credentials: Credentials) => Promise<Session>;
   logout: (token: string) => Promise<void>;
-  deleteAccount: (token: string) => Promise<void>;
+  /** Succeeds too if that account is already gone, whatever the token. */
+  deleteAccount: (token: string, deletion: Deletion) => Promise<void>;
+}
+
+interface Deletion {
+  userId: string;
+  /** The service confirmed it after all, once the call had timed out. */
+  onLateSuccess: () => void;
+}
+
+/** Null in a release that was given no address: any app on the user's device could hold that port. */
+export function serviceUrl(): string | null {
+  const given = process.env.EXPO_PUBLIC_AUTH_URL;
+  if (given) return given.replace(/\/$/, '');
+  const isServedLocally = Platform.OS === 'web' && OWN_COMPUTER.includes(location.hostname);
+  return __DEV__ || isServedLocally ? DEVELOPMENT_URL : null;
 }
 
 /** The service does not accept the password or the token. */
@@ -29,25 +47,34 @@ interface Answer {
   body: unknown;
 }
 
-async function exchange(route: string, request: RequestInit): Promise<Answer> {
-  const response = await fetch(SERVICE_URL.replace(/\/$/, '') + route, request);
+async function exchange(url: string, request: RequestInit): Promise<Answer> {
+  const response = await fetch(url, request);
   const { status } = response;
   return { status, body: status === 204 ? undefined : await response.json() };
 }
 
-/** Resolves with null if no readable answer came in time. */
-function answerTo(route: string, request: RequestInit): Promise<Answer | null> {
-  const controller = new AbortController();
-  return new Promise((resolve) => {
-    // Aborting is not enough: on Android, Expo's fetch then never settles a half-read body.
+/** Resolves with null if there is no readable answer, however long that takes. */
+async function send(route: string, request: RequestInit): Promise<Answer | null> {
+  const url = serviceUrl();
+  if (!url) throw new Error(NOT_SET_UP);
+  return exchange(url + route, request).catch(() => null);
+}
+
+/** A timer of its own, since on Android Expo's fetch never settles an aborted, half-read body. */
+function inTime(answer: Promise<Answer | null>, onTimeout: () => void): Promise<Answer | null> {
+  return new Promise((resolve, reject) => {
     const timer = setTimeout(() => {
       resolve(null);
-      controller.abort();
+      onTimeout();
     }, TIMEOUT_MS);
-    exchange(route, { ...request, signal: controller.signal })
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
+    void answer.then(resolve, reject).finally(() => clearTimeout(timer));
   });
+}
+
+function post(route: string, request: RequestInit): Promise<Answer | null> {
+  const controller = new AbortController();
+  const answer = send(route, { ...request, method: 'POST', signal: controller.signal });
+  return inTime(answer, () => controller.abort());
 }
 
 function errorFor(answer: Answer | null): Error {
@@ -59,8 +86,7 @@ function errorFor(answer: Answer | null): Error {
 }
 
 async function sendCredentials(route: string, credentials: Credentials): Promise<Session> {
-  const answer = await answerTo(route, {
-    method: 'POST',
+  const answer = await post(route, {
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(credentials),
   });
@@ -69,15 +95,30 @@ async function sendCredentials(route: string, credentials: Credentials): Promise
   return session;
 }
 
-async function sendToken(method: string, route: string, token: string): Promise<void> {
-  const answer = await answerTo(route, { method, headers: { Authorization: `Bearer ${token}` } });
-  // Not just any success: a Wi-Fi portal answers every request with a 200.
-  if (answer?.status !== 204) throw errorFor(answer);
+const bearer = (token: string): RequestInit => ({ headers: { Authorization: `Bearer ${token}` } });
+
+// Not just any success: a Wi-Fi portal answers every request with a 200.
+const isDone = (answer: Answer | null): boolean => answer?.status === 204;
+
+async function logout(token: string): Promise<void> {
+  const answer = await post('/auth/logout', bearer(token));
+  if (!isDone(answer)) throw errorFor(answer);
+}
+
+/** Never aborted, since the service would delete the account all the same. */
+async function deleteAccount(token: string, { userId, onLateSuccess }: Deletion): Promise<void> {
+  const route = `/account?userId=${encodeURIComponent(userId)}`;
+  const sent = send(route, { ...bearer(token), method: 'DELETE' });
+  const answer = await inTime(
+    sent,
+    () => void sent.then((late) => isDone(late) && onLateSuccess()),
+  );
+  if (!isDone(answer)) throw errorFor(answer);
 }
 
 export const authApi: AuthApi = {
   register: (credentials) => sendCredentials('/auth/register', credentials),
   login: (credentials) => sendCredentials('/auth/login', credentials),
-  logout: (token) => sendToken('POST', '/auth/logout', token),
-  deleteAccount: (token) => sendToken('DELETE', '/account', token),
+  logout,
+  deleteAccount,
 };

@@ -32,14 +32,24 @@ export async function tokenOf(userId: string): Promise<string | null> {
   return value?.startsWith(prefix) ? value.slice(prefix.length) : null;
 }
 
-export async function rememberSession({ userId, email, token }: Session): Promise<void> {
+/** Resolves with whether it was stored. `isWanted` can change while the keychain is at work. */
+export async function rememberSession(
+  { userId, email, token }: Session,
+  isWanted: () => boolean,
+): Promise<boolean> {
+  if (!isWanted()) return false;
   try {
     await tokenStorage.write(ownerPrefix(userId) + token);
+    if (!isWanted()) {
+      await tokenStorage.remove();
+      return false;
+    }
     stored.write({ userId, email, isGuest: false });
   } catch (cause) {
     throw new Error("Couldn't save the sign-in on this device. Try signing in again.", { cause });
   }
   reloadAccount();
+  return true;
 }
 
 /** Never fails, so that neither full storage nor a locked keychain keeps anyone signed in. */

@@ -13,6 +13,7 @@ jest.mock('@Services/authApi', () => {
   const session = { userId: 'user-1', email: 'ada@example.com', token: 'token-1' };
   return {
     ...jest.requireActual('@Services/authApi'),
+    serviceUrl: jest.fn(() => 'https://accounts.example.com'),
     authApi: {
       register: jest.fn(async () => session),
       login: jest.fn(async () => session),

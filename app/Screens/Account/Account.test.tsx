@@ -1,4 +1,4 @@
-import { authApi, UnauthorisedError } from '@Services/authApi';
+import { authApi, serviceUrl, UnauthorisedError } from '@Services/authApi';
 import { storage } from '@Services/storage';
 import { forgetSession, useAccount } from '@Store/accountStore';
 import { answer } from '@test/answer';
@@ -39,6 +39,7 @@ async function confirmWithPassword() {
 beforeEach(async () => {
   await forgetSession();
   jest.clearAllMocks();
+  serviceUrl.mockReturnValue('https://accounts.example.com');
 });
 
 test('signing in keeps the token in the keychain alone, and returns to Settings', async () => {
@@ -95,6 +96,31 @@ test('a slow sign-in is sent once, and its answer does not move a user who has l
   expect(authApi.login).toHaveBeenCalledTimes(1);
   expect(screen.getByText('Signed in as ada@example.com')).toBeOnTheScreen();
   expect(screen.getByTestId('categories-screen')).toBeOnTheScreen();
+});
+
+test('a slow sign-in that answers after a wipe is ended, and leaves nothing', async () => {
+  let reply;
+  authApi.login.mockReturnValueOnce(new Promise((resolve) => (reply = resolve)));
+  await openForm();
+  await signIn();
+  await press('Back');
+  await press('Wipe local data');
+  await answer('Wipe local data');
+  reply({ userId: 'user-1', email: ADA.email, token: 'token-1' });
+  await settle();
+
+  expect(screen.getByTestId('setup-screen')).toBeOnTheScreen();
+  expect(screen.queryByTestId('message')).toBeNull();
+  expect(useAccount.getState().isGuest).toBe(true);
+  expect([storage.getAllKeys(), keychain.size]).toEqual([[], 0]);
+  expect(authApi.logout).toHaveBeenCalledWith('token-1');
+});
+
+test('a build with no service says so, and asks for no password', async () => {
+  serviceUrl.mockReturnValue(null);
+  await openForm();
+  expect(screen.getByText(/^Sign-in is not set up in this build/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Password')).toBeNull();
 });
 
 describe('signed in', () => {

@@ -7,7 +7,7 @@ import { openPlan } from '../planStore';
 import { confirm } from '../promptStore';
 import { reloadSettings } from '../settingsStore';
 import { showNow } from '../viewStore';
-import { signOut } from './accountActions';
+import { PLAN_KEPT, signOut } from './accountActions';
 
 const WHAT_GOES = 'Every event, category, reminder and setting on this device will be erased.';
 
@@ -57,5 +57,5 @@ export async function offerWipeAfterDeletion(): Promise<void> {
     cancelLabel: 'Keep my plan',
   });
   if (isConfirmed) await wipe();
-  else showNotice('Account deleted. Your plan is still on this device.');
+  else showNotice(PLAN_KEPT);
 }

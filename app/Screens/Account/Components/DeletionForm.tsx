@@ -20,9 +20,6 @@ export function DeletionForm({ email }: { email: string }): ReactNode {
   return (
     <CredentialsForm action="Delete account" isDestructive fixedEmail={email} onSubmit={submit}>
       <Text>Your session has ended. Enter the password for {email} to delete the account.</Text>
-      <Text variant="detail" tone="muted">
-        If you have already deleted it, go back and sign out.
-      </Text>
     </CredentialsForm>
   );
 }

@@ -20,7 +20,8 @@ export function SignInForm(): ReactNode {
   const [isNew, setIsNew] = useState(false);
 
   async function submit(credentials: Credentials): Promise<void> {
-    await (isNew ? createAccount : signIn)(credentials);
+    const isSignedIn = await (isNew ? createAccount : signIn)(credentials);
+    if (!isSignedIn) return;
     showNotice(`Signed in as ${useAccount.getState().email}`);
     // The user may have gone back while the service was answering.
     if (!navigation.isFocused()) return;
@@ -41,7 +42,7 @@ export function SignInForm(): ReactNode {
         onChange={setIsNew}
       />
       <Text tone="muted">
-        An account is optional. Your plan stays on this device either way, and is never uploaded.
+        An account is optional. The app never uploads your plan, with or without one.
       </Text>
     </CredentialsForm>
   );
