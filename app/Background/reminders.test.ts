@@ -217,3 +217,11 @@ if (Platform.OS === 'android') {
     expect(deliveredTitles()).toEqual(['Call']);
   });
 }
+
+test('with no screen, a zoned event’s reminder is worded for the zone that the device is in', async () => {
+  await launchWith({ ...review, timeZone: 'America/New_York' });
+  setZone('Europe/Berlin');
+  await syncDevice();
+  expect(armedReminders()).toEqual([['Review', '2027-01-06T19:50:00.000Z']]);
+  expect([...phone.requests.values()][0].content.body).toBe('21:00–22:00');
+});

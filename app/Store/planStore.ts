@@ -25,9 +25,7 @@ interface History {
   redoSteps: UndoStep[];
 }
 
-interface PlanState extends StoredPlan, History {
-  previous?: null;
-}
+type PlanState = StoredPlan & History;
 
 export type PlanChange = (plan: Plan, context: Context) => Plan;
 

@@ -1,6 +1,7 @@
-import { dump, launchWith } from '@test/storage';
+import * as messages from '@Services/messages';
+import { dump, launchWith, leaveRoom } from '@test/storage';
 
-import { areSettingsUnreadable, updateSettings, useSettings } from './settingsStore';
+import { areSettingsUnreadable, noteDrag, updateSettings, useSettings } from './settingsStore';
 
 test('a field that the stored settings lack takes its default, and resets no other', () => {
   launchWith({ settings: '{"clockFormat":"12","onboarded":true}' });
@@ -23,4 +24,17 @@ test.each([
   updateSettings({ theme: 'dark' });
   expect(useSettings.getState()).toMatchObject({ theme: 'dark', clockFormat: '24', onboarded });
   expect(Object.values(dump())).toContain(settings);
+});
+
+test('with storage full a choice is refused aloud, and a first drag is noted in silence', () => {
+  launchWith({ settings: '{"onboarded":true}' });
+  const limit = leaveRoom(0);
+  const showFailure = jest.spyOn(messages, 'showFailure').mockImplementation(() => {});
+  noteDrag();
+  expect(useSettings.getState().hasDragged).toBe(true);
+  expect(showFailure).not.toHaveBeenCalled();
+  updateSettings({ theme: 'dark' });
+  expect(useSettings.getState().theme).toBe('system');
+  expect(showFailure).toHaveBeenCalledTimes(1);
+  limit.mockRestore();
 });

@@ -35,13 +35,27 @@ export const reloadSettings = (): void => useSettings.setState(stored.read());
 
 export const areSettingsUnreadable = stored.isUnreadable;
 
-export function updateSettings(changes: Partial<Settings>): void {
+function store(changes: Partial<Settings>): void {
   // From storage rather than memory, so that another tab's choices are kept.
   const settings = { ...stored.read(), ...changes };
+  stored.write(settings);
+  useSettings.setState(settings);
+}
+
+export function updateSettings(changes: Partial<Settings>): void {
   try {
-    stored.write(settings);
-    useSettings.setState(settings);
+    store(changes);
   } catch (error) {
     showFailure(error);
+  }
+}
+
+/** A failure is not shown, since it would read as if the drop itself had not been saved. */
+export function noteDrag(): void {
+  if (useSettings.getState().hasDragged) return;
+  try {
+    store({ hasDragged: true });
+  } catch {
+    useSettings.setState({ hasDragged: true });
   }
 }
