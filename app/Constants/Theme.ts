@@ -80,10 +80,10 @@ export const METRICS = {
   gutter: 12,
   /** The widest the app grows: a phone's width in a browser, a tablet's on a device. */
   column: Platform.OS === 'web' ? 480 : 720,
-  tabBar: 64,
-  addButton: 56,
+  tabBar: 60,
+  addButton: 52,
   /** How far the "+" rises above the tab bar. */
-  addButtonRise: 26,
+  addButtonRise: 4,
 } as const;
 
 export const OPACITY = { pressed: 0.6, disabled: 0.4, scrim: 0.55, veil: 0.5 } as const;

@@ -1,4 +1,3 @@
-import { useToday } from '@Store/clockStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { useView } from '@Store/viewStore';
 import type { ReactNode } from 'react';
@@ -10,12 +9,12 @@ import { Dial } from './Dial/Dial';
 import { HalfToggle } from './HalfToggle';
 import { LetGoArea } from './LetGoArea';
 import { TodayButton } from './TodayButton';
+import { UndoButtons } from './UndoButtons';
 import { WeekStrip } from './WeekStrip';
 
 /** Everything on the Clock that follows the selected date. */
 export function DayPlanner(): ReactNode {
   const day = useView((view) => view.day);
-  const today = useToday();
   const hasHalves = useClockFormat() === '12';
   const occurrences = useDayOccurrences(day);
   return (
@@ -26,7 +25,8 @@ export function DayPlanner(): ReactNode {
       </LetGoArea>
       <View>
         <Dial occurrences={occurrences} />
-        {day !== today && <TodayButton />}
+        <UndoButtons />
+        <TodayButton />
       </View>
     </>
   );
