@@ -22,9 +22,7 @@ const hub = (page) => page.getByTestId('hub');
 
 test('acceptance 5: drag', async ({ page }) => {
   const finger = await openWith(page, '14:00', '15:00');
-  await finger.select('14:30');
-  await expectStored(page, '01-06 14:00 → 15:00');
-  await finger.dragHandle('end', 40);
+  await finger.drag('15:00', 40);
   await expectStored(page, '01-06 14:00 → 15:40');
   await page.reload();
   await expect(arc(page, 'Gym, 14:00 to 15:40')).toBeVisible();
@@ -49,36 +47,30 @@ test('a drag shows its times, change and clash, stores nothing, and holds the la
   const shapes = () =>
     page.getByTestId('arc').evaluateAll((all) => all.map((path) => path.getAttribute('d')));
   const before = await shapes();
-  await finger.hold('14:55');
+  await finger.hold('14:30');
   await expect(hub(page)).toContainText('14:00–15:00');
   await finger.turn(90);
 
-  await expect(hub(page)).toHaveText('Gym15:30–16:301h1h 30m laterOverlaps Tea');
+  await expect(hub(page)).toHaveText('Gym15:30–16:301h · 1h 30m laterOverlaps Tea');
   await expect(page.getByTestId('ghost')).toHaveCount(1);
   expect(await shapes()).toEqual(before);
   expect(await storedTimes(page)).toContain('01-06 14:00 → 15:00');
 
-  await finger.up();
+  await finger.drop();
   await expect(arc(page, 'Tea, 16:00 to 17:00, lane 2')).toBeVisible();
   await expect.poll(shapes).not.toContain(before[1]);
 });
 
-test('a selected arc lets go on a tap elsewhere or on Back, and does nothing else', async ({
+test('a selected arc lets go on a tap on empty ring or on Back, and does nothing else', async ({
   page,
 }) => {
   const finger = await openWith(page, '14:00', '15:00');
-  const nextDay = await centreOf(button(page, 'Next day'));
-  for (const letGo of [
-    () => finger.tap('06:00'),
-    () => page.keyboard.press('Escape'),
-    () => finger.tap(nextDay),
-  ]) {
+  for (const letGo of [() => finger.tap('06:00'), () => page.keyboard.press('Escape')]) {
     await finger.select('14:30');
     await expect(page.getByTestId('start-handle')).toHaveCount(1);
     await letGo();
     await expect(lifted(page)).toHaveCount(0);
     await expect(editor(page)).toHaveCount(0);
-    await expect(page.getByTestId('selected-date')).toHaveText('Wed, 6 January');
   }
   await finger.drag('14:30', 30);
   await expectStored(page, '01-06 14:30 → 15:30');
@@ -90,7 +82,7 @@ test('a five-minute arc moves, and resizes from both ends, in one selection', as
   await expectAccessible(page);
   await finger.down('09:02');
   await finger.turn(60);
-  await finger.up();
+  await finger.drop();
   await expectStored(page, '01-06 10:00 → 10:05');
   await finger.dragHandle('start', -20);
   await expectStored(page, '01-06 09:40 → 10:05');
@@ -105,7 +97,7 @@ test('on the 12-hour dial a drag glides into the afternoon, and the half follows
   await finger.hold('11:30');
   await finger.turn(120);
   await expect(page.getByRole('radio', { name: 'PM' })).toBeChecked();
-  await finger.up();
+  await finger.drop();
   await expect(arc(page, 'Gym, 1:00 PM to 2:00 PM')).toBeVisible();
 
   await button(page, 'Undo').tap();
@@ -117,7 +109,7 @@ test('an end runs on through midnight, and stops at 24 hours', async ({ page }) 
   await finger.select('22:30');
   await finger.down(await centreOf(page.getByTestId('end-handle')));
   await finger.turn(180);
-  await expect(hub(page)).toContainText('22:00–02:004h · ends Thu+3h');
+  await expect(hub(page)).toContainText('22:00–02:004h · ends Thu');
   await finger.turn(1400, 20);
   await expect(hub(page)).toContainText('24h');
   await finger.turn(-1400, 20);
@@ -160,10 +152,10 @@ const INTERRUPTIONS = {
     await finger.up();
   },
   'a cancelled touch': ({ finger }) => finger.send('touchCancel', []),
-  'a pass through the centre': async ({ finger }) => {
-    await finger.moveTo('04:00');
-    await finger.turn(60);
-    await finger.up();
+  'a release in the centre': async ({ page, finger }) => {
+    await finger.slideTo(finger.centre);
+    await expect(hub(page)).toContainText('Release to cancel');
+    await finger.drop();
   },
   'going to the background': async ({ page, finger }) => {
     await page.evaluate(() => {
@@ -193,24 +185,32 @@ for (const [name, interrupt] of Object.entries(INTERRUPTIONS)) {
   });
 }
 
-test('a swipe moves and creates nothing, and a drag does not scroll the page', async ({ page }) => {
+test('a swipe on the ring or the rim scrolls the page and changes nothing, and a drag holds it still', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
   await openApp(page, { plan: ordinaryPlan() });
   const finger = await fingerOn(page);
-  for (const [from, to] of [
-    ['20:15', '22:00'],
-    ['18:45', '21:00'],
-  ]) {
-    await finger.down(from);
-    await finger.moveTo(to);
-    await page.waitForTimeout(450);
-    await finger.up();
-  }
-  await expect(editor(page)).toHaveCount(0);
-  expect(await storedPlan(page)).toEqual(ordinaryPlan());
-
+  const scroller = page.getByTestId('clock-scroll');
+  const scrolled = () => scroller.evaluate((view) => view.scrollTop);
   await finger.drag('20:15', 120);
   await expect(arc(page, 'Dinner, 21:30 to 23:00')).toBeVisible();
-  expect(await page.getByTestId('clock-scroll').evaluate((view) => view.scrollTop)).toBe(0);
+  await finger.select('22:15');
+  await finger.dragHandle('end', 30);
+  await expect(arc(page, 'Dinner, 21:30 to 23:30')).toBeVisible();
+  expect(await scrolled()).toBe(0);
+
+  const before = await storedPlan(page);
+  for (const from of [finger.at('17:00'), finger.at('09:15'), finger.rim('16:00')]) {
+    await finger.down(from);
+    await finger.slideTo({ x: from.x, y: from.y - 60 });
+    await page.waitForTimeout(450);
+    await finger.up();
+    expect(await scrolled()).toBeGreaterThan(0);
+    await scroller.evaluate((view) => (view.scrollTop = 0));
+  }
+  await expect(editor(page)).toHaveCount(0);
+  expect(await storedPlan(page)).toEqual(before);
 });
 
 test('a repeating event asks for the scope; dismissing puts it back, and Undo unsplits', async ({
@@ -222,9 +222,9 @@ test('a repeating event asks for the scope; dismissing puts it back, and Undo un
   const before = await storedPlan(page);
   await finger.drag('14:30', 60);
   await expect(page.getByRole('dialog').getByRole('button')).toHaveText([
-    'This event',
-    'This and following',
-    'All',
+    /^This event/,
+    /^This and following/,
+    /^All/,
     'Cancel',
   ]);
   await expectAccessible(page);
@@ -246,7 +246,7 @@ test('a weekdays event dragged into another day is offered "This event" alone', 
   const finger = await openWith(page, '23:00', '23:30', { recurrence: repeat('weekdays') });
   await finger.drag('23:15', 120);
   await expect(page.getByRole('dialog')).toContainText('only this event can change day');
-  await expect(page.getByRole('dialog').getByRole('button')).toHaveText(['This event', 'Cancel']);
+  await expect(page.getByRole('dialog').getByRole('button')).toHaveText([/^This event/, 'Cancel']);
   await answer(page, 'This event');
   await expect(arc(page, 'Gym, 01:00 to 01:30')).toBeVisible();
 });

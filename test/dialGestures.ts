@@ -5,15 +5,29 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { settle } from './renderApp';
 
-/** A point in the dial's square, `radius` dp from its centre; by default, in the middle of the ring. */
-export function dialPoint(degrees, radius?) {
-  const centre = StyleSheet.flatten(screen.getByTestId('dial').props.style).width / 2;
-  const [radians, length] = [(degrees * Math.PI) / 180, radius ?? centre * 0.6];
-  return { x: centre + length * Math.sin(radians), y: centre - length * Math.cos(radians) };
+const halfOf = (testID) =>
+  StyleSheet.flatten(screen.getByTestId(testID, { includeHiddenElements: true }).props.style)
+    .width / 2;
+
+/** A point on the dial, `radius` dp from its centre; by default, in the middle of the ring. */
+export function dialPoint(degrees, radius = halfOf('dial') * 0.6) {
+  const [centre, radians] = [halfOf('dial-surface'), (degrees * Math.PI) / 180];
+  return { x: centre + radius * Math.sin(radians), y: centre - radius * Math.cos(radians) };
 }
+
+/** Calls one of the long-press's callbacks. `fireGestureHandler` would always end the touch. */
+export const holdDown = (callback, point, more = {}) =>
+  act(
+    () =>
+      void getByGestureTestId('dial-hold').handlers[callback](
+        { numberOfPointers: 1, ...point, ...more },
+        true,
+      ),
+  );
 
 export async function pan(gesture, points, end = State.END) {
   const [first] = points;
+  holdDown('onBegin', first);
   act(() =>
     fireGestureHandler(getByGestureTestId(gesture), [
       { state: State.BEGAN, ...first },
@@ -21,5 +35,11 @@ export async function pan(gesture, points, end = State.END) {
       { state: end, ...points.at(-1) },
     ]),
   );
+  await settle();
+}
+
+export async function tapDial(point) {
+  holdDown('onBegin', point);
+  act(() => fireGestureHandler(getByGestureTestId('dial-tap'), [point]));
   await settle();
 }

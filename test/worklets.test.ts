@@ -10,7 +10,7 @@ const APP = path.join(__dirname, '../app');
 // throws on a phone. The dial's callbacks are compiled as worklets but never leave the JS thread
 // (see Clock.test.tsx). Before adding a file here, check that it captures only numbers, strings
 // and shared values.
-test('no worklet of ours runs on the UI thread', () => {
+test('only the files that have been checked hold worklets', () => {
   const withWorklets = readdirSync(APP, { recursive: true })
     .filter((file) => /(?<!\.test)\.tsx?$/.test(file))
     .filter((file) =>
@@ -20,5 +20,8 @@ test('no worklet of ours runs on the UI thread', () => {
       const caller = { name: 'metro', platform: Platform.OS };
       return transformFileSync(path.join(APP, file), { caller }).code.includes('__closure');
     });
-  expect(withWorklets.map((file) => path.basename(file))).toEqual(['useDialGesture.ts']);
+  expect(withWorklets.map((file) => path.basename(file))).toEqual([
+    'useDialGesture.ts',
+    'useWeekSwipe.ts',
+  ]);
 });

@@ -1,10 +1,8 @@
+import type { Haptic } from '@Planner/dial/touch/dialState';
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
 
-export interface HapticFeedback {
-  lift: () => void;
-  step: () => void;
-}
+export type HapticFeedback = Record<Haptic, () => void>;
 
 // On Android these follow the user's touch-feedback setting; the other calls buzz the vibrator.
 const isAndroid = Platform.OS === 'android';
@@ -18,4 +16,8 @@ export const haptics: HapticFeedback = {
     void (isAndroid
       ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Clock_Tick)
       : Haptics.selectionAsync()),
+  flush: () =>
+    void (isAndroid
+      ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Virtual_Key)
+      : Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Rigid)),
 };

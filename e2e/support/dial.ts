@@ -1,3 +1,5 @@
+import { shieldGone } from './taps';
+
 const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
 /** Every arc's accessibility label, in the order that a screen reader meets them. */
@@ -32,16 +34,19 @@ export async function fingerOn(page, { hours = 24 } = {}) {
 
   const finger = {
     at,
+    /** On the numerals. */
+    rim: (time) => polar(minutesOf(time) / (hours * 60), 152 * scale + 22),
     centre,
     send,
     async down(place) {
+      await shieldGone(page);
       position = pointOf(place);
       await send('touchStart', [position]);
     },
     async hold(place) {
       await finger.down(place);
       await page.waitForTimeout(450);
-      await page.getByTestId('lifted-arc').waitFor({ state: 'attached' });
+      await page.getByTestId('veil').waitFor({ state: 'attached' });
     },
     async moveTo(place) {
       position = pointOf(place);
@@ -55,8 +60,22 @@ export async function fingerOn(page, { hours = 24 } = {}) {
         await finger.moveTo(polar(turns, Math.hypot(x, y)));
       }
     },
+    /** Goes in a straight line. */
+    async slideTo(place, steps = 6) {
+      const [from, to] = [position, pointOf(place)];
+      for (let step = 1; step <= steps; step++) {
+        const along = (axis) => from[axis] + ((to[axis] - from[axis]) * step) / steps;
+        await finger.moveTo({ x: along('x'), y: along('y') });
+      }
+    },
     up: () => send('touchEnd', []),
+    /** Looks before it lets go, as a last move made at once would be the finger's rolling off. */
+    async drop() {
+      await page.waitForTimeout(200);
+      await finger.up();
+    },
     async tap(place) {
+      await shieldGone(page);
       const { x, y } = pointOf(place);
       await page.touchscreen.tap(x, y);
     },
@@ -64,7 +83,7 @@ export async function fingerOn(page, { hours = 24 } = {}) {
     async drag(place, minutes) {
       await finger.hold(place);
       await finger.turn(minutes);
-      await finger.up();
+      await finger.drop();
     },
     async select(place) {
       await finger.hold(place);
@@ -73,7 +92,7 @@ export async function fingerOn(page, { hours = 24 } = {}) {
     async dragHandle(end, minutes) {
       await finger.down(await centreOf(page.getByTestId(`${end}-handle`)));
       await finger.turn(minutes);
-      await finger.up();
+      await finger.drop();
     },
   };
   return finger;

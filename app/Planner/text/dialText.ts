@@ -1,5 +1,10 @@
 import type { Arc } from '../dial/layout/arcs';
-import type { Occurrence } from '../plan';
+import type { DialMove } from '../dial/touch/dialState';
+import type { Lift } from '../dial/touch/drag';
+import type { Grip } from '../dial/touch/grips';
+import { neighboursOf } from '../edit/push';
+import { overlapNote } from '../lists/overlapNote';
+import type { Plan } from '../plan';
 import { type Day, dayOf, durationOf, isAllDay, type Span } from '../time/days';
 import {
   type ClockFormat,
@@ -26,7 +31,7 @@ export function arcLabel(arc: Arc, format: ClockFormat): string {
 }
 
 /** "+40m" for a resize, "1h later" for a move, or null for no change. */
-export function describeChange(before: Span, after: Span): string | null {
+function describeChange(before: Span, after: Span): string | null {
   const longer = durationOf(after) - durationOf(before);
   if (longer !== 0) return `${longer > 0 ? '+' : '−'}${formatDuration(Math.abs(longer))}`;
   const later = after.startMinute - before.startMinute;
@@ -42,16 +47,38 @@ export function describeLength(span: Span, day: Day): string {
   return lastDay === day ? duration : `${duration} · ends ${formatShortWeekday(lastDay)}`;
 }
 
-export function describeClashes(others: readonly Occurrence[]): string | null {
-  const [first] = others;
-  if (!first) return null;
-  return `Overlaps ${first.title}${others.length > 1 ? ` +${others.length - 1}` : ''}`;
+const GRIP_NAMES: Record<Grip, string> = {
+  start: 'drag the start',
+  body: 'drag to move',
+  end: 'drag the end',
+};
+
+/** The centre's line under the times, in ever shorter wordings. */
+export function liftNotes({ arc, grip, span, period, over }: Lift): string[] {
+  const day = dayOf(period.startMinute);
+  if (over === 'centre') return ['Release to cancel'];
+  if (over !== 'ring')
+    return [over === day ? 'Stays on this day' : `To ${formatShortDate(over, day)}`];
+  const length = describeLength(span, day);
+  const change = arc && grip && (describeChange(arc.occurrence, span) ?? GRIP_NAMES[grip]);
+  if (!change) return [length];
+  const leavesDay = length !== formatDuration(durationOf(span));
+  return [`${length} · ${change}`, leavesDay ? length : change];
+}
+
+/** A span's times, and then without the first AM or PM, which the dial itself shows. */
+export function rangeWordings(span: Span, format: ClockFormat): string[] {
+  const range = formatRange(span, format);
+  return [range, range.replace(/\s[AP]M(?=\W*–)/, '')];
 }
 
 /** The message after a drop, which a screen reader speaks too. */
-export function describeDrop(occurrence: Occurrence, span: Span, format: ClockFormat): string {
+export function describeDrop(plan: Plan, move: DialMove, format: ClockFormat): string {
+  const { occurrence, to: span } = move;
   const [was, is] = [dayOf(occurrence.startMinute), dayOf(span.startMinute)];
   const date = was === is ? '' : `${formatShortDate(is, was)}, `;
   const verb = durationOf(span) === durationOf(occurrence) ? 'moved to' : 'now runs';
-  return `“${occurrence.title}” ${verb} ${date}${formatRange(span, format)}`;
+  const overlap = overlapNote(span, neighboursOf(plan, move));
+  const clash = overlap?.isClash ? `. ${overlap.text}` : '';
+  return `“${occurrence.title}” ${verb} ${date}${formatRange(span, format)}${clash}`;
 }

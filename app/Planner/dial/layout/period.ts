@@ -8,7 +8,6 @@ import {
   halfOf,
   type Minute,
   MINUTES_PER_HALF,
-  modulo,
   type Span,
 } from '../../time/days';
 import { type Band, FULL_TURN, type Sector } from './geometry';
@@ -37,9 +36,9 @@ export const minutesIn = (degrees: number, period: Period): number =>
 export const angleAt = (minute: Minute, period: Period): number =>
   ((minute - period.startMinute) / durationOf(period)) * FULL_TURN;
 
-/** The nearest five minutes to an angle. The top of the dial is the period's start. */
-export const snappedMinuteAt = (degrees: number, period: Period): number =>
-  period.startMinute + modulo(snap(minutesIn(degrees, period)), durationOf(period));
+/** The time at an angle, to a fraction of a minute. */
+export const minuteAt = (degrees: number, period: Period): Minute =>
+  period.startMinute + minutesIn(degrees, period);
 
 export const sectorFor = (span: Span, period: Period, { inner, outer }: Band): Sector => ({
   from: angleAt(span.startMinute, period),

@@ -1,40 +1,110 @@
-import { newSlotAt } from '../../editor/newSlot';
-import { clamp, MINUTES_PER_DAY, shiftSpan, type Span } from '../../time/days';
-import { angleOf, distanceBetween, type Point, radiusOf, turnBetween } from '../layout/geometry';
-import { minutesIn, type Period, snap, SNAP_MINUTES } from '../layout/period';
-import type { Grip } from './grips';
+import {
+  clamp,
+  type Day,
+  dayOf,
+  isSameSpan,
+  MINUTES_PER_DAY,
+  shiftSpan,
+  type Span,
+} from '../../time/days';
+import type { Arc } from '../layout/arcs';
+import {
+  angleOf,
+  degreesOf,
+  distanceBetween,
+  middleAngle,
+  type Point,
+  radiusOf,
+  turnBetween,
+} from '../layout/geometry';
+import { angleAt, minuteAt, minutesIn, type Period, snap } from '../layout/period';
+import { periodFollowing } from './follow';
+import { adjustSpan, angleOfEnd, type Grip, moveGrip } from './grips';
+import { handleAt, isHeadingForHandle } from './handles';
+import { attract, type Magnet, magnetFor } from './magnet';
+import { type DialScene, neighboursIn } from './scene';
+import type { Slot } from './slots';
+import { beginTrail, extendTrail, REST_SLOP, type Trail, WOBBLE } from './trail';
 
-/** A finger that strays less than this has not moved. */
-const STILL = 4;
-/** After the centre, the finger takes hold again within this many degrees of where it left. */
-const RESUME_DEGREES = 30;
+/** A finger that stops for this long means to be where it is. */
+export const REST_MS = 300;
+/** The share of the hub's radius in which a finger counts as in the centre. */
+const CENTRE_SHARE = 0.65;
 
-/** A drag is derived state: what was gripped, and how far round the finger has gone since. */
-export interface Drag {
-  /** `sweep` draws a new event out from the start of `original`. */
-  grip: Grip | 'sweep';
-  original: Span;
+/** What a drag shows. It is the same object for as long as it looks the same. */
+export interface Lift {
+  /** The arc as it lay before the drag; null for a new event. */
+  arc: Arc | null;
+  /** Null for a new event that has not been swept out yet. */
+  grip: Grip | null;
+  span: Span;
   period: Period;
-  /** Angles mean nothing inside this radius. */
-  deadRadius: number;
-  point: Point;
-  angle: number;
-  /** Signed, and free to pass the top of the dial any number of times. */
-  travelDegrees: number;
-  hasMoved: boolean;
-  /** The finger went through the centre and has not come back, so a release changes nothing. */
-  isParked: boolean;
+  /** Over the centre, or a day of the week strip, the span has its original times. */
+  over: 'ring' | 'centre' | Day;
+  isFlush: boolean;
 }
 
-export const beginDrag = (
-  hold: Pick<Drag, 'grip' | 'original' | 'period' | 'deadRadius' | 'point'>,
-): Drag => ({
-  ...hold,
-  angle: angleOf(hold.point),
-  travelDegrees: 0,
-  hasMoved: false,
-  isParked: false,
-});
+export type Hold = { arc: Arc; grip: Grip } | { arc: null; slot: Slot };
+
+export interface Finger {
+  point: Point;
+  atMs: number;
+}
+
+/** Angles here are on the period's own turn, so they pass 0 and 360 with the finger. */
+export interface Drag {
+  scene: DialScene;
+  hold: Hold;
+  /** The lift as it was taken, before any travel. */
+  taken: Lift;
+  pressed: Point;
+  /** Travel counts from this angle. */
+  fromAngle: number;
+  angle: number;
+  hasLeftDeadZone: boolean;
+  hasChanged: boolean;
+  magnet: Magnet;
+  trail: Trail<Lift>;
+}
+
+export const liftOf = (drag: Drag): Lift => drag.trail.latest.shown;
+
+/** The times that a release would give. */
+export const spanOnRelease = ({ span, period, over }: Lift): Span =>
+  typeof over === 'number'
+    ? shiftSpan(span, (over - dayOf(period.startMinute)) * MINUTES_PER_DAY)
+    : span;
+
+const instantOf = ({ anchor }: Slot): Span => ({ startMinute: anchor, endMinute: anchor });
+
+function heldAngle(hold: Hold, period: Period): number {
+  if (!hold.arc) return angleAt(hold.slot.anchor, period);
+  return hold.grip === 'body' ? middleAngle(hold.arc) : angleOfEnd(hold.arc, hold.grip);
+}
+
+export function beginDrag(scene: DialScene, hold: Hold, { point, atMs }: Finger): Drag {
+  const { startMinute, endMinute } = hold.arc ? hold.arc.occurrence : hold.slot;
+  const span = { startMinute, endMinute };
+  const { arc } = hold;
+  const grip = hold.arc && hold.grip;
+  const taken: Lift = { arc, grip, span, period: scene.period, over: 'ring', isFlush: false };
+  const held = heldAngle(hold, scene.period);
+  const angle = held + turnBetween(held, angleOf(point));
+  const neighbours = neighboursIn(scene, arc?.key);
+  return {
+    scene,
+    hold,
+    taken,
+    pressed: point,
+    // An arc moves by the finger's travel, but a sweep's free end is under the finger.
+    fromAngle: arc ? angle : held,
+    angle,
+    hasLeftDeadZone: false,
+    hasChanged: false,
+    magnet: magnetFor(hold.arc ? span : instantOf(hold.slot), grip ?? 'sweep', neighbours),
+    trail: beginTrail(point, atMs, taken),
+  };
+}
 
 // Between two samples a fast finger can cross the centre without ever being seen in it.
 function closestToCentre(from: Point, to: Point): number {
@@ -44,39 +114,80 @@ function closestToCentre(from: Point, to: Point): number {
   return radiusOf({ x: from.x + step.x * share, y: from.y + step.y * share });
 }
 
-export function moveDrag(drag: Drag, point: Point): Drag {
-  if (!drag.hasMoved && distanceBetween(drag.point, point) < STILL) return drag;
-  const angle = angleOf(point);
-  const turn = turnBetween(drag.angle, angle);
-  const isParked = drag.isParked
-    ? radiusOf(point) < drag.deadRadius || Math.abs(turn) > RESUME_DEGREES
-    : closestToCentre(drag.point, point) < drag.deadRadius;
-  const moved = { ...drag, point, isParked, hasMoved: true };
-  return isParked ? moved : { ...moved, angle, travelDegrees: drag.travelDegrees + turn };
+function liftAfter({ scene, hold, taken, fromAngle }: Drag, magnet: Magnet): Lift {
+  const { travel } = magnet;
+  const isFlush = magnet.flushSinceMs !== null;
+  if (!isFlush && snap(travel) === 0) return taken;
+  const grip = hold.arc ? hold.grip : travel < 0 ? 'start' : 'end';
+  const original = hold.arc ? taken.span : instantOf(hold.slot);
+  const span = (isFlush ? moveGrip : adjustSpan)(original, grip, travel);
+  const held = {
+    start: span.startMinute,
+    end: span.endMinute - 1,
+    body: minuteAt(fromAngle, scene.period) + span.startMinute - original.startMinute,
+  }[grip];
+  return { ...taken, grip, span, period: periodFollowing(held, scene), isFlush };
 }
 
-export const travelMinutes = (drag: Drag): number =>
-  drag.isParked ? 0 : minutesIn(drag.travelDegrees, drag.period);
+const looksSame = (a: Lift, b: Lift): boolean =>
+  isSameSpan(a.span, b.span) && a.grip === b.grip && a.over === b.over;
 
-/** A span with one end, or all of it, moved by about `minutes`: that end lands on five minutes. */
-export function adjustSpan(span: Span, grip: Grip, minutes: number): Span {
-  const { startMinute, endMinute } = span;
-  if (snap(minutes) === 0) return { startMinute, endMinute };
-  if (grip === 'body') return shiftSpan(span, snap(startMinute + minutes) - startMinute);
-  if (grip === 'end') {
-    const duration = snap(endMinute + minutes) - startMinute;
-    return { startMinute, endMinute: startMinute + clamp(duration, SNAP_MINUTES, MINUTES_PER_DAY) };
-  }
-  const duration = endMinute - snap(startMinute + minutes);
-  return { startMinute: endMinute - clamp(duration, SNAP_MINUTES, MINUTES_PER_DAY), endMinute };
+/** The finger that lifted an arc by its body can take a handle, until any time has changed. */
+const mayTakeHandle = (drag: Drag): boolean => drag.taken.grip === 'body' && !drag.hasChanged;
+
+function withLift(drag: Drag, lift: Lift, { point, atMs }: Finger): Drag {
+  const shown = looksSame(lift, liftOf(drag)) ? liftOf(drag) : lift;
+  return {
+    ...drag,
+    hasChanged: drag.hasChanged || !looksSame(lift, drag.taken),
+    trail: extendTrail(drag.trail, point, atMs, shown),
+  };
 }
 
-/** The times that a release would give. */
-export function draggedSpan(drag: Drag): Span {
-  const minutes = travelMinutes(drag);
-  if (drag.grip !== 'sweep') return adjustSpan(drag.original, drag.grip, minutes);
-  const anchor = drag.original.startMinute;
-  if (snap(minutes) === 0) return newSlotAt(anchor);
-  const instant = { startMinute: anchor, endMinute: anchor };
-  return adjustSpan(instant, minutes > 0 ? 'end' : 'start', minutes);
+function following(drag: Drag, finger: Finger): Drag {
+  const { period } = drag.scene;
+  const travel = minutesIn(drag.angle - drag.fromAngle, period);
+  const minutesPerDp = minutesIn(degreesOf(1, radiusOf(finger.point)), period);
+  const magnet = attract(drag.magnet, travel, minutesPerDp, finger.atMs);
+  return withLift({ ...drag, magnet }, liftAfter(drag, magnet), finger);
+}
+
+/** `day` is the day of the week strip that the finger is over. */
+export function moveDrag(drag: Drag, finger: Finger, day?: Day): Drag {
+  const { scene, taken, pressed } = drag;
+  const { point } = finger;
+  const centre = scene.ring.inner * CENTRE_SHARE;
+  // Off the ring, turns lose their meaning: the finger comes back on the turn where it began.
+  const hasLostCount =
+    liftOf(drag).over !== 'ring' || closestToCentre(drag.trail.latest.point, point) < centre;
+  const moved = {
+    ...drag,
+    angle: hasLostCount ? angleOf(point) : drag.angle + turnBetween(drag.angle, angleOf(point)),
+    hasLeftDeadZone: drag.hasLeftDeadZone || distanceBetween(pressed, point) > WOBBLE,
+  };
+
+  if (!moved.hasLeftDeadZone) return withLift(moved, taken, finger);
+  if (taken.arc && day !== undefined) return withLift(moved, { ...taken, over: day }, finger);
+  if (radiusOf(point) < centre) return withLift(moved, { ...taken, over: 'centre' }, finger);
+  const isReachingOut =
+    taken.arc && mayTakeHandle(drag) && isHeadingForHandle(pressed, point, taken.arc, scene.ring);
+  return isReachingOut ? withLift(moved, taken, finger) : following(moved, finger);
+}
+
+/** Whether anything would come of the finger's staying where it is for `REST_MS`. */
+export function awaitsRest(drag: Drag): boolean {
+  const isAway = distanceBetween(drag.pressed, drag.trail.latest.point) > REST_SLOP;
+  return isAway && (!drag.hasLeftDeadZone || mayTakeHandle(drag));
+}
+
+/** The finger has stayed where it is. It takes the handle there, or else its travel counts. */
+export function restDrag(drag: Drag): Drag {
+  if (!awaitsRest(drag)) return drag;
+  const { scene, trail, taken } = drag;
+  const { arc } = taken;
+  const grip = arc && mayTakeHandle(drag) && handleAt(trail.latest.point, arc, scene.ring);
+  if (grip) return beginDrag(scene, { arc, grip }, trail.latest);
+  const rested = following({ ...drag, hasLeftDeadZone: true }, trail.latest);
+  // A roll that follows goes back to what the rest showed, and no further.
+  return { ...rested, trail: { ...rested.trail, earlier: [] } };
 }

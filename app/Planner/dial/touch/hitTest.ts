@@ -1,101 +1,112 @@
-import { type Minute, modulo } from '../../time/days';
+import { durationOf, modulo } from '../../time/days';
 import { type Arc, inPaintOrder } from '../layout/arcs';
 import {
   angleOf,
-  type Band,
   distanceFromBand,
   FULL_TURN,
   lengthOf,
-  middleRadius,
   type Point,
   radiusOf,
-  sectorLength,
-  thicknessOf,
+  sweepOf,
 } from '../layout/geometry';
-import { minutesIn, type Period, snappedMinuteAt } from '../layout/period';
+import { type End, type Grip, shownEnds } from './grips';
+import { HANDLE_TARGET, handleAt } from './handles';
+import type { DialScene } from './scene';
 
-/** Small arcs are widened to this. */
-const TARGET = 40;
-const LEAST_REACH = 6;
-/** An arc shorter than this also wins touches on the edge of a longer neighbour. */
-const SLIVER = 12;
-const SLIVER_REACH = 10;
-const HUB_SLOP = 6;
-/** The numerals count as the ring beside them. */
-const RIM_SLOP = 33;
-/** In a gap of these lengths, the middle third is empty ring, however small its neighbours. */
-const KEPT_GAP_MINUTES = { least: 19, most: 120 };
+/** A touch this far inside the hub, or outside the ring, counts as on the ring. */
+const RING_SLOP = { inner: 6, outer: 3 };
+/** An arc of up to this many minutes is a sliver, and borrows `SLIVER_REACH` dp on each side. */
+const SLIVER_MINUTES = 20;
+const SLIVER_REACH = 5;
+/** An arc of an hour, or half that on the 12-hour dial, has ends that a long-press can take. */
+const LEAST_DEGREES_WITH_ENDS = 14.99;
+/** A fifth, with room for a touch that is right on the line. */
+const END_SHARE = 0.21;
+const FREE_END_REACH = 3.1;
 
-export type Hit = { kind: 'arc'; arc: Arc } | { kind: 'empty'; minute: Minute } | { kind: 'none' };
+export type Hit =
+  | { kind: 'arc'; arc: Arc; grip: Grip }
+  | { kind: 'handle'; arc: Arc; grip: End }
+  /** `freeEnd` is so close that a long-press takes it, although a tap adds. */
+  | { kind: 'empty'; freeEnd?: { arc: Arc; grip: End } }
+  | { kind: 'rim' }
+  | { kind: 'none' };
 
-interface Nearness {
+/** An arc that is level with the touch. Lengths are in dp, at the touch's own radius. */
+interface Level {
   arc: Arc;
-  /** Degrees on from the arc's end to the touch, and from the touch on to its start. */
-  behind: number;
-  ahead: number;
-  along: number;
-  across: number;
+  /** From the touch to the arc: 0 inside it. */
+  distance: number;
+  toMiddle: number;
+  nearerEnd: End;
 }
 
-function nearnessOf(arc: Arc, angle: number, radius: number): Nearness {
-  const isWithin = angle >= arc.from && angle < arc.to;
-  const behind = isWithin ? 0 : modulo(angle - arc.to, FULL_TURN);
-  const ahead = isWithin ? 0 : modulo(arc.from - angle, FULL_TURN);
-  const along = lengthOf(Math.min(behind, ahead), middleRadius(arc));
-  return { arc, behind, ahead, along, across: distanceFromBand(radius, arc) };
+function levelOf(arc: Arc, angle: number, radius: number): Level {
+  const half = sweepOf(arc) / 2;
+  const pastMiddle = modulo(angle - arc.from - half + FULL_TURN / 2, FULL_TURN) - FULL_TURN / 2;
+  return {
+    arc,
+    distance: lengthOf(Math.max(0, Math.abs(pastMiddle) - half), radius),
+    toMiddle: lengthOf(Math.abs(pastMiddle), radius),
+    nearerEnd: pastMiddle < 0 ? 'start' : 'end',
+  };
 }
 
-const reachOf = (size: number): number => Math.max(LEAST_REACH, (TARGET - size) / 2);
-
-function nearest(candidates: Nearness[]): Arc | undefined {
-  const distance = ({ along, across }: Nearness): number => Math.hypot(along, across);
-  return candidates.sort((a, b) => distance(a) - distance(b))[0]?.arc;
+/** How far the touch is from the middle of the stretch of empty ring that it lies in. */
+function toMiddleOfGap(levels: readonly Level[]): number {
+  const toNearest = (end: End): number =>
+    Math.min(...levels.filter((one) => one.nearerEnd === end).map((one) => one.distance));
+  return Math.abs(toNearest('start') - toNearest('end')) / 2;
 }
 
-function isMidGap(level: Nearness[], period: Period): boolean {
-  const behind = Math.min(...level.map((near) => near.behind));
-  const ahead = Math.min(...level.map((near) => near.ahead));
-  const minutes = minutesIn(behind + ahead, period);
-  const isKept = minutes >= KEPT_GAP_MINUTES.least && minutes <= KEPT_GAP_MINUTES.most;
-  return isKept && Math.min(behind, ahead) >= (behind + ahead) / 3;
-}
+const canTakeEnd = ({ arc, nearerEnd }: Level): boolean =>
+  sweepOf(arc) >= LEAST_DEGREES_WITH_ENDS && shownEnds(arc).includes(nearerEnd);
 
-function arcAt(
-  arcs: readonly Arc[],
-  angle: number,
-  radius: number,
-  period: Period,
-): Arc | undefined {
-  const all = inPaintOrder(arcs)
+function hitOnRing(arcs: readonly Arc[], angle: number, radius: number, key?: string): Hit {
+  const levels = inPaintOrder(arcs.filter((arc) => distanceFromBand(radius, arc) === 0))
     .reverse()
-    .map((arc) => nearnessOf(arc, angle, radius));
-  const level = all.filter(({ across }) => across === 0);
+    .map((arc) => levelOf(arc, angle, radius));
+  const covering = levels.filter(({ distance }) => distance === 0);
+  const chosen = covering.find(({ arc }) => arc.key === key);
+  const under = chosen ?? covering[0];
 
-  const under = level.find(({ along }) => along === 0)?.arc;
+  // A sliver never borrows the middle of what it borrows from, nor from the chosen arc.
+  const toOwnMiddle = under ? under.toMiddle : toMiddleOfGap(levels);
+  const [sliver] = levels
+    .filter(({ arc, distance }) => durationOf(arc) <= SLIVER_MINUTES && distance > 0)
+    .filter(({ distance, toMiddle }) => distance <= SLIVER_REACH && toMiddle < toOwnMiddle)
+    .sort((a, b) => a.toMiddle - b.toMiddle);
+  if (sliver && !chosen) return { kind: 'arc', arc: sliver.arc, grip: 'body' };
+
   if (under) {
-    const length = sectorLength(under);
-    const slivers = level.filter(
-      ({ arc, along }) =>
-        sectorLength(arc) < Math.min(SLIVER, length / 2) &&
-        along <= Math.min(SLIVER_REACH, length / 4),
-    );
-    return nearest(slivers) ?? under;
+    const isNearEnd = under.toMiddle >= lengthOf(sweepOf(under.arc) * (0.5 - END_SHARE), radius);
+    const grip = isNearEnd && canTakeEnd(under) ? under.nearerEnd : 'body';
+    return { kind: 'arc', arc: under.arc, grip };
   }
-  if (isMidGap(level, period)) return undefined;
-  return nearest(
-    all.filter(
-      ({ arc, along, across }) =>
-        along <= reachOf(sectorLength(arc)) && across <= reachOf(thicknessOf(arc)),
-    ),
-  );
+  const [nearest] = levels.sort((a, b) => a.distance - b.distance);
+  return nearest && nearest.distance <= FREE_END_REACH && canTakeEnd(nearest)
+    ? { kind: 'empty', freeEnd: { arc: nearest.arc, grip: nearest.nearerEnd } }
+    : { kind: 'empty' };
 }
 
-/** What a touch on the dial means. */
-export function hitTest(point: Point, arcs: readonly Arc[], period: Period, ring: Band): Hit {
-  const touched = radiusOf(point);
-  if (touched < ring.inner - HUB_SLOP || touched > ring.outer + RIM_SLOP) return { kind: 'none' };
-  const radius = Math.min(Math.max(touched, ring.inner + 1), ring.outer - 1);
-  const angle = angleOf(point);
-  const arc = arcAt(arcs, angle, radius, period);
-  return arc ? { kind: 'arc', arc } : { kind: 'empty', minute: snappedMinuteAt(angle, period) };
+/** The arc that stands out: within its own shape, it lies over all others. */
+export interface Selection {
+  key: string;
+  /** It was pointed out rather than taken hold of, so it has no handles and a swipe leaves it be. */
+  isOnlyHighlighted: boolean;
+}
+
+/** What is under a touch on the dial. */
+export function hitTest(point: Point, { arcs, ring }: DialScene, selection?: Selection): Hit {
+  const selected = arcs.find(({ key }) => key === selection?.key);
+  const handle = selected && !selection?.isOnlyHighlighted && handleAt(point, selected, ring);
+  if (handle) return { kind: 'handle', arc: selected, grip: handle };
+
+  const radius = radiusOf(point);
+  if (radius < ring.inner - RING_SLOP.inner || radius > ring.outer + HANDLE_TARGET) {
+    return { kind: 'none' };
+  }
+  if (radius > ring.outer + RING_SLOP.outer) return { kind: 'rim' };
+  const onRing = Math.min(Math.max(radius, ring.inner + 1), ring.outer - 1);
+  return hitOnRing(arcs, angleOf(point), onRing, selection?.key);
 }

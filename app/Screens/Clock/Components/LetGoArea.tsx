@@ -1,22 +1,20 @@
-import { selectArc, useSelection } from '@Store/selectionStore';
+import { letGoOfArc } from '@Store/dialStore';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-/** While an arc is selected, a tap in here lets go of it and does nothing else. */
+function letGoAndPassOn(): boolean {
+  letGoOfArc();
+  return false;
+}
+
+/** A touch in here lets go of the selected arc, and then does whatever it would have done. */
 export function LetGoArea({ children }: { children: ReactNode }): ReactNode {
-  const hasSelection = useSelection(({ selectedKey }) => selectedKey !== null);
   return (
-    <View>
+    <View onStartShouldSetResponderCapture={letGoAndPassOn} style={styles.area}>
       {children}
-      {hasSelection && (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          testID="let-go"
-          onPress={() => selectArc(null)}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
     </View>
   );
 }
+
+// The dial's touch surface overhangs its square, and must not take this area's touches.
+const styles = StyleSheet.create({ area: { zIndex: 1 } });

@@ -2,6 +2,7 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
+import { DAYS_IN_STRIP } from '@Planner/dial/touch/strip';
 import { plannedMinutes } from '@Planner/lists/busyTime';
 import { occurrencesBetween } from '@Planner/repeat/occurrences';
 import { formatDuration, formatLongDate, formatShortWeekday } from '@Planner/text/format';
@@ -12,35 +13,49 @@ import { usePlan } from '@Store/planStore';
 import { showDay } from '@Store/viewStore';
 import { memo, type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { MAX_DIAL_TEXT_SCALE } from '../hooks/useDialTextScale';
+import { useDropTarget } from '../touch/useDropTarget';
+import { useWeekSwipe } from '../touch/useWeekSwipe';
 
 const DISC = 32;
 const BAR = { least: 4, most: 28, fullAtMinutes: 18 * MINUTES_PER_HOUR };
 
-/** The selected date's week, with a bar under each day for how much of it is planned. */
+/**
+ * A week, with a bar under each day for how much of it is planned. A swipe turns the strip alone,
+ * so that an arc can be dropped on a day of another week.
+ */
 export const WeekStrip = memo(function WeekStrip({ day }: { day: Day }): ReactNode {
   const styles = useStyles();
   const plan = usePlan();
   const today = useToday();
-  const monday = day - weekdayOf(day);
+  const { weeksOn, gesture, slide } = useWeekSwipe(day);
+  const monday = day - weekdayOf(day) + weeksOn * DAYS_IN_STRIP;
+  const { frame, targetDay } = useDropTarget(monday);
   const loads = useMemo(() => {
-    const week = occurrencesBetween(plan, toDayId(monday), toDayId(monday + 7));
-    return Array.from({ length: 7 }, (_, offset) => plannedMinutes(week, monday + offset));
+    const week = occurrencesBetween(plan, toDayId(monday), toDayId(monday + DAYS_IN_STRIP));
+    return Array.from({ length: DAYS_IN_STRIP }, (_, at) => plannedMinutes(week, monday + at));
   }, [plan, monday]);
 
   return (
-    <View style={styles.strip}>
-      {loads.map((load, offset) => (
-        <DayCell
-          key={offset}
-          day={monday + offset}
-          today={today}
-          load={load}
-          isSelected={monday + offset === day}
-        />
-      ))}
-    </View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View testID="week-strip" ref={frame} collapsable={false} style={styles.strip}>
+        <Animated.View style={[styles.week, slide]}>
+          {loads.map((load, offset) => (
+            <DayCell
+              key={offset}
+              day={monday + offset}
+              today={today}
+              load={load}
+              isSelected={monday + offset === day}
+              isTarget={monday + offset === targetDay}
+            />
+          ))}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 });
 
@@ -49,9 +64,12 @@ interface CellProps {
   today: Day;
   load: number;
   isSelected: boolean;
+  /** An arc is being held over it. */
+  isTarget: boolean;
 }
 
-const DayCell = memo(function DayCell({ day, today, load, isSelected }: CellProps): ReactNode {
+const DayCell = memo(function DayCell(props: CellProps): ReactNode {
+  const { day, today, load, isSelected, isTarget } = props;
   const styles = useStyles();
   const share = Math.min(1, load / BAR.fullAtMinutes);
   const width = load === 0 ? 0 : BAR.least + share * (BAR.most - BAR.least);
@@ -62,17 +80,24 @@ const DayCell = memo(function DayCell({ day, today, load, isSelected }: CellProp
       onPress={() => showDay(day)}
       style={styles.cell}
     >
+      {isTarget && <View testID="drop-day" style={styles.target} />}
       <Text
         variant="caption"
-        tone={isSelected ? 'text' : 'muted'}
+        tone={isTarget ? 'onAccent' : isSelected ? 'text' : 'muted'}
         maxFontSizeMultiplier={MAX_DIAL_TEXT_SCALE}
       >
         {formatShortWeekday(day)}
       </Text>
-      <View style={[styles.disc, day === today && styles.today, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.disc,
+          day === today && styles.today,
+          (isSelected || isTarget) && styles.selected,
+        ]}
+      >
         <Text
           variant="label"
-          tone={isSelected ? 'onAccent' : 'text'}
+          tone={isSelected || isTarget ? 'onAccent' : 'text'}
           maxFontSizeMultiplier={MAX_DIAL_TEXT_SCALE}
         >
           {toMonthDate(day).date}
@@ -84,8 +109,15 @@ const DayCell = memo(function DayCell({ day, today, load, isSelected }: CellProp
 });
 
 const useStyles = themedStyles((theme) => ({
-  strip: { flexDirection: 'row', paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
+  strip: { marginHorizontal: SPACE.xs, paddingVertical: SPACE.xs, overflow: 'hidden' },
+  week: { flexDirection: 'row' },
   cell: { flex: 1, alignItems: 'center', gap: 3 },
+  target: {
+    position: 'absolute',
+    inset: -SPACE.xxs,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.accent,
+  },
   disc: {
     minWidth: DISC,
     minHeight: DISC,

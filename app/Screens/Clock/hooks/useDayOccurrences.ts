@@ -1,19 +1,22 @@
 import type { Occurrence } from '@Planner/plan';
 import { byStart, occurrenceKey, occurrencesOnDay } from '@Planner/repeat/occurrences';
-import { type Day, daySpan, overlaps } from '@Planner/time/days';
+import { type Day, daySpan, overlaps, toTimes } from '@Planner/time/days';
+import { useDial } from '@Store/dialStore';
 import { usePlan } from '@Store/planStore';
 import { useMemo } from 'react';
 
-import { useDrag } from '../touch/dragStore';
-
-/** A day's occurrences, with one that has just been dropped already in its new place. */
+/** A day's occurrences, with those that have just been dropped already in their new places. */
 export function useDayOccurrences(day: Day): Occurrence[] {
   const plan = usePlan();
-  const landing = useDrag((state) => state.landing);
+  const moves = useDial(({ phase }) => (phase.name === 'saving' ? phase.drop.moves : null));
   const stored = useMemo(() => occurrencesOnDay(plan, day), [plan, day]);
   return useMemo(() => {
-    if (!landing) return stored;
-    const others = stored.filter((other) => occurrenceKey(other) !== occurrenceKey(landing));
-    return overlaps(landing, daySpan(day)) ? [...others, landing].sort(byStart) : others;
-  }, [stored, landing, day]);
+    if (!moves) return stored;
+    const moved = moves.map(({ occurrence, to }) => ({ ...occurrence, ...to, ...toTimes(to) }));
+    const keys = moved.map(occurrenceKey);
+    return [
+      ...stored.filter((other) => !keys.includes(occurrenceKey(other))),
+      ...moved.filter((one) => overlaps(one, daySpan(day))),
+    ].sort(byStart);
+  }, [stored, moves, day]);
 }

@@ -1,10 +1,10 @@
 import { type Period, periodHolding, periodOf } from '@Planner/dial/layout/period';
+import { liftIn } from '@Planner/dial/touch/dialState';
 import type { Minute } from '@Planner/time/days';
+import { useDial } from '@Store/dialStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { useView } from '@Store/viewStore';
 import { useMemo } from 'react';
-
-import { useDrag } from '../touch/dragStore';
 
 function usePeriodFrom(startMinute: Minute): Period {
   const format = useClockFormat();
@@ -20,5 +20,5 @@ export function useChosenPeriod(): Period {
 /** The period on the dial: the chosen one, unless a drag has carried on into the other half. */
 export function useShownPeriod(): Period {
   const { startMinute } = useChosenPeriod();
-  return usePeriodFrom(useDrag(({ preview }) => preview?.period.startMinute ?? startMinute));
+  return usePeriodFrom(useDial((dial) => liftIn(dial)?.period.startMinute ?? startMinute));
 }

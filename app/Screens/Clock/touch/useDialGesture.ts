@@ -1,18 +1,12 @@
 import type { Point } from '@Planner/dial/layout/geometry';
-import { useEffect, useMemo } from 'react';
-import { AppState } from 'react-native';
+import { isGrabbable } from '@Planner/dial/touch/dialState';
+import type { Finger } from '@Planner/dial/touch/drag';
+import type { DialScene } from '@Planner/dial/touch/scene';
+import { cancelTouch, useDial } from '@Store/dialStore';
+import { useMemo } from 'react';
 import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
 
-import {
-  abandon,
-  type DialScene,
-  follow,
-  grab,
-  longPress,
-  press,
-  release,
-  tap,
-} from './dialTouches';
+import { useDispatch } from './useDispatch';
 
 const LONG_PRESS_MS = 350;
 const TAP_SLOP = 10;
@@ -22,46 +16,44 @@ const NEVER = 10_000;
 
 const isOneFinger = (event: { numberOfPointers: number }): boolean => event.numberOfPointers <= 1;
 
-function dialGesture(scene: DialScene, size: number, hasSelection: boolean): ComposedGesture {
-  const fromCentre = ({ x, y }: Point): Point => ({ x: x - size / 2, y: y - size / 2 });
+/** Turns touches on a surface `size` dp square into the dial's events, and decides nothing. */
+export function useDialGesture(scene: DialScene, size: number): ComposedGesture {
+  const dispatch = useDispatch();
+  const canGrab = useDial(isGrabbable);
+  return useMemo(() => {
+    const fromCentre = ({ x, y }: Point): Point => ({ x: x - size / 2, y: y - size / 2 });
+    const fingerAt = (event: Point): Finger => ({ point: fromCentre(event), atMs: Date.now() });
 
-  // The callbacks run on the JS thread, as they call plain functions that no worklet could.
-  const pan = (testId: string): PanGesture =>
-    Gesture.Pan()
-      .withTestId(testId)
-      .runOnJS(true)
-      // Not `maxPointers`, with which iOS would ignore the second finger.
-      .onTouchesDown(({ numberOfTouches }) => numberOfTouches > 1 && abandon())
-      .onBegin((event) => press(fromCentre(event)))
-      .onUpdate((event) => (isOneFinger(event) ? follow(fromCentre(event)) : abandon()))
-      .onEnd((_event, isReleased) => (isReleased ? void release(scene) : abandon()));
+    // The callbacks run on the JS thread, as they call plain functions that no worklet could.
+    const pan = (type: 'hold' | 'grab'): PanGesture =>
+      Gesture.Pan()
+        .withTestId(`dial-${type}`)
+        .runOnJS(true)
+        // Not `maxPointers`, with which iOS would ignore the second finger.
+        .onTouchesDown(({ numberOfTouches }) => numberOfTouches > 1 && cancelTouch())
+        .onStart(
+          (event) => isOneFinger(event) && dispatch({ type, scene, finger: fingerAt(event) }),
+        )
+        .onUpdate((event) => {
+          if (!isOneFinger(event)) return cancelTouch();
+          const inWindow = { x: event.absoluteX, y: event.absoluteY };
+          dispatch({ type: 'move', finger: fingerAt(event), inWindow });
+        })
+        .onEnd((_event, isReleased) =>
+          isReleased ? dispatch({ type: 'release', atMs: Date.now() }) : cancelTouch(),
+        );
 
-  return Gesture.Race(
-    pan('dial-grab')
-      .minDistance(hasSelection ? GRAB_SLOP : NEVER)
-      .onStart((event) => isOneFinger(event) && grab(scene, fromCentre(event))),
-    pan('dial-hold')
-      .activateAfterLongPress(LONG_PRESS_MS)
-      .onStart((event) => isOneFinger(event) && longPress(scene, fromCentre(event))),
-    Gesture.Tap()
-      .withTestId('dial-tap')
-      .runOnJS(true)
-      .maxDistance(TAP_SLOP)
-      .onEnd((event, isTap) => isTap && tap(scene, fromCentre(event))),
-  );
-}
-
-export function useDialGesture(
-  scene: DialScene,
-  size: number,
-  hasSelection: boolean,
-): ComposedGesture {
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', abandon);
-    return () => subscription.remove();
-  }, []);
-  // A drag means nothing once the arcs under it have changed.
-  useEffect(() => abandon, [scene.arcs]);
-
-  return useMemo(() => dialGesture(scene, size, hasSelection), [scene, size, hasSelection]);
+    return Gesture.Race(
+      pan('grab').minDistance(canGrab ? GRAB_SLOP : NEVER),
+      pan('hold')
+        .activateAfterLongPress(LONG_PRESS_MS)
+        // All three begin with every touch, so one reports it.
+        .onBegin((event) => dispatch({ type: 'press', scene, point: fromCentre(event) })),
+      Gesture.Tap()
+        .withTestId('dial-tap')
+        .runOnJS(true)
+        .maxDistance(TAP_SLOP)
+        .onEnd((_event, isTap) => isTap && dispatch({ type: 'tap', scene })),
+    );
+  }, [scene, size, canGrab, dispatch]);
 }

@@ -1,22 +1,28 @@
+import { isFingerBusy, isGrabbable } from '@Planner/dial/touch/dialState';
+import { cancelTouch, useDial } from '@Store/dialStore';
 import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 
-import { abandon } from './dialTouches';
 import type { UseTouchSurface } from './useTouchSurface';
 
 const POINTER_EVENTS = ['pointerdown', 'pointermove', 'pointerup', 'pointercancel'] as const;
 
-// A tap's click would land on the screen that the tap opened, and Chromium takes a quick drag for a
-// fling and eats the next tap.
-function keepFromBrowser(event: TouchEvent): void {
+function keepFromBrowser(event: Event): void {
   if (event.cancelable) event.preventDefault();
+}
+
+// The browser scrolls the page unless it is told not to. A press anywhere but on the selected arc
+// has let go of it by now, so a selection means that this touch is on it.
+function keepIfTaken(event: TouchEvent): void {
+  const dial = useDial.getState();
+  if (isFingerBusy(dial) || isGrabbable(dial)) keepFromBrowser(event);
 }
 
 // The gesture handler loses count of a second finger, and then misses the touches that follow.
 function takeSecondFinger(event: PointerEvent): void {
   if (event.isPrimary) return;
   event.stopImmediatePropagation();
-  abandon();
+  cancelTouch();
 }
 
 // The gesture handler has had these by now. React would search its whole tree for another taker.
@@ -30,7 +36,12 @@ export const useTouchSurface: UseTouchSurface = () => {
     if (!(element instanceof HTMLElement)) return undefined;
     const listening = new AbortController();
     const options = { capture: true, passive: false, signal: listening.signal };
-    element.addEventListener('touchstart', keepFromBrowser, options);
+    element.addEventListener('touchstart', keepIfTaken, options);
+    element.addEventListener('touchmove', keepIfTaken, options);
+    // A tap's click would land on the screen that the tap opened, and a long-press's menu would
+    // end the touch.
+    element.addEventListener('touchend', keepFromBrowser, options);
+    element.addEventListener('contextmenu', keepFromBrowser, options);
     for (const type of POINTER_EVENTS) element.addEventListener(type, takeSecondFinger, options);
     for (const type of MOVE_EVENTS)
       element.addEventListener(type, stopHere, { passive: true, signal: listening.signal });

@@ -1,28 +1,28 @@
 import { METRICS, RADIUS } from '@Constants/Theme';
 import type { Arc } from '@Planner/dial/layout/arcs';
 import { distanceBetween, sectorCentre } from '@Planner/dial/layout/geometry';
-import { adjustSpan } from '@Planner/dial/touch/drag';
-import { type Grip, isDraggable } from '@Planner/dial/touch/grips';
+import { isDraggable } from '@Planner/dial/touch/grips';
+import type { DialScene } from '@Planner/dial/touch/scene';
 import { arcLabel } from '@Planner/text/dialText';
-import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DialScene } from '../../touch/dialTouches';
-import { retime } from '../../touch/retime';
-import { arcControls } from './arcControls';
+import { useLastOffers } from '../../touch/drops';
+import { useDispatch } from '../../touch/useDispatch';
+import { arcControls, type Retime } from './arcControls';
 import { centredOn } from './placement';
 
 const LEAST_TARGET = 6;
 
 /** SVG shapes take no role or action, so each arc has a plain view for screen readers and keys. */
 export const ArcTargets = memo(function ArcTargets({ scene }: { scene: DialScene }): ReactNode {
-  const { arcs, period, onOpen } = scene;
-  const format = useClockFormat();
+  const { plan, format, arcs, period } = scene;
+  const dispatch = useDispatch();
+  const last = useLastOffers();
   const centres = arcs.map(sectorCentre);
 
-  const adjust = ({ occurrence }: Arc, grip: Grip, minutes: number): void =>
-    retime({ occurrence, span: adjustSpan(occurrence, grip, minutes), scope: 'this', period });
+  const adjust = ({ occurrence }: Arc, retime: Retime): void =>
+    dispatch({ type: 'adjust', drop: { moves: [{ occurrence, to: retime(occurrence) }], period } });
 
   return arcs.map((arc, index) => {
     const centre = sectorCentre(arc);
@@ -39,8 +39,9 @@ export const ArcTargets = memo(function ArcTargets({ scene }: { scene: DialScene
         aria-label={arcLabel(arc, format)}
         style={[centredOn(centre, Math.max(size, LEAST_TARGET)), styles.target]}
         {...arcControls({
-          open: () => onOpen(arc.occurrence),
-          adjust: isDraggable(arc) ? (grip, minutes) => adjust(arc, grip, minutes) : undefined,
+          open: () => dispatch({ type: 'open', occurrence: arc.occurrence }),
+          adjust: isDraggable(arc) ? (retime) => adjust(arc, retime) : undefined,
+          offers: last.plan === plan && last.key === arc.key ? last.offers : [],
         })}
       />
     );

@@ -1,10 +1,13 @@
 import type { Arc } from '@Planner/dial/layout/arcs';
+import { liftIn, readingIn } from '@Planner/dial/touch/dialState';
+import { spanOnRelease } from '@Planner/dial/touch/drag';
 import type { Occurrence } from '@Planner/plan';
-import { type Day } from '@Planner/time/days';
+import { describeLength, liftNotes } from '@Planner/text/dialText';
+import type { Day } from '@Planner/time/days';
+import { useDial } from '@Store/dialStore';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useDrag } from '../../touch/dragStore';
 import { centredOn } from './placement';
 import { Readout } from './Readout';
 import { Totals } from './Totals';
@@ -31,13 +34,19 @@ export function Hub(props: Props): ReactNode {
 
 // Apart from its frame, which a drag then need not draw again.
 function Words({ radius, day, occurrences, selected }: Props): ReactNode {
-  const preview = useDrag((state) => state.preview);
-  const lift = preview ?? (selected && { arc: selected, span: selected.occurrence });
+  const lift = useDial(liftIn);
+  const reading = useDial(readingIn);
   const scale = radius / DESIGN_RADIUS;
-  return lift ? (
-    <Readout scale={scale} day={day} {...lift} />
-  ) : (
-    <Totals scale={scale} day={day} occurrences={occurrences} />
+  const shown = lift ?? reading ?? (selected && { arc: selected, span: selected.occurrence });
+  if (!shown) return <Totals scale={scale} day={day} occurrences={occurrences} />;
+  return (
+    <Readout
+      scale={scale}
+      title={shown.arc?.occurrence.title ?? (lift ? 'New event' : 'Free')}
+      span={lift ? spanOnRelease(lift) : shown.span}
+      notes={lift ? liftNotes(lift) : [describeLength(shown.span, day)]}
+      ownKey={shown.arc?.key}
+    />
   );
 }
 

@@ -1,52 +1,65 @@
-import { ArcShape } from '@Components/ArcShape';
 import { DialCanvas } from '@Components/DialCanvas';
-import { inkOn } from '@Constants/Ink';
 import { OPACITY } from '@Constants/Theme';
-import { useBackButton } from '@Hooks/useBackButton';
 import { useTheme } from '@Hooks/useTheme';
 import { liftedSectors } from '@Planner/dial/draw/lift';
 import { sectorPath } from '@Planner/dial/draw/paths';
 import type { Arc } from '@Planner/dial/layout/arcs';
-import { type Band, FULL_TURN, middleRadius, ringFor } from '@Planner/dial/layout/geometry';
-import type { Period } from '@Planner/dial/layout/period';
-import { titlesFor } from '@Planner/dial/layout/titles';
-import { handleSpread, isDraggable } from '@Planner/dial/touch/grips';
+import { FULL_TURN, ringFor } from '@Planner/dial/layout/geometry';
+import { isGrabbable, liftIn, readingIn } from '@Planner/dial/touch/dialState';
+import type { DialScene } from '@Planner/dial/touch/scene';
 import { overlaps } from '@Planner/time/days';
-import { useSelection } from '@Store/selectionStore';
+import { useDial } from '@Store/dialStore';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { useDialTextScale } from '../../hooks/useDialTextScale';
-import { abandon } from '../../touch/dialTouches';
-import { type DragPreview, useDrag } from '../../touch/dragStore';
-import { CurvedTitle, StraightTitle } from './ArcTitle';
 import { Handle } from './Handle';
+import { LiftedShape, LiftedTitle } from './LiftedArc';
+import { Turned } from './Turned';
 
 interface Props {
   size: number;
-  period: Period;
+  scene: DialScene;
   selected: Arc | undefined;
 }
 
-/** The selected or dragged arc, over a veil: the only drawing that changes during a drag. */
-export function LiftLayer({ size, period, selected }: Props): ReactNode {
-  const preview = useDrag((state) => state.preview);
-  const isOnlyHighlighted = useSelection((view) => view.isOnlyHighlighted);
-  useBackButton(preview !== null, abandon);
-  const resting = selected && { arc: selected, span: selected.occurrence, period };
-  const lift = preview ?? resting;
-  if (!lift) return null;
-  const { arc } = lift;
-  const hasGhost = arc && overlaps(arc, lift.period);
+/** The arc that is selected, read or dragged, over a veil: all that changes during a drag. */
+export function LiftLayer({ size, scene, selected }: Props): ReactNode {
+  const theme = useTheme();
+  const lift = useDial(liftIn);
+  const reading = useDial(readingIn);
+  const hasHandles = useDial(isGrabbable) || lift !== null;
+  if (!lift && !reading && !selected) return null;
+
+  const arc = (lift ?? reading ?? { arc: selected }).arc;
+  const span = lift?.span ?? arc?.occurrence;
+  const period = lift?.period ?? scene.period;
+  const sectors = span && liftedSectors(span, period, arc ?? scene.ring);
+  const color = arc?.occurrence.color ?? theme.accent;
+  const ends = sectors && [
+    { end: 'start' as const, angle: sectors.whole.from, isShown: sectors.hasStart },
+    { end: 'end' as const, angle: sectors.whole.to, isShown: sectors.hasEnd },
+  ];
+
   return (
-    <>
-      <Veil size={size} ghost={hasGhost ? arc : null} />
-      <LiftedArc
-        size={size}
-        {...lift}
-        hasHandles={!!arc && isDraggable(arc) && (!!preview || !isOnlyHighlighted)}
-      />
-    </>
+    <View aria-hidden style={styles.layer}>
+      <Veil size={size} ghost={arc && hasHandles && overlaps(arc, period) ? arc : null} />
+      {lift && sectors && !(sectors.hasStart && sectors.hasEnd) && (
+        <LiftedShape sector={sectors.whole} color={color} isPale />
+      )}
+      {sectors && <LiftedShape sector={sectors.shown} color={color} />}
+      {sectors && arc && <LiftedTitle size={size} arc={arc} sector={sectors.shown} />}
+      {arc &&
+        hasHandles &&
+        ends?.map(
+          ({ end, angle, isShown }) =>
+            (isShown || lift?.grip === end) && (
+              <Turned key={end} degrees={angle}>
+                <Handle arc={arc} end={end} ring={scene.ring} isHeld={lift?.grip === end} />
+              </Turned>
+            ),
+        )}
+    </View>
   );
 }
 
@@ -55,7 +68,7 @@ const Veil = memo(function Veil({ size, ghost }: { size: number; ghost: Arc | nu
   const ring = sectorPath({ ...ringFor(size), from: 0, to: FULL_TURN });
   return (
     <DialCanvas size={size}>
-      <Path d={ring} fill={theme.track} fillOpacity={OPACITY.veil} />
+      <Path testID="veil" d={ring} fill={theme.track} fillOpacity={OPACITY.veil} />
       {ghost && (
         <>
           <Path d={sectorPath(ghost)} fill={theme.track} />
@@ -72,52 +85,7 @@ const Veil = memo(function Veil({ size, ghost }: { size: number; ghost: Arc | nu
   );
 });
 
-type LiftedProps = Pick<DragPreview, 'arc' | 'span' | 'period'> & {
-  size: number;
-  hasHandles: boolean;
-  grip?: DragPreview['grip'];
-};
-
-function LiftedArc({ size, arc, span, period, grip, hasHandles }: LiftedProps): ReactNode {
-  const theme = useTheme();
-  const textScale = useDialTextScale();
-  const band: Band = arc ?? ringFor(size);
-  const color = arc?.occurrence.color ?? theme.accent;
-  const { whole, shown, hasStart, hasEnd } = liftedSectors(span, period, band);
-  const marks = { continuesBefore: false, continuesAfter: false };
-  const [title] = arc ? titlesFor([{ ...arc, ...shown, ...marks }], textScale) : [];
-  // Fixed at the lift, so that a handle stays under the finger as the arc grows.
-  const spread = arc ? handleSpread(arc) : 0;
-  const radius = middleRadius(band);
-
-  return (
-    <>
-      <DialCanvas size={size}>
-        {grip && !(hasStart && hasEnd) && (
-          <Path d={sectorPath(whole)} fill={color} fillOpacity={OPACITY.veil} />
-        )}
-        <ArcShape testID="lifted-arc" sector={shown} color={color} outline={theme.text} />
-        {title?.run === 'curved' && <CurvedTitle title={title} ink={inkOn(color)} />}
-        {hasHandles && (hasStart || grip === 'start') && (
-          <Handle
-            testID="start-handle"
-            endAngle={whole.from}
-            spread={-spread}
-            radius={radius}
-            isHeld={grip === 'start'}
-          />
-        )}
-        {hasHandles && (hasEnd || grip === 'end') && (
-          <Handle
-            testID="end-handle"
-            endAngle={whole.to}
-            spread={spread}
-            radius={radius}
-            isHeld={grip === 'end'}
-          />
-        )}
-      </DialCanvas>
-      {title && title.run !== 'curved' && <StraightTitle title={title} ink={inkOn(color)} />}
-    </>
-  );
-}
+const styles = StyleSheet.create({
+  // A turned square sticks out at its corners, which would make a browser's page wider.
+  layer: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+});

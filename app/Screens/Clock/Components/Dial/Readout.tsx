@@ -1,82 +1,98 @@
 import { Text, type Tone } from '@Components/Text';
 import { widthInEms } from '@Planner/dial/layout/textWidth';
-import { clashes } from '@Planner/lists/busyTime';
+import { overlapNote } from '@Planner/lists/overlapNote';
 import { occurrenceKey, occurrencesBetween } from '@Planner/repeat/occurrences';
-import { describeChange, describeClashes, describeLength } from '@Planner/text/dialText';
-import { formatRange } from '@Planner/text/format';
-import { clamp, type Day, dayOf, toDayId } from '@Planner/time/days';
+import { rangeWordings } from '@Planner/text/dialText';
+import { clamp, dayOf, type Span, toDayId } from '@Planner/time/days';
 import { usePlan } from '@Store/planStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode, useMemo } from 'react';
 
-import type { DragPreview } from '../../touch/dragStore';
+const LEAST_FONT_SIZE = 12;
+const LINE_HEIGHT = 1.2;
 
-const LEAST_FONT_SIZE = 10;
-const LINE_HEIGHT = 1.3;
-
-// Lines further from the middle of the round hub have less of its width.
+// Lines further from the middle of the round hub have less of its width. Each keeps its room when
+// it is empty, so that the times do not jump about.
 const LINES = {
-  title: { tone: 'muted', size: 12, width: 98 },
-  times: { tone: 'text', size: 18, width: 120 },
-  length: { tone: 'muted', size: 12, width: 125 },
-  change: { tone: 'accentText', size: 12, width: 117 },
-  clash: { tone: 'warning', size: 11, width: 98 },
-} satisfies Record<string, { tone: Tone; size: number; width: number }>;
+  title: { size: 13, width: 102, lines: 1 },
+  times: { size: 18, width: 126, lines: 1 },
+  note: { size: 12, width: 130, lines: 1 },
+  overlap: { size: 12, width: 106, lines: 2 },
+};
 
 interface LineProps {
   name: keyof typeof LINES;
+  tone: Tone;
   scale: number;
-  text: string | null;
+  text: string;
 }
 
-const Line = memo(function Line({ name, scale, text }: LineProps): ReactNode {
-  const { tone, size, width } = LINES[name];
-  const words = text ?? '';
-  const fitted = Math.floor((width * scale) / widthInEms(words));
+const Line = memo(function Line({ name, tone, scale, text }: LineProps): ReactNode {
+  const { size, width, lines } = LINES[name];
+  const largest = Math.max(size * scale, LEAST_FONT_SIZE);
+  const fitted = Math.floor((width * scale * lines) / widthInEms(text));
   return (
     <Text
       variant={name === 'times' ? 'strong' : 'caption'}
       tone={tone}
-      numberOfLines={1}
+      numberOfLines={lines}
       allowFontScaling={false}
       style={{
         width: width * scale,
-        height: size * scale * LINE_HEIGHT,
-        lineHeight: size * scale * LINE_HEIGHT,
-        fontSize: clamp(fitted, LEAST_FONT_SIZE, size * scale),
+        height: largest * LINE_HEIGHT * lines,
+        lineHeight: largest * LINE_HEIGHT,
+        fontSize: clamp(fitted, LEAST_FONT_SIZE, largest),
         textAlign: 'center',
       }}
     >
-      {words}
+      {text}
     </Text>
   );
 });
 
-type Props = Pick<DragPreview, 'arc' | 'span'> & Partial<DragPreview> & { scale: number; day: Day };
+interface Props {
+  scale: number;
+  title: string;
+  span: Span;
+  /** The line under the times, in ever shorter wordings. */
+  notes: readonly string[];
+  /** The occurrence that is shown, which does not overlap itself. */
+  ownKey: string | undefined;
+}
 
-/** The arc in hand: its times, its length, what has changed, and what it would clash with. */
-export function Readout({ scale, day, arc, span, grip, isParked }: Props): ReactNode {
+/** An arc's name and times, what has changed, and what it overlaps. */
+export function Readout({ scale, title, span, notes, ownKey }: Props): ReactNode {
   const plan = usePlan();
   const format = useClockFormat();
   const firstDay = dayOf(span.startMinute);
-  const nearby = useMemo(
-    () => occurrencesBetween(plan, toDayId(firstDay), toDayId(firstDay + 2)),
-    [plan, firstDay],
+  const others = useMemo(
+    () =>
+      occurrencesBetween(plan, toDayId(firstDay), toDayId(firstDay + 2)).filter(
+        (other) => occurrenceKey(other) !== ownKey,
+      ),
+    [plan, firstDay, ownKey],
   );
-  const others = nearby.filter(
-    (other) => clashes(other, span) && occurrenceKey(other) !== arc?.key,
-  );
-  const change = isParked ? 'Release to cancel' : arc && describeChange(arc.occurrence, span);
-  const clash = describeClashes(others);
-  // During a drag the lines hold their places, so that the times do not jump about.
-  const keepsRoom = grip !== undefined;
+  const overlap = overlapNote(span, others);
+  const fitting = (name: keyof typeof LINES, wordings: readonly string[]): string =>
+    wordings.find((text) => widthInEms(text) * LEAST_FONT_SIZE <= LINES[name].width * scale) ??
+    wordings.at(-1) ??
+    '';
   return (
     <>
-      <Line name="title" scale={scale} text={arc?.occurrence.title ?? 'New event'} />
-      <Line name="times" scale={scale} text={formatRange(span, format)} />
-      <Line name="length" scale={scale} text={describeLength(span, day)} />
-      {(change ?? keepsRoom) && <Line name="change" scale={scale} text={change} />}
-      {(clash ?? keepsRoom) && <Line name="clash" scale={scale} text={clash} />}
+      <Line name="title" tone="text" scale={scale} text={title} />
+      <Line
+        name="times"
+        tone="text"
+        scale={scale}
+        text={fitting('times', rangeWordings(span, format))}
+      />
+      <Line name="note" tone="accentText" scale={scale} text={fitting('note', notes)} />
+      <Line
+        name="overlap"
+        tone={overlap?.isClash ? 'warning' : 'muted'}
+        scale={scale}
+        text={overlap?.text ?? ''}
+      />
     </>
   );
 }

@@ -1,10 +1,16 @@
-import type { Grip } from '@Planner/dial/touch/grips';
+import { adjustSpan } from '@Planner/dial/touch/grips';
+import { MINUTES_PER_DAY, shiftSpan, type Span } from '@Planner/time/days';
+import type { NoticeAction } from '@Services/messages';
 import type { ViewProps } from 'react-native';
+
+export type Retime = (span: Span) => Span;
 
 export interface ArcCommands {
   open: () => void;
   /** Absent for an arc that cannot be dragged. */
-  adjust?: (grip: Grip, minutes: number) => void;
+  adjust?: (retime: Retime) => void;
+  /** What its last move offered, such as a push. */
+  offers: readonly NoticeAction[];
 }
 
 /** The props that let an arc be worked without touching the dial. */
@@ -12,24 +18,29 @@ export type ArcControls = (commands: ArcCommands) => ViewProps;
 
 const STEP_MINUTES = 15;
 
-const ADJUSTMENTS = [
-  { name: 'earlier', label: 'Move 15 minutes earlier', grip: 'body', minutes: -STEP_MINUTES },
-  { name: 'later', label: 'Move 15 minutes later', grip: 'body', minutes: STEP_MINUTES },
-  { name: 'extend', label: 'Extend by 15 minutes', grip: 'end', minutes: STEP_MINUTES },
-  { name: 'shorten', label: 'Shorten by 15 minutes', grip: 'end', minutes: -STEP_MINUTES },
-] as const;
+const ADJUSTMENTS: [name: string, label: string, retime: Retime][] = [
+  ['earlier', 'Move 15 minutes earlier', (span) => adjustSpan(span, 'body', -STEP_MINUTES)],
+  ['later', 'Move 15 minutes later', (span) => adjustSpan(span, 'body', STEP_MINUTES)],
+  ['extend', 'Extend by 15 minutes', (span) => adjustSpan(span, 'end', STEP_MINUTES)],
+  ['shorten', 'Shorten by 15 minutes', (span) => adjustSpan(span, 'end', -STEP_MINUTES)],
+  ['previousDay', 'Move to the day before', (span) => shiftSpan(span, -MINUTES_PER_DAY)],
+  ['nextDay', 'Move to the day after', (span) => shiftSpan(span, MINUTES_PER_DAY)],
+];
 
-export const arcControls: ArcControls = ({ open, adjust }) => ({
-  accessible: true,
-  accessibilityActions: [
-    { name: 'activate', label: 'Open' },
-    ...(adjust ? ADJUSTMENTS.map(({ name, label }) => ({ name, label })) : []),
-  ],
-  // VoiceOver's double tap arrives here, and TalkBack's as the "activate" action.
-  onAccessibilityTap: open,
-  onAccessibilityAction: ({ nativeEvent: { actionName } }) => {
-    const adjustment = ADJUSTMENTS.find(({ name }) => name === actionName);
-    if (adjustment) adjust?.(adjustment.grip, adjustment.minutes);
-    else open();
-  },
-});
+export const arcControls: ArcControls = ({ open, adjust, offers }) => {
+  const actions = [
+    { name: 'activate', label: 'Open', onPress: open },
+    ...offers.map((offer) => ({ ...offer, name: offer.label })),
+    ...(adjust
+      ? ADJUSTMENTS.map(([name, label, retime]) => ({ name, label, onPress: () => adjust(retime) }))
+      : []),
+  ];
+  return {
+    accessible: true,
+    accessibilityActions: actions.map(({ name, label }) => ({ name, label })),
+    // VoiceOver's double tap arrives here, and TalkBack's as the "activate" action.
+    onAccessibilityTap: open,
+    onAccessibilityAction: ({ nativeEvent }) =>
+      actions.find(({ name }) => name === nativeEvent.actionName)?.onPress(),
+  };
+};
