@@ -108,7 +108,8 @@ test('an arc dropped on a day of the week strip moves there at the same time', a
   await dayCell(page, /^Thursday, 14 January/).tap({ trial: true });
 
   await finger.hold('13:00');
-  await finger.slideTo(await centreOf(dayCell(page, /^Thursday/)), 12);
+  await finger.slideTo(finger.at('02:00'));
+  await finger.moveTo(await centreOf(dayCell(page, /^Thursday/)));
   await expect(dayCell(page, /^Thursday/).getByTestId('drop-day')).toBeVisible();
   await expect(hub(page)).toHaveText('Lunch12:30–13:30To Thu 14 Jan');
   await finger.drop();

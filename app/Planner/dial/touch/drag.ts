@@ -24,10 +24,12 @@ import { handleAt, isHeadingForHandle } from './handles';
 import { attract, type Magnet, magnetFor } from './magnet';
 import { type DialScene, neighboursIn } from './scene';
 import type { Slot } from './slots';
-import { beginTrail, extendTrail, REST_SLOP, type Trail, WOBBLE } from './trail';
+import { beginTrail, extendTrail, type Trail, WOBBLE } from './trail';
 
 /** A finger that stops for this long means to be where it is. */
 export const REST_MS = 300;
+/** Just under five minutes, in dp, on the smallest dial. */
+const LEAST_NUDGE = 1.5;
 /** The share of the hub's radius in which a finger counts as in the centre. */
 const CENTRE_SHARE = 0.65;
 
@@ -176,7 +178,7 @@ export function moveDrag(drag: Drag, finger: Finger, day?: Day): Drag {
 
 /** Whether anything would come of the finger's staying where it is for `REST_MS`. */
 export function awaitsRest(drag: Drag): boolean {
-  const isAway = distanceBetween(drag.pressed, drag.trail.latest.point) > REST_SLOP;
+  const isAway = distanceBetween(drag.pressed, drag.trail.latest.point) > LEAST_NUDGE;
   return isAway && (!drag.hasLeftDeadZone || mayTakeHandle(drag));
 }
 

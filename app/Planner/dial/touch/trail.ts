@@ -3,7 +3,7 @@ import { distanceBetween, type Point } from '../layout/geometry';
 /** A thumb strays this many dp without meaning to: as it holds, and as it rolls off the glass. */
 export const WOBBLE = 6.2;
 /** A finger within this many dp of where it stopped is still at rest. */
-export const REST_SLOP = 1;
+const REST_SLOP = 1;
 /** A roll takes no longer than this, and follows a stop that is at least as long. */
 const ROLL_MS = 120;
 

@@ -25,6 +25,20 @@ function takeSecondFinger(event: PointerEvent): void {
   cancelTouch();
 }
 
+// The gesture handler reports no position for a move that crosses the surface's edge, as one to
+// the week strip does. So that move is sent twice.
+function repeatCrossings(surface: HTMLElement): (event: PointerEvent) => void {
+  let wasInside = true;
+  return (event) => {
+    const { left, right, top, bottom } = surface.getBoundingClientRect();
+    const { clientX: x, clientY: y } = event;
+    const isInside = x >= left && x <= right && y >= top && y <= bottom;
+    if (isInside === wasInside) return;
+    wasInside = isInside;
+    event.target?.dispatchEvent(new PointerEvent(event.type, event));
+  };
+}
+
 // The gesture handler has had these by now. React would search its whole tree for another taker.
 const MOVE_EVENTS = ['pointermove', 'touchmove'] as const;
 const stopHere = (event: Event): void => event.stopPropagation();
@@ -43,6 +57,7 @@ export const useTouchSurface: UseTouchSurface = () => {
     element.addEventListener('touchend', keepFromBrowser, options);
     element.addEventListener('contextmenu', keepFromBrowser, options);
     for (const type of POINTER_EVENTS) element.addEventListener(type, takeSecondFinger, options);
+    element.addEventListener('pointermove', repeatCrossings(element), options);
     for (const type of MOVE_EVENTS)
       element.addEventListener(type, stopHere, { passive: true, signal: listening.signal });
     return () => listening.abort();
