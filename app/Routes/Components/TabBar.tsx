@@ -3,9 +3,10 @@ import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { suggestedSlot } from '@Planner/editor/newSlot';
+import { firstFreeSlot } from '@Planner/editor/newSlot';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useClock } from '@Store/clockStore';
+import { usePlanStore } from '@Store/planStore';
 import { useView } from '@Store/viewStore';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
@@ -27,7 +28,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const theme = useTheme();
 
   const addEvent = (): void => {
-    const span = suggestedSlot(useView.getState().day, useClock.getState().minute);
+    const { plan } = usePlanStore.getState();
+    const span = firstFreeSlot(plan, useView.getState().day, useClock.getState().minute);
     navigation.navigate('Editor', { mode: 'new', span });
   };
 
@@ -97,6 +99,6 @@ const useStyles = themedStyles((theme) => ({
     alignItems: 'center',
     borderRadius: RADIUS.pill,
     backgroundColor: theme.accent,
-    boxShadow: `0 0 14px ${theme.glow}`,
+    boxShadow: `0 2px 10px ${theme.glow}`,
   },
 }));
