@@ -1,4 +1,4 @@
-import { RADIUS, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import type { NoticeAction } from '@Services/messages';
 import type { ReactNode } from 'react';
@@ -30,6 +30,7 @@ export function Banner({ message, tone = 'warning', action }: Props): ReactNode 
 
 const useStyles = themedStyles((theme) => ({
   banner: {
+    minHeight: METRICS.touch,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
@@ -37,6 +38,6 @@ const useStyles = themedStyles((theme) => ({
     borderRadius: RADIUS.card,
     backgroundColor: theme.card,
   },
-  message: { flex: 1, paddingVertical: SPACE.md },
+  message: { flex: 1, paddingVertical: SPACE.sm },
   action: { maxWidth: '40%' },
 }));

@@ -36,6 +36,10 @@ export function formatRange(span: Span, format: ClockFormat): string {
   return `${start}–${formatTime(endMinute, format)}`;
 }
 
+const TIME_PATTERN = '\\d{1,2}:\\d\\d(?: [AP]M)?';
+/** Finds what `formatTime` and `formatRange` write. */
+export const TIMES_IN_TEXT = new RegExp(`(${TIME_PATTERN}(?:–${TIME_PATTERN})?)`, 'g');
+
 /** "09:00 to 09:30": screen readers skip a dash. */
 export const formatSpokenRange = (span: Span, format: ClockFormat): string =>
   `${formatTime(span.startMinute, format)} to ${formatTime(span.endMinute, format)}`;

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+
+import { lastChange, type UndoStep } from './planStore';
+
+/** What a screen can spare for the message without hiding what matters on it. */
+export interface MessageRoom {
+  /** The free height above the tab bar. */
+  below: number;
+  /** The height of the screen's header, which the message may take. */
+  above: number;
+}
+
+interface State {
+  /** Null on a screen that can scroll anything out from under the message. */
+  room: MessageRoom | null;
+  /** How far down the window a control lies that the user may tap again, and the change that it made. */
+  finger: { y: number; step: UndoStep | undefined } | null;
+}
+
+export const useMessageRoom = create<State>(() => ({ room: null, finger: null }));
+
+export const setMessageRoom = (room: MessageRoom | null): void => useMessageRoom.setState({ room });
+
+/** Call it just after a change, for that change's message. */
+export const keepMessageOff = (y: number | undefined): void =>
+  useMessageRoom.setState({ finger: y === undefined ? null : { y, step: lastChange() } });
