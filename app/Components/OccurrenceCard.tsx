@@ -1,4 +1,4 @@
-import { METRICS, OPACITY, RADIUS, SPACE } from '@Constants/Theme';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
 import { categoryOf } from '@Planner/categories';
 import type { Occurrence } from '@Planner/plan';
@@ -14,7 +14,10 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+export interface CardProps extends Pick<
+  AccessibilityProps,
+  'accessibilityActions' | 'onAccessibilityAction'
+> {
   testID: string;
   occurrence: Occurrence;
   /** Its day or its countdown, for a screen reader. */
@@ -26,24 +29,36 @@ interface Props extends Pick<AccessibilityProps, 'accessibilityActions' | 'onAcc
   progress?: number | null;
   isDimmed?: boolean;
   onPress: () => void;
-  /** Controls of their own, beside the card's words and under them. */
+  /** Controls of their own, beside the card's words. */
   aside?: ReactNode;
+}
+
+interface Props extends CardProps {
   footer?: ReactNode;
+  /** The footer shows the note, and the card only speaks it. */
+  isNoteInFooter?: boolean;
+}
+
+export function useCardLabel({ occurrence, when, note }: CardProps): string {
+  const format = useClockFormat();
+  const categoryName = usePlanStore(
+    ({ plan }) => categoryOf(plan.categories, occurrence.categoryId).name,
+  );
+  return describeCard(occurrence, { format, when, categoryName, note });
 }
 
 /** An event in a list: Upcoming and the Agenda draw the same card. */
 export function OccurrenceCard(props: Props): ReactNode {
-  const { occurrence, when, status, note, progress, isDimmed, aside } = props;
+  const { occurrence, status, note, progress, isDimmed, aside } = props;
   const { title, color, categoryId, location, recurrence, reminder } = occurrence;
   const styles = useStyles();
   const format = useClockFormat();
-  const categoryName = usePlanStore(({ plan }) => categoryOf(plan.categories, categoryId).name);
   return (
     <View testID={props.testID} style={[styles.card, isDimmed && styles.dimmedCard]}>
       <View style={[styles.stripe, { backgroundColor: color }, isDimmed && styles.dimmedStripe]} />
       <View style={styles.main}>
         <Touchable
-          aria-label={describeCard(occurrence, { format, when, categoryName, note })}
+          aria-label={useCardLabel(props)}
           accessibilityActions={props.accessibilityActions}
           onAccessibilityAction={props.onAccessibilityAction}
           onPress={props.onPress}
@@ -65,10 +80,10 @@ export function OccurrenceCard(props: Props): ReactNode {
             )}
           </View>
           <View style={styles.line}>
-            <Text variant="detail" tone="muted">
+            <Text variant="detail" tone="muted" numberOfLines={1}>
               {formatRange(occurrence, format)}
             </Text>
-            <CategoryChip categoryId={categoryId} />
+            <CategoryChip categoryId={categoryId} isMuted={isDimmed} />
             {(location !== '' || recurrence || reminder) && (
               <View style={[styles.tail, location !== '' && styles.tailWithPlace]}>
                 {location !== '' && (
@@ -87,7 +102,7 @@ export function OccurrenceCard(props: Props): ReactNode {
               </View>
             )}
           </View>
-          {note !== undefined && (
+          {note !== undefined && !props.isNoteInFooter && (
             <Text variant="caption" tone={props.isWarning ? 'warning' : 'muted'} numberOfLines={1}>
               {note}
             </Text>
@@ -128,7 +143,7 @@ const useStyles = themedStyles((theme) => ({
     width: SPACE.xs,
     borderRadius: RADIUS.pill,
   },
-  dimmedStripe: { opacity: OPACITY.disabled },
+  dimmedStripe: { backgroundColor: theme.hairline },
   main: { flexDirection: 'row' },
   body: { flex: 1, gap: SPACE.xxs, paddingLeft: CARD_INDENT, paddingVertical: SPACE.sm + 1 },
   bodyAlone: { paddingRight: SPACE.md },

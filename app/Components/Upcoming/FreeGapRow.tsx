@@ -1,7 +1,5 @@
-import { newSlotAt } from '@Planner/editor/newSlot';
 import { formatDuration, formatRange, formatSpokenRange } from '@Planner/text/format';
-import { clipTo, type Span } from '@Planner/time/days';
-import { useNavigation } from '@react-navigation/native';
+import type { Span } from '@Planner/time/days';
 import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,13 +7,12 @@ import { View } from 'react-native';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { slimRowStyles as styles } from './slimRowStyles';
+import { usePlanIn } from './usePlanIn';
 
 export const FreeGapRow = memo(function FreeGapRow(gap: Span & { freeMinutes: number }): ReactNode {
-  const navigation = useNavigation();
   const format = useClockFormat();
   const free = `${formatDuration(gap.freeMinutes)} free`;
-  const plan = (): void =>
-    navigation.navigate('Editor', { mode: 'new', span: clipTo(newSlotAt(gap.startMinute), gap) });
+  const plan = usePlanIn(gap);
   return (
     <View testID="upcoming-slim-row" style={[styles.row, styles.betweenCards]}>
       <Touchable
@@ -27,7 +24,7 @@ export const FreeGapRow = memo(function FreeGapRow(gap: Span & { freeMinutes: nu
           <Text variant="label" tone="muted">
             {free}
           </Text>
-          <Text variant="detail" tone="muted">
+          <Text variant="detail" tone="muted" numberOfLines={1}>
             {formatRange(gap, format)}
           </Text>
         </View>

@@ -1,12 +1,13 @@
 import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
-import { suggestedSlot } from '@Planner/editor/newSlot';
+import { firstFreeSlot } from '@Planner/editor/newSlot';
 import { UPCOMING_DAYS } from '@Planner/lists/upcomingWeek';
 import type { Occurrence } from '@Planner/plan';
 import { formatLongDate } from '@Planner/text/format';
 import { type Day, dayOf } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { useClock } from '@Store/clockStore';
+import { usePlanStore } from '@Store/planStore';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -24,7 +25,7 @@ export const NothingUpcoming = memo(function NothingUpcoming(props: Props): Reac
   const styles = useStyles();
   const navigation = useNavigation();
   const plan = (): void => {
-    const span = suggestedSlot(today, useClock.getState().minute);
+    const span = firstFreeSlot(usePlanStore.getState().plan, today, useClock.getState().minute);
     navigation.navigate('Editor', { mode: 'new', span });
   };
   return (
@@ -50,8 +51,9 @@ const useStyles = themedStyles((theme) => ({
     alignItems: 'center',
     gap: SPACE.md,
     marginHorizontal: METRICS.gutter,
-    marginVertical: SPACE.xs,
-    padding: SPACE.lg,
+    marginVertical: SPACE.xxs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
     backgroundColor: theme.card,
   },
@@ -60,6 +62,6 @@ const useStyles = themedStyles((theme) => ({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     minHeight: METRICS.touch,
-    marginTop: SPACE.sm,
+    marginTop: SPACE.xs,
   },
 }));

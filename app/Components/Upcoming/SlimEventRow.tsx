@@ -8,18 +8,19 @@ import { Touchable } from '../Touchable';
 import { MenuButton } from './MenuButton';
 import { slimRowStyles as styles } from './slimRowStyles';
 import { screenReaderActions, useCardActions } from './useCardActions';
+import type { ListControls } from './useListControls';
 
 interface Props {
   occurrence: Occurrence;
   status: string;
-  onMenu: (occurrence: Occurrence) => void;
+  controls: ListControls;
 }
 
 /** An event that has just ended, with the offer to extend it, or an all-day one, with its menu. */
 export const SlimEventRow = memo(function SlimEventRow(props: Props): ReactNode {
-  const { occurrence, status, onMenu } = props;
+  const { occurrence, status, controls } = props;
   const { title, color } = occurrence;
-  const actions = useCardActions(occurrence);
+  const actions = useCardActions(occurrence, controls);
   const extend = actions.find(({ name }) => name === 'extend');
   return (
     <View testID="upcoming-slim-row" style={styles.row}>
@@ -50,7 +51,7 @@ export const SlimEventRow = memo(function SlimEventRow(props: Props): ReactNode 
           </Text>
         </Touchable>
       ) : (
-        <MenuButton title={title} onPress={() => onMenu(occurrence)} />
+        <MenuButton occurrence={occurrence} controls={controls} />
       )}
     </View>
   );

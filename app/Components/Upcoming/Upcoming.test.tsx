@@ -9,6 +9,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 const mockDrawn = [];
+jest.mock('./CompactRow', () => {
+  const real = jest.requireActual('./CompactRow');
+  function CompactRow(props) {
+    mockDrawn.push(`${props.testID} ${props.occurrence.title}`);
+    return real.CompactRow(props);
+  }
+  return { CompactRow };
+});
 jest.mock('../OccurrenceCard', () => {
   const real = jest.requireActual('../OccurrenceCard');
   function OccurrenceCard(props) {
@@ -83,9 +91,10 @@ test('the list is right on return from the background', async () => {
 test('a screen reader is offered every action, and can run them', async () => {
   await renderApp({ plan: PLAN });
   const labels = (title) => card(title).props.accessibilityActions.map(({ label }) => label);
-  const common = ['Start 15 min later', 'Extend 15 min', 'Show on clock', 'Edit', 'Duplicate'];
-  expect(labels('Meeting')).toEqual([...common, 'Skip']);
-  expect(labels('Review')).toEqual([...common, 'Delete']);
+  const first = ['Start 15 min later', 'Extend 15 min', 'Start now'];
+  const last = ['Move to tomorrow', 'Show on clock', 'Edit', 'Duplicate'];
+  expect(labels('Meeting')).toEqual([...first, 'End now', ...last, 'Skip']);
+  expect(labels('Review')).toEqual([...first, ...last, 'Delete']);
 
   await perform('Review', 'postpone');
   expect(timesToday()).toEqual(['10:00–11:00', '11:15–12:15']);
@@ -97,6 +106,70 @@ test('a second delay still offers to push the event that the first ran into', as
   await perform('Meeting', 'extend');
   await press('Push 1 event');
   expect(timesToday()).toEqual(['10:00–11:30', '11:30–12:30']);
+  await press('Undo');
+  expect(timesToday()).toEqual(['10:00–11:00', '11:00–12:00']);
+});
+
+test('Push stays on the card for as long as the overlap, even once both are running', async () => {
+  await renderApp({ plan: PLAN, now: '2027-01-06T10:59Z' });
+  await perform('Meeting', 'extend');
+  await settle(3 * 60_000);
+  expect(screen.queryByTestId('message')).toBeNull();
+  await press('Push 1 event, Meeting');
+  expect(timesToday()).toEqual(['10:00–11:15', '11:15–12:15']);
+  expect(screen.queryByRole('button', { name: /^Push \d/ })).toBeNull();
+  await press('Undo');
+  expect(timesToday()).toEqual(['10:00–11:00', '11:00–12:00']);
+});
+
+test('another change between two extensions keeps their Undos apart', async () => {
+  await renderApp({ plan: PLAN });
+  await perform('Meeting', 'extend');
+  await perform('Review', 'extend');
+  await press('Push 1 event, Meeting');
+  await press('Undo');
+  expect(timesToday()).toEqual(['10:00–11:15', '11:00–12:15']);
+  await perform('Meeting', 'extend');
+  await press('Undo');
+  expect(timesToday()).toEqual(['10:00–11:15', '11:00–12:15']);
+});
+
+test.each([
+  ['Meeting', 'End now', ['10:00–10:10', '11:00–12:00'], '10:00–10:10'],
+  ['Meeting', 'Start now', ['10:10–11:10', '11:00–12:00'], '10:10–11:10'],
+  ['Meeting', 'Move to tomorrow', ['11:00–12:00'], 'Thu 7 Jan'],
+])('%s: "%s" does what it shows, to this occurrence only', async (title, action, times, shown) => {
+  await renderApp({ plan: PLAN });
+  await press(`Actions for ${title}`);
+  expect(screen.getByRole('button', { name: action }).props.accessibilityHint).toBe(shown);
+  await press(action);
+  expect(timesToday()).toEqual(times);
+  expect(storedPlan().events).toEqual(PLAN.events);
+});
+
+test('starting the next event now offers to shorten the running one', async () => {
+  await renderApp({ plan: PLAN, now: '2027-01-06T10:40Z' });
+  await perform('Review', 'startNow');
+  await press('Shorten Meeting');
+  expect(timesToday()).toEqual(['10:00–10:40', '10:40–11:40']);
+});
+
+test('rows keep their places between delays from the menu, and then sort themselves', async () => {
+  await renderApp({
+    plan: aPlan([today('Call', '10:20', '10:30'), today('Tea', '10:30', '11:00')]),
+  });
+  const order = () =>
+    screen
+      .getAllByRole('button', { name: /^Actions for/ })
+      .map(({ props }) => props.accessibilityLabel);
+  for (let tap = 0; tap < 3; tap++) {
+    await press(order()[0]);
+    await settle(5000);
+    await press('Start 15 min later');
+  }
+  expect(timesToday()).toEqual(['10:30–11:00', '11:05–11:15']);
+  await settle(4000);
+  expect(order()).toEqual(['Actions for Tea', 'Actions for Call']);
 });
 
 test('an event of 24 hours is not extended, and says why', async () => {

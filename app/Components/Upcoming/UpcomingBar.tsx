@@ -5,6 +5,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../Button';
 
+export function SeeAll({ count }: { count: number }): ReactNode {
+  const navigation = useNavigation();
+  if (count === 0) return null;
+  return (
+    <Button
+      kind="link"
+      label={`See all ${count}`}
+      onPress={() => navigation.navigate('Upcoming')}
+    />
+  );
+}
+
 interface Props {
   count: number;
   /** The heading. */
@@ -13,17 +25,10 @@ interface Props {
 
 /** The line above the first few cards, which leads to the whole list. */
 export function UpcomingBar({ count, children }: Props): ReactNode {
-  const navigation = useNavigation();
   return (
     <View style={styles.bar}>
       {children}
-      {count > 0 && (
-        <Button
-          kind="link"
-          label={`See all ${count}`}
-          onPress={() => navigation.navigate('Upcoming')}
-        />
-      )}
+      <SeeAll count={count} />
     </View>
   );
 }

@@ -1,27 +1,26 @@
-import { overlapNote } from '@Planner/lists/overlapNote';
 import type { UpcomingRow } from '@Planner/lists/upcomingRows';
 import { upcomingDayName } from '@Planner/lists/upcomingWeek';
-import type { Occurrence } from '@Planner/plan';
 import { formatShortDate } from '@Planner/text/format';
+import type { Day } from '@Planner/time/days';
 import type { ReactNode } from 'react';
 
 import { DayHeader } from '../DayHeader';
 import { FreeGapRow } from './FreeGapRow';
+import { FreeNowRow } from './FreeNowRow';
 import { SlimEventRow } from './SlimEventRow';
 import { UpcomingCard } from './UpcomingCard';
-import type { UpcomingState } from './useUpcoming';
+import type { ListControls } from './useListControls';
 
 interface Props {
   row: UpcomingRow;
-  upcoming: UpcomingState;
+  today: Day;
   /** The whole list has headers for its days, and room for actions on the cards at hand. */
-  isWholeList?: boolean;
-  onMenu: (occurrence: Occurrence) => void;
+  look: 'compact' | 'cards' | 'wholeList';
+  controls: ListControls;
 }
 
 /** Hands each row plain values, so that a tick draws again only those whose words have changed. */
-export function UpcomingRowView({ row, upcoming, isWholeList = false, onMenu }: Props): ReactNode {
-  const { today, occurrences } = upcoming;
+export function UpcomingRowView({ row, today, look, controls }: Props): ReactNode {
   switch (row.kind) {
     case 'day':
       return (
@@ -34,25 +33,30 @@ export function UpcomingRowView({ row, upcoming, isWholeList = false, onMenu }: 
       const { startMinute, endMinute, freeMinutes } = row;
       return <FreeGapRow {...{ startMinute, endMinute, freeMinutes }} />;
     }
-    case 'ended':
-      return <SlimEventRow occurrence={row.occurrence} status={row.status} onMenu={onMenu} />;
-    case 'allDay': {
-      const status = isWholeList ? 'All day' : `${row.status}, all day`;
-      return <SlimEventRow occurrence={row.occurrence} status={status} onMenu={onMenu} />;
+    case 'freeNow': {
+      const { startMinute, endMinute, freeMinutes } = row;
+      return <FreeNowRow {...{ startMinute, endMinute, freeMinutes }} />;
     }
-    case 'card': {
-      const note = overlapNote(row.occurrence, occurrences);
+    case 'ended':
+      return <SlimEventRow occurrence={row.occurrence} status={row.status} controls={controls} />;
+    case 'allDay': {
+      const status = look === 'wholeList' ? 'All day' : `${row.status}, all day`;
+      return <SlimEventRow occurrence={row.occurrence} status={status} controls={controls} />;
+    }
+    case 'card':
       return (
         <UpcomingCard
+          testID="upcoming-card"
           occurrence={row.occurrence}
+          when={row.status}
           status={row.status}
           progress={row.progress}
-          note={note?.text}
-          isClash={note?.isClash}
-          hasInlineActions={isWholeList && row.isAtHand}
-          onMenu={onMenu}
+          note={row.note?.text}
+          isClash={row.note?.isClash}
+          isCompact={look === 'compact'}
+          role={look === 'wholeList' ? row.role : undefined}
+          controls={controls}
         />
       );
-    }
   }
 }

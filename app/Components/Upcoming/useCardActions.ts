@@ -1,28 +1,62 @@
-import { type Delay, DELAY_MINUTES } from '@Planner/edit/moves';
+import { DELAY_MINUTES, isDelay, type QuickMove, quickMovesAt } from '@Planner/edit/quickMoves';
 import type { Occurrence } from '@Planner/plan';
 import { occurrenceKey } from '@Planner/repeat/occurrences';
-import { clamp, isAllDay } from '@Planner/time/days';
+import { clamp } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { confirmAndDelete } from '@Store/actions/occurrenceActions';
-import { delayOccurrence, skipOccurrence } from '@Store/actions/quickActions';
+import { moveQuickly, pushFrom, pushOthers, skipOccurrence } from '@Store/actions/quickActions';
 import { useClock } from '@Store/clockStore';
+import { usePlanStore } from '@Store/planStore';
 import { highlightArc } from '@Store/selectionStore';
-import type { AccessibilityProps } from 'react-native';
+import { useMemo } from 'react';
+import type { AccessibilityProps, GestureResponderEvent } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
 import type { IconName } from '../Icon';
+import type { ListControls } from './useListControls';
 
 export interface CardAction {
-  name: Delay | 'show' | 'edit' | 'duplicate' | 'remove';
+  name: QuickMove | 'push' | 'show' | 'edit' | 'duplicate' | 'remove';
   label: string;
   icon: IconName;
-  run: () => void;
+  run: (press?: GestureResponderEvent) => void;
 }
 
-/** All that can be done to an occurrence from its card, for the menu and screen readers alike. */
-export function useCardActions(occurrence: Occurrence): CardAction[] {
+const MOVES: Record<QuickMove, Pick<CardAction, 'label' | 'icon'>> = {
+  postpone: { label: `Start ${DELAY_MINUTES} min later`, icon: 'play-forward-outline' },
+  extend: { label: `Extend ${DELAY_MINUTES} min`, icon: 'hourglass-outline' },
+  startNow: { label: 'Start now', icon: 'play-outline' },
+  endNow: { label: 'End now', icon: 'stop-outline' },
+  tomorrow: { label: 'Move to tomorrow', icon: 'arrow-redo-outline' },
+};
+
+/** Only a card with a clash follows the plan and the clock for this. */
+function usePushLabel(occurrence: Occurrence, mayClash: boolean): string | undefined {
+  const plan = usePlanStore((state) => (mayClash ? state.plan : null));
+  const now = useClock(({ minute }) => (mayClash ? minute : 0));
+  return useMemo(
+    () => (plan ? pushFrom(plan, occurrence, now)?.label : undefined),
+    [plan, occurrence, now],
+  );
+}
+
+/** All that can be done to an occurrence just now, for its card, its menu and screen readers alike. */
+export function useCardActions(
+  occurrence: Occurrence,
+  { holdStill }: ListControls,
+  mayClash = false,
+): CardAction[] {
   const navigation = useNavigation();
+  const moves = useClock(useShallow(({ minute }) => quickMovesAt(occurrence, minute)));
+  const pushLabel = usePushLabel(occurrence, mayClash);
   const { eventId, originalStart, startMinute, endMinute } = occurrence;
 
+  const move =
+    (name: QuickMove) =>
+    (press?: GestureResponderEvent): void => {
+      moveQuickly(occurrence, name);
+      if (isDelay(name)) holdStill(occurrence, press);
+    };
   const showOnClock = (): void => {
     // An event that is running may have begun in the other half, or yesterday.
     const minute = clamp(useClock.getState().minute, startMinute, endMinute - 1);
@@ -31,16 +65,13 @@ export function useCardActions(occurrence: Occurrence): CardAction[] {
   };
   const openEditor = (mode: 'edit' | 'duplicate') => (): void =>
     navigation.navigate('Editor', { mode, occurrence: { eventId, originalStart } });
-  const delay = (name: Delay, label: string, icon: IconName): CardAction => {
-    return { name, label, icon, run: () => delayOccurrence(occurrence, name) };
+  const push = (label: string): CardAction => {
+    return { name: 'push', label, icon: 'arrow-down-outline', run: () => pushOthers(occurrence) };
   };
 
-  const delays = [
-    delay('postpone', `Start ${DELAY_MINUTES} min later`, 'play-forward-outline'),
-    delay('extend', `Extend ${DELAY_MINUTES} min`, 'hourglass-outline'),
-  ];
   return [
-    ...(isAllDay(occurrence) ? [] : delays),
+    ...(pushLabel ? [push(pushLabel)] : []),
+    ...moves.map((name) => ({ name, ...MOVES[name], run: move(name) })),
     { name: 'show', label: 'Show on clock', icon: 'time-outline', run: showOnClock },
     { name: 'edit', label: 'Edit', icon: 'create-outline', run: openEditor('edit') },
     { name: 'duplicate', label: 'Duplicate', icon: 'copy-outline', run: openEditor('duplicate') },

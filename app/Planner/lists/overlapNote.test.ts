@@ -1,6 +1,7 @@
 import { aPlan } from '../../../test/plans';
-import { everyOccurrence, today } from '../../../test/weeks';
-import { overlapNote } from './overlapNote';
+import { holdsFor } from '../../../test/properties';
+import { anyPlan, everyOccurrence, today } from '../../../test/weeks';
+import { overlapNote, overlapNotes } from './overlapNote';
 
 function notes(...times) {
   const all = everyOccurrence(aPlan(times.map((text) => today(...text.split(' ')))));
@@ -13,6 +14,17 @@ test('an overlap names the other event, and counts any more', () => {
     'Overlaps A',
     'Overlaps A',
   ]);
+});
+
+test('a list gives each event the note that the dial gives its times', () => {
+  holdsFor([anyPlan], (plan) => {
+    const all = everyOccurrence(plan);
+    for (const [one, note] of overlapNotes(all)) {
+      const { startMinute, endMinute } = one;
+      const others = all.filter((other) => other !== one);
+      expect(note).toEqual(overlapNote({ startMinute, endMinute }, others));
+    }
+  });
 });
 
 test('events that touch, and all-day events, overlap nothing', () => {

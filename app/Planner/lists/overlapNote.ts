@@ -32,3 +32,16 @@ export function overlapNote(span: Span, all: readonly Occurrence[]): OverlapNote
   const innermost = sharing.filter((other) => isBlockAround(other, span)).at(-1);
   return innermost && { text: `During ${innermost.title}`, isClash: false };
 }
+
+/** The note of each of `all` (by start), without comparing every pair in a crowded week. */
+export function overlapNotes(all: readonly Occurrence[]): Map<Occurrence, OverlapNote | undefined> {
+  const sharers = new Map(all.map((occurrence): [Occurrence, Occurrence[]] => [occurrence, []]));
+  let open: Occurrence[] = [];
+  for (const occurrence of all) {
+    open = open.filter(({ endMinute }) => endMinute > occurrence.startMinute);
+    for (const earlier of open) sharers.get(earlier)?.push(occurrence);
+    sharers.get(occurrence)?.push(...open);
+    open.push(occurrence);
+  }
+  return new Map([...sharers].map(([one, others]) => [one, overlapNote(one, others)]));
+}

@@ -2,21 +2,16 @@ import fc from 'fast-check';
 
 import { anEvent, aPlan, repeat } from '../../../test/plans';
 import { holdsFor } from '../../../test/properties';
-import { anyPlan, everyOccurrence, rowsAt, today } from '../../../test/weeks';
+import { anyPlan, everyOccurrence, rowsAt, today, wordsOf } from '../../../test/weeks';
 import { occurrenceKey } from '../repeat/occurrences';
-import { dayOf, overlaps, toDay, toDayId, toMinute } from '../time/days';
+import { dayOf, holds, isAllDay, overlaps, toDay, toMinute } from '../time/days';
 import { occurrencesIn } from './upcomingRows';
 import { inCategory, previewOf } from './upcomingSelection';
 import { firstAfterWeek } from './upcomingWeek';
 
-const words = (rows) =>
-  rows.map((row) => {
-    if (row.kind === 'day') return toDayId(row.day).slice(5);
-    return row.kind === 'gap'
-      ? `${row.freeMinutes} free`
-      : `${row.occurrence.title}: ${row.status}`;
-  });
-const listAt = (events, instant) => words(rowsAt(aPlan(events), instant));
+const listAt = (events, instant) => wordsOf(rowsAt(aPlan(events), instant));
+const eventsAt = (events, instant) =>
+  listAt(events, instant).filter((text) => !/^free now/.test(text));
 const MEETING = today('Meeting', '10:00', '11:00');
 
 test.each([
@@ -27,7 +22,7 @@ test.each([
   ['11:00', 'Just ended'],
   ['11:14', 'Ended 14m ago'],
 ])('at %s a 10:00–11:00 meeting reads "%s"', (time, status) => {
-  expect(listAt([MEETING], `2027-01-06T${time}Z`)).toEqual(['01-06', `Meeting: ${status}`]);
+  expect(eventsAt([MEETING], `2027-01-06T${time}Z`)).toEqual(['01-06', `Meeting: ${status}`]);
 });
 
 test('an event leaves 15 minutes after its end, even across midnight', () => {
@@ -39,7 +34,7 @@ test('an event leaves 15 minutes after its end, even across midnight', () => {
 test('of two running events the sooner to end leads, under the all-day one', () => {
   const events = [today('Shift', '09:00', '17:00'), MEETING, today('Fair', '00:00', '23:59')];
   const rows = rowsAt(aPlan(events), '2027-01-06T10:15Z');
-  expect(words(rows).slice(1)).toEqual([
+  expect(wordsOf(rows).slice(1)).toEqual([
     'Fair: Today',
     'Meeting: Now · 45m left',
     'Shift: Now · 6h 45m left',
@@ -58,7 +53,7 @@ test('later events count down, then give their day, through the seventh day afte
 
 test('an overnight event appears once, on both sides of midnight', () => {
   const night = today('Night', '22:00', '2027-01-07T06:00');
-  expect(listAt([night], '2027-01-06T21:00Z')).toEqual(['01-06', 'Night: in 1h']);
+  expect(eventsAt([night], '2027-01-06T21:00Z')).toEqual(['01-06', 'Night: in 1h']);
   expect(listAt([night], '2027-01-07T02:00Z')).toEqual(['01-07', 'Night: Now · 4h left']);
 });
 
@@ -85,24 +80,55 @@ test('a gap is 15 minutes or more between the events of one day', () => {
   expect(gaps).toEqual(['15 free']);
 });
 
+test('the gap that the user is in is offered while an event could fit in it', () => {
+  const events = [today('Early', '08:00', '09:25'), today('Fair', '00:00', '23:59'), MEETING];
+  const freeAt = (time) =>
+    listAt(events, `2027-01-06T${time}Z`).filter((text) => /^free/.test(text));
+  expect(freeAt('09:24')).toEqual([]);
+  expect(freeAt('09:32')).toEqual(['free now: 28']);
+  expect(freeAt('09:56')).toEqual([]);
+  expect(listAt([MEETING], '2027-01-05T20:00Z').slice(0, 2)).toEqual(['01-05', 'free now: null']);
+});
+
+test('whatever else there is, the preview begins with now and next', () => {
+  holdsFor([anyPlan, fc.integer({ min: 400, max: 1500 })], (plan, offset) => {
+    const minute = toMinute('2027-01-06T00:00') + offset;
+    const preview = previewOf(rowsAt(plan, new Date(minute * 60_000).toISOString()), 3);
+    const timed = everyOccurrence(plan).filter((one) => !isAllDay(one));
+    const ends = timed.filter((one) => holds(one, minute)).map((one) => one.endMinute);
+    const next = timed.find(({ startMinute }) => startMinute > minute);
+
+    if (ends.length > 0) expect(preview[0].occurrence.endMinute).toBe(Math.min(...ends));
+    if (next && dayOf(next.startMinute) <= dayOf(minute) + 7) {
+      const hasNow = ends.length > 0 || next.startMinute - minute >= 5;
+      expect(preview[hasNow ? 1 : 0].occurrence).toEqual(next);
+    }
+  });
+});
+
 test('the preview keeps the next event when many are running', () => {
   const running = ['12:00', '13:00', '14:00'].map((end) => today(end, '09:00', end));
   const rows = rowsAt(aPlan([...running, today('Next', '15:00', '16:00')]), '2027-01-06T10:00Z');
-  const titles = previewOf(rows, 2).flatMap((row) => row.occurrence?.title ?? []);
-  expect(titles).toEqual(['12:00', '13:00', 'Next']);
+  const titles = previewOf(rows, 3).flatMap((row) => row.occurrence?.title ?? []);
+  expect(titles).toEqual(['12:00', 'Next', '13:00']);
 });
 
 test('all-day events take no card of the preview', () => {
   const allDay = ['A', 'B', 'C'].map((title) => today(title, '00:00', '23:59'));
   const rows = rowsAt(aPlan([...allDay, MEETING]), '2027-01-06T09:00Z');
-  expect(words(previewOf(rows, 1))).toEqual(['A: Today', 'B: Today', 'Meeting: in 1h']);
+  expect(wordsOf(previewOf(rows, 1))).toEqual([
+    'free now: 60',
+    'Meeting: in 1h',
+    'A: Today',
+    'B: Today',
+  ]);
 });
 
 test('a category keeps only its events and their days', () => {
   const gym = anEvent('Gym', '2027-01-08T09:00', '10:00', { categoryId: null });
   const plan = aPlan([MEETING, gym, anEvent('Call', '2027-01-08T12:00', '13:00')]);
   const rows = inCategory(rowsAt(plan, '2027-01-06T09:00Z'), null);
-  expect(words(rows)).toEqual(['01-08', 'Gym: Friday']);
+  expect(wordsOf(rows)).toEqual(['01-08', 'Gym: Friday']);
 });
 
 test('the first event after the week is found however far off it is', () => {

@@ -1,11 +1,22 @@
 import type { Occurrence } from '../plan';
 import { formatDuration } from '../text/format';
-import { type Day, dayOf, durationOf, isAllDay, MINUTES_PER_HOUR, type Span } from '../time/days';
+import {
+  type Day,
+  dayOf,
+  daySpan,
+  durationOf,
+  isAllDay,
+  MINUTES_PER_HOUR,
+  type Span,
+} from '../time/days';
 import { type ClockReading, realMinuteOf } from '../time/realTime';
+import { type OverlapNote, overlapNotes } from './overlapNote';
 import { upcomingDayName, type WeekEntry } from './upcomingWeek';
 
 const LINGER_MINUTES = 15;
 const LEAST_GAP_MINUTES = 15;
+/** The gap that the user is in is offered for as long as an event could fit in it. */
+const LEAST_FREE_NOW_MINUTES = 5;
 /** An event on another day is counted down to once it is this near. */
 const COUNTDOWN_MINUTES = 12 * MINUTES_PER_HOUR;
 
@@ -20,8 +31,8 @@ interface OccurrenceRow<Kind> {
 export interface CardRow extends OccurrenceRow<'card'> {
   /** From 0 to 1 while it runs. */
   progress: number | null;
-  /** It is running, or the next to start. */
-  isAtHand: boolean;
+  role: 'running' | 'next' | 'later';
+  note: OverlapNote | undefined;
 }
 
 export interface GapRow extends Span {
@@ -30,25 +41,45 @@ export interface GapRow extends Span {
   freeMinutes: number;
 }
 
-/** Rows hold plain values, so that a shallow comparison tells which ones a tick has changed. */
+export interface FreeNowRow extends Span {
+  kind: 'freeNow';
+  key: string;
+  /** Null when nothing more starts today. */
+  freeMinutes: number | null;
+}
+
 export type UpcomingRow =
   | { kind: 'day'; key: string; day: Day }
   | OccurrenceRow<'allDay'>
   | OccurrenceRow<'ended'>
   | CardRow
-  | GapRow;
+  | GapRow
+  | FreeNowRow;
 
-function cardRow({ key, occurrence, real }: WeekEntry, now: ClockReading, isNext = false): CardRow {
+function cardRow(
+  { key, occurrence, real }: WeekEntry,
+  now: ClockReading,
+  role: CardRow['role'],
+  note: OverlapNote | undefined,
+): CardRow {
   const wait = real.startMinute - realMinuteOf(now.instantMs);
-  const card = { kind: 'card', key, occurrence } as const;
-  if (wait <= 0) {
+  const card = { kind: 'card', key, occurrence, role, note } as const;
+  if (role === 'running') {
     const status = `Now · ${formatDuration(durationOf(real) + wait)} left`;
-    return { ...card, status, progress: Math.abs(wait) / durationOf(real), isAtHand: true };
+    return { ...card, status, progress: Math.abs(wait) / durationOf(real) };
   }
   const [day, today] = [dayOf(occurrence.startMinute), dayOf(now.minute)];
   const isNear = day === today || wait <= COUNTDOWN_MINUTES;
   const status = isNear ? `in ${formatDuration(wait)}` : upcomingDayName(day, today);
-  return { ...card, status, progress: null, isAtHand: isNext };
+  return { ...card, status, progress: null };
+}
+
+function freeUntil(next: WeekEntry, now: ClockReading): FreeNowRow[] {
+  const wait = next.real.startMinute - realMinuteOf(now.instantMs);
+  if (wait < LEAST_FREE_NOW_MINUTES) return [];
+  const endMinute = next.occurrence.startMinute;
+  const freeMinutes = endMinute <= daySpan(dayOf(now.minute)).endMinute ? wait : null;
+  return [{ kind: 'freeNow', key: 'freeNow', startMinute: now.minute, endMinute, freeMinutes }];
 }
 
 function endedRow({ key, occurrence, real }: WeekEntry, realNow: number): UpcomingRow {
@@ -70,13 +101,13 @@ function gapBetween(busy: WeekEntry | undefined, next: WeekEntry): GapRow[] {
 
 const byEnd = (a: WeekEntry, b: WeekEntry): number => a.real.endMinute - b.real.endMinute;
 
-/** The list at one moment. Each day has its all-day events, then what has ended, runs or is to come. */
+/** The list at one moment. Each day has its all-day events, then what has ended, now and later. */
 export function upcomingRows(week: readonly WeekEntry[], now: ClockReading): UpcomingRow[] {
   const today = dayOf(now.minute);
   const realNow = realMinuteOf(now.instantMs);
   const days = new Map<number, UpcomingRow[]>();
   const add = (day: Day, ...rows: UpcomingRow[]): void => {
-    if (!days.has(day)) days.set(day, [{ kind: 'day', key: String(day), day }]);
+    if (!days.has(day)) days.set(day, [{ kind: 'day', key: `day/${day}`, day }]);
     days.get(day)?.push(...rows);
   };
 
@@ -90,10 +121,13 @@ export function upcomingRows(week: readonly WeekEntry[], now: ClockReading): Upc
     }
   }
 
+  const notes = overlapNotes(
+    timed.flatMap(({ occurrence, real }) => (real.endMinute > realNow ? occurrence : [])),
+  );
   let busy: WeekEntry | undefined;
   for (const entry of timed.filter(({ real }) => real.startMinute <= realNow).sort(byEnd)) {
     if (entry.real.endMinute > realNow) {
-      add(today, cardRow(entry, now));
+      add(today, cardRow(entry, now, 'running', notes.get(entry.occurrence)));
       busy = entry;
     } else if (realNow - entry.real.endMinute < LINGER_MINUTES) {
       add(today, endedRow(entry, realNow));
@@ -101,8 +135,15 @@ export function upcomingRows(week: readonly WeekEntry[], now: ClockReading): Upc
   }
 
   const later = timed.filter(({ real }) => real.startMinute > realNow);
+  const [next] = later;
+  if (next && !busy) for (const row of freeUntil(next, now)) add(today, row);
   for (const entry of later) {
-    const card = cardRow(entry, now, entry === later[0]);
+    const card = cardRow(
+      entry,
+      now,
+      entry === next ? 'next' : 'later',
+      notes.get(entry.occurrence),
+    );
     add(dayOf(entry.occurrence.startMinute), ...gapBetween(busy, entry), card);
     if (!busy || byEnd(entry, busy) > 0) busy = entry;
   }

@@ -1,25 +1,36 @@
 import type { UpcomingRow } from './upcomingRows';
 
 const PREVIEW_RUNNING_CARDS = 2;
-/** Any more would push the next event off the first screen. */
 const PREVIEW_SLIM_ROWS = 2;
 
-/** The first few cards, always with the next to start, and the slim rows that matter most. */
+/**
+ * The short list. Now and next always lead it: the running event that ends soonest, or the free
+ * time, then the next to start. A few more cards and the slim rows that matter most follow.
+ */
 export function previewOf(rows: readonly UpcomingRow[], cardCount: number): UpcomingRow[] {
   const cards = rows.filter((row) => row.kind === 'card');
-  const running = cards.filter(({ progress }) => progress !== null).slice(0, PREVIEW_RUNNING_CARDS);
-  const laterCount = Math.max(1, cardCount - running.length);
-  const later = cards.filter(({ progress }) => progress === null).slice(0, laterCount);
-  const lastCard = later[laterCount - 1];
-  const head = lastCard ? rows.slice(0, rows.indexOf(lastCard) + 1) : rows;
+  const running = cards.filter(({ role }) => role === 'running');
+  const later = cards.filter(({ role }) => role !== 'running');
+  const [next] = later;
+  const lead = [running[0] ?? rows.find(({ kind }) => kind === 'freeNow'), next].flatMap(
+    (row) => row ?? [],
+  );
+  const moreCards = [...running.slice(1, PREVIEW_RUNNING_CARDS), ...later.slice(1)].slice(
+    0,
+    Math.max(0, cardCount - lead.filter(({ kind }) => kind === 'card').length),
+  );
 
+  const lastCard = later.findLast((card) => card === next || moreCards.includes(card));
+  const isCut = lastCard !== undefined && lastCard !== later.at(-1);
+  const head = isCut ? rows.slice(0, rows.indexOf(lastCard) + 1) : rows;
   const ofKind = (wanted: UpcomingRow['kind']): UpcomingRow[] =>
     head.filter(({ kind }) => kind === wanted);
-  const slim = [...ofKind('ended').reverse(), ...ofKind('allDay'), ...ofKind('gap')];
-  // A second running card takes the room of a slim row.
-  const slimCount = PREVIEW_SLIM_ROWS - Math.max(0, running.length - 1);
-  const shown = new Set([...running, ...later, ...slim.slice(0, slimCount)]);
-  return head.filter((row) => shown.has(row));
+  // The gap before the next event would come after it here, so it is left to the whole list.
+  const gaps = ofKind('gap').filter((gap) => !next || rows.indexOf(gap) > rows.indexOf(next));
+  const slim = [...ofKind('ended').reverse(), ...ofKind('allDay'), ...gaps];
+  const chosen = new Set([...moreCards, ...slim.slice(0, PREVIEW_SLIM_ROWS)]);
+  const byUrgency = new Set([...running, ...ofKind('ended'), ...head]);
+  return [...lead, ...[...byUrgency].filter((row) => chosen.has(row))];
 }
 
 /** One category's events under their days. Gaps go, since they would border on events not shown. */
@@ -27,7 +38,7 @@ export function inCategory(rows: readonly UpcomingRow[], categoryId: string | nu
   return rows
     .filter(
       (row) =>
-        row.kind === 'day' || (row.kind !== 'gap' && row.occurrence.categoryId === categoryId),
+        row.kind === 'day' || ('occurrence' in row && row.occurrence.categoryId === categoryId),
     )
     .filter((row, index, kept) => row.kind !== 'day' || (kept[index + 1]?.kind ?? 'day') !== 'day');
 }

@@ -15,12 +15,16 @@ export interface WeekEntry {
   real: Span;
 }
 
+/** A single event keeps its row when it moves to another date. */
+export const rowKeyOf = (occurrence: Occurrence): string =>
+  occurrence.recurrence ? occurrenceKey(occurrence) : occurrence.eventId;
+
 /** All that Upcoming can show in the course of one day, by start: the costly part, done once. */
 export const upcomingWeek = (plan: Plan, today: Day, timeZone: string): WeekEntry[] =>
   // From yesterday, since what ended just before midnight lingers after it.
   occurrencesBetween(plan, toDayId(today - 1), toDayId(today + UPCOMING_DAYS + 1)).map(
     (occurrence) => ({
-      key: occurrenceKey(occurrence),
+      key: rowKeyOf(occurrence),
       occurrence,
       real: realSpanOf(occurrence, timeZone),
     }),

@@ -1,7 +1,7 @@
+import type { QuickMove } from '../edit/quickMoves';
 import type { Occurrence, Reminder } from '../plan';
-import { isAllDay } from '../time/days';
-import { formatDuration } from './format';
-import { type ClockFormat, formatSpokenRange } from './format';
+import { isAllDay, type Span } from '../time/days';
+import { type ClockFormat, formatDuration, formatSpokenRange, formatTime } from './format';
 
 /** "At start", "10m before" or "1h before, as an alarm". */
 export function describeReminder({ offsetMinutes, delivery }: Reminder): string {
@@ -35,4 +35,22 @@ export function describeCard(
   ]
     .filter(Boolean)
     .join(', ');
+}
+
+/** The message after a quick move to the times `to`. */
+export function describeQuickMove(
+  title: string,
+  move: QuickMove,
+  to: Span,
+  format: ClockFormat,
+): string {
+  const [start, end] = [formatTime(to.startMinute, format), formatTime(to.endMinute, format)];
+  const outcomes: Record<QuickMove, string> = {
+    postpone: `now starts at ${start}`,
+    extend: `now ends at ${end}`,
+    startNow: `started at ${start}`,
+    endNow: `ended at ${end}`,
+    tomorrow: `moved to tomorrow${isAllDay(to) ? '' : ` at ${start}`}`,
+  };
+  return `“${title}” ${outcomes[move]}`;
 }

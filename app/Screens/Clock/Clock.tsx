@@ -1,24 +1,62 @@
-import { ReminderBanner } from '@Components/Reminders/ReminderBanner';
 import { Screen } from '@Components/Screen';
-import { UpcomingPreview } from '@Components/Upcoming/UpcomingPreview';
+import { useToday } from '@Store/clockStore';
+import { useView } from '@Store/viewStore';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { ClockScroll } from './Components/ClockScroll';
+import { DayEvents } from './Components/DayEvents';
 import { DayPlanner } from './Components/DayPlanner';
 import { LetGoArea } from './Components/LetGoArea';
 import { StorageBanner } from './Components/StorageBanner';
+import { UpcomingPreview } from './Components/UpcomingPreview';
+import { measureBanner, useClockLayout } from './hooks/useClockLayout';
 
 export function Clock(): ReactNode {
   return (
     <Screen testID="clock-screen">
       <ClockScroll>
-        <StorageBanner />
-        <ReminderBanner />
+        <StorageBannerPlace />
         <DayPlanner />
         <LetGoArea>
-          <UpcomingPreview />
+          <Lists />
         </LetGoArea>
       </ClockScroll>
     </Screen>
   );
 }
+
+/** Unread plans must not go unnoticed, so on a short screen their banner covers the week strip. */
+function StorageBannerPlace(): ReactNode {
+  const { hasBannerRoom, dialTop } = useClockLayout();
+  return (
+    <View style={!hasBannerRoom && [styles.overHeader, { minHeight: dialTop }]}>
+      <View onLayout={measureBanner}>
+        <StorageBanner />
+      </View>
+    </View>
+  );
+}
+
+function Lists(): ReactNode {
+  const day = useView((view) => view.day);
+  const today = useToday();
+  return (
+    <>
+      {day !== today && <DayEvents day={day} today={today} />}
+      <UpcomingPreview isUnderDial={day === today} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overHeader: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    // Above the week strip, which is itself above the dial.
+    zIndex: 2,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+});

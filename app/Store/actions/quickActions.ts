@@ -1,69 +1,101 @@
 import { deleteOccurrence } from '@Planner/edit/edits';
-import { applyMoves, type Delay, delayedSpan, type Move, pushesAfter } from '@Planner/edit/moves';
+import { applyMoves } from '@Planner/edit/moves';
+import { type Offer, pushOffer } from '@Planner/edit/offers';
+import { hitBy, neighboursOf, type Push, pushesAfterDelay } from '@Planner/edit/push';
+import { isDelay, type QuickMove, spanAfter } from '@Planner/edit/quickMoves';
 import { locate } from '@Planner/edit/series';
 import type { Occurrence, OccurrenceRef, Plan } from '@Planner/plan';
-import { findOccurrence, occurrenceKey } from '@Planner/repeat/occurrences';
-import { formatCount, formatTime } from '@Planner/text/format';
-import { type Minute, overlaps } from '@Planner/time/days';
-import { type NoticeAction, showFailure } from '@Services/messages';
+import { isSameOccurrence } from '@Planner/repeat/occurrences';
+import { describeQuickMove } from '@Planner/text/occurrenceText';
+import { type Minute, overlaps, type Span } from '@Planner/time/days';
+import { showFailure, showNotice } from '@Services/messages';
 
-import { reloadPlan, usePlanStore } from '../planStore';
+import { useClock } from '../clockStore';
+import { lastChange, reloadPlan, type UndoStep, usePlanStore } from '../planStore';
 import { useSettings } from '../settingsStore';
+import { offersForDrop } from './offerActions';
 import { changePlan } from './planActions';
 
-/**
- * For a plan that a delay made, where that occurrence was due to end. A second delay straight after
- * counts from there, so that its push still takes in the event that the first one ran into.
- */
-const dueEnds = new WeakMap<Plan, { key: string; endMinute: Minute }>();
-
-const currentPlan = (): Plan => usePlanStore.getState().plan;
-
-function pushOffer(pushes: readonly Move[]): NoticeAction {
-  const events = formatCount(pushes.length, 'event');
-  return {
-    label: `Push ${events}`,
-    onPress: () =>
-      changePlan(`Pushed ${events} too`, (plan, context) => applyMoves(plan, pushes, context), {
-        joinsLastUndo: true,
-      }),
-  };
+/** Quick moves of one occurrence, one after another. They and their push are one Undo. */
+interface Run {
+  occurrence: OccurrenceRef;
+  /** Its times before the first of them, from which a push counts. */
+  from: Span;
+  isOfDelays: boolean;
+  step: UndoStep | undefined;
 }
 
-function delayCurrent(ref: OccurrenceRef, delay: Delay): void {
-  const { occurrence } = locate(currentPlan(), ref);
-  const to = delayedSpan(occurrence, delay);
-  const earlier = dueEnds.get(currentPlan());
-  const dueEnd = (earlier?.key === occurrenceKey(occurrence) ? earlier : occurrence).endMinute;
-  const overrun = { startMinute: dueEnd, endMinute: to.endMinute };
-  const pushes = pushesAfter(currentPlan(), occurrence, overrun);
+let lastRun: Run | undefined;
 
-  const { clockFormat } = useSettings.getState();
-  const outcome =
-    delay === 'postpone'
-      ? `starts at ${formatTime(to.startMinute, clockFormat)}`
-      : `ends at ${formatTime(to.endMinute, clockFormat)}`;
-  const next = pushes[0]?.occurrence;
-  const clash = next ? ` and ${overlaps(next, to) ? 'runs into' : 'passes'} “${next.title}”` : '';
-  const isSaved = changePlan(
-    `“${occurrence.title}” now ${outcome}${clash}`,
-    (plan, context) => applyMoves(plan, [{ occurrence, to }], context),
-    { offers: pushes.length > 0 ? [pushOffer(pushes)] : [] },
-  );
+/** A run lasts until anything else changes the plan. */
+const runOf = (ref: OccurrenceRef): Run | undefined =>
+  lastRun && lastRun.step === lastChange() && isSameOccurrence(lastRun.occurrence, ref)
+    ? lastRun
+    : undefined;
 
-  const delayed = isSaved && findOccurrence(currentPlan(), occurrence);
-  if (delayed) dueEnds.set(currentPlan(), { key: occurrenceKey(delayed), endMinute: dueEnd });
-}
-
-/** Starts one occurrence later or extends it, with no prompt, and offers to push what it runs into. */
-export function delayOccurrence(ref: OccurrenceRef, delay: Delay): void {
+/** Runs `action` on the occurrence as it is now, which a tap's own copy may not be. */
+function withCurrent(
+  ref: OccurrenceRef,
+  action: (occurrence: Occurrence, plan: Plan, now: Minute) => void,
+): void {
   try {
     reloadPlan();
-    delayCurrent(ref, delay);
+    const { plan } = usePlanStore.getState();
+    action(locate(plan, ref).occurrence, plan, useClock.getState().minute);
   } catch (error) {
     showFailure(error);
   }
 }
+
+/** Clears what its delays ran into or, failing that, whatever starts inside it. */
+export function pushFrom(plan: Plan, occurrence: Occurrence, now: Minute): Offer | undefined {
+  const pushesSince = (from: Span): Push[] =>
+    pushesAfterDelay(plan, { occurrence, from, to: occurrence }, now);
+  const run = runOf(occurrence);
+  const pushes = run?.isOfDelays ? pushesSince(run.from) : [];
+  const itsStart = { startMinute: occurrence.startMinute, endMinute: occurrence.startMinute };
+  return pushOffer(pushes.length > 0 ? pushes : pushesSince(itsStart))[0];
+}
+
+export const pushOthers = (ref: OccurrenceRef): void =>
+  withCurrent(ref, (occurrence, plan, now) => {
+    const offer = pushFrom(plan, occurrence, now);
+    if (!offer) return showNotice('There is nothing left to push.');
+    const joinsLastUndo = runOf(occurrence) !== undefined;
+    changePlan(
+      `${offer.outcome} after “${occurrence.title}”`,
+      (current, context) => applyMoves(current, offer.moves, context),
+      { joinsLastUndo },
+    );
+  });
+
+/** Changes one occurrence's times with no prompt, and offers to clear what it runs into. */
+export const moveQuickly = (ref: OccurrenceRef, move: QuickMove): void =>
+  withCurrent(ref, (occurrence, plan, now) => {
+    const to = spanAfter(move, occurrence, now);
+    const isOfDelays = isDelay(move);
+    const run = isOfDelays && runOf(occurrence)?.isOfDelays ? lastRun : undefined;
+    const from = run?.from ?? occurrence;
+
+    const pushes = isOfDelays ? pushesAfterDelay(plan, { occurrence, from, to }, now) : [];
+    const offers = isOfDelays
+      ? pushOffer(pushes).map(({ label }) => ({ label, onPress: () => pushOthers(occurrence) }))
+      : offersForDrop({ occurrence, to, scope: 'this' }).actions;
+    const hit = isOfDelays
+      ? pushes[0]?.occurrence
+      : hitBy({ occurrence, from, to }, neighboursOf(plan, { occurrence, to }))[0];
+    const clash = hit ? ` and ${overlaps(hit, to) ? 'runs into' : 'passes'} “${hit.title}”` : '';
+
+    const isSaved = changePlan(
+      describeQuickMove(occurrence.title, move, to, useSettings.getState().clockFormat) + clash,
+      (current, context) => applyMoves(current, [{ occurrence, to }], context),
+      { offers, joinsLastUndo: run !== undefined },
+    );
+    if (!isSaved) return;
+    // A single event's ref is its start, which has just moved.
+    const moved = locate(usePlanStore.getState().plan, occurrence).occurrence;
+    lastRun = { occurrence: moved, from, isOfDelays, step: lastChange() };
+  });
 
 export function skipOccurrence(occurrence: Occurrence): void {
   changePlan(`Skipped “${occurrence.title}”`, (plan, context) =>

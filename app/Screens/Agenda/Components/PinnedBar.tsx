@@ -60,6 +60,7 @@ const useStyles = themedStyles((theme) => ({
     flexGrow: 1,
     flexBasis: '60%',
     flexShrink: 1,
+    minWidth: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',
@@ -67,5 +68,5 @@ const useStyles = themedStyles((theme) => ({
   },
   dot: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.pill },
   title: { flexShrink: 1 },
-  status: { maxWidth: '60%' },
+  status: { flexShrink: 0 },
 }));

@@ -1,12 +1,11 @@
-import { ActionSheet } from '@Components/Upcoming/ActionSheet';
 import { ROW_MOVES } from '@Components/Upcoming/motion';
 import { NothingUpcoming } from '@Components/Upcoming/NothingUpcoming';
 import { UpcomingRowView } from '@Components/Upcoming/UpcomingRowView';
+import { useListControls } from '@Components/Upcoming/useListControls';
 import type { UpcomingState } from '@Components/Upcoming/useUpcoming';
 import { useDayList } from '@Hooks/useDayList';
 import type { UpcomingRow } from '@Planner/lists/upcomingRows';
-import type { Occurrence } from '@Planner/plan';
-import { type ReactNode, useCallback, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -21,13 +20,14 @@ interface Props {
  * A FlatList, unlike the Agenda: it draws its first rows in one pass, where FlashList measures
  * several times, and it keeps a cell for each row, so rows can spring to their new places.
  */
-export function WholeList({ upcoming, rows }: Props): ReactNode {
-  const [menuFor, setMenuFor] = useState<Occurrence | null>(null);
+export function WholeList({ upcoming, rows: shown }: Props): ReactNode {
+  const { today } = upcoming;
+  const { rows, controls, menu } = useListControls(shown);
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<UpcomingRow>) => (
-      <UpcomingRowView row={item} upcoming={upcoming} isWholeList onMenu={setMenuFor} />
+      <UpcomingRowView row={item} today={today} look="wholeList" controls={controls} />
     ),
-    [upcoming],
+    [today, controls],
   );
   return (
     <>
@@ -41,11 +41,11 @@ export function WholeList({ upcoming, rows }: Props): ReactNode {
         windowSize={3}
         ListFooterComponent={
           upcoming.occurrences.length === 0 ? (
-            <NothingUpcoming today={upcoming.today} furtherOff={upcoming.furtherOff} />
+            <NothingUpcoming today={today} furtherOff={upcoming.furtherOff} />
           ) : null
         }
       />
-      {menuFor && <ActionSheet occurrence={menuFor} onClose={() => setMenuFor(null)} />}
+      {menu}
     </>
   );
 }

@@ -1,0 +1,57 @@
+import { ReminderBanner } from '@Components/Reminders/ReminderBanner';
+import { Text } from '@Components/Text';
+import { FirstFew } from '@Components/Upcoming/FirstFew';
+import { SeeAll, UpcomingBar } from '@Components/Upcoming/UpcomingBar';
+import { useUpcoming } from '@Components/Upcoming/useUpcoming';
+import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { HEADING_HEIGHT, useClockLayout } from '../hooks/useClockLayout';
+
+const CARD_COUNT = 3;
+
+/** Upcoming on the Clock. It runs from now, so turning the dial's days does not draw it again. */
+export const UpcomingPreview = memo(function UpcomingPreview(props: {
+  isUnderDial: boolean;
+}): ReactNode {
+  const { isUnderDial } = props;
+  const upcoming = useUpcoming();
+  const { hasHeading, hasFullCards } = useClockLayout();
+  const count = upcoming.occurrences.length;
+  return (
+    <View testID="upcoming">
+      {hasHeading || !isUnderDial ? (
+        <View style={isUnderDial ? styles.tightHeading : styles.looseHeading}>
+          <UpcomingBar count={count}>
+            <Text role="heading" variant="heading">
+              Upcoming
+            </Text>
+          </UpcomingBar>
+        </View>
+      ) : (
+        <View style={styles.dialCorner}>
+          <SeeAll count={count} />
+        </View>
+      )}
+      <FirstFew
+        upcoming={upcoming}
+        cardCount={CARD_COUNT}
+        isCompact={!hasFullCards}
+        banner={isUnderDial && <ReminderBanner />}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  tightHeading: { marginVertical: (HEADING_HEIGHT - METRICS.touch) / 2 },
+  looseHeading: { marginTop: SPACE.sm },
+  // On Android the dial would take the touches of a view with no drawn background; a radius is one.
+  dialCorner: {
+    position: 'absolute',
+    top: SPACE.xxs - METRICS.touch,
+    right: METRICS.gutter,
+    borderRadius: RADIUS.pill,
+  },
+});
