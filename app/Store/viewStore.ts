@@ -31,6 +31,21 @@ export function showMinute(minute: Minute): void {
   revealListeners.forEach((listener) => listener());
 }
 
+let isPinned = false;
+
+/** Keeps saves and Undo from turning the view, until the returned function is called. */
+export function pinView(): () => void {
+  isPinned = true;
+  return () => void (isPinned = false);
+}
+
+export const isViewPinned = (): boolean => isPinned;
+
+/** Turns to what was just saved, unless the view is pinned. */
+export function showSaved(minute: Minute): void {
+  if (!isPinned) showMinute(minute);
+}
+
 export const showNow = (): void => showMinute(useClock.getState().minute);
 
 /** The clock ticks every minute, so a longer step means that the app was put away. */

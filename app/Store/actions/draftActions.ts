@@ -5,7 +5,7 @@ import { findEdited } from '@Planner/edit/findEdited';
 import type { EventDraft, Occurrence, Plan } from '@Planner/plan';
 import { toMinute } from '@Planner/time/days';
 
-import { showMinute, useView } from '../viewStore';
+import { showSaved, useView } from '../viewStore';
 import { askEditScope } from './occurrenceActions';
 import { type ChangeOptions, changePlan } from './planActions';
 
@@ -28,7 +28,7 @@ export function saveNewEvent(draft: EventDraft, options: ChangeOptions): boolean
     (plan, context) => addEvent(plan, tidied(draft, plan), context),
     { onUndo: () => useView.setState({ day, half }), ...options },
   );
-  if (isSaved) showMinute(toMinute(onFirstDay(draft).startAt));
+  if (isSaved) showSaved(toMinute(onFirstDay(draft).startAt));
   return isSaved;
 }
 
@@ -58,6 +58,6 @@ export async function saveChanges(
     options,
   );
   if (!isSaved) return null;
-  if (saved.edited) showMinute(saved.edited.startMinute);
+  if (saved.edited) showSaved(saved.edited.startMinute);
   return saved;
 }

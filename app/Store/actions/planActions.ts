@@ -7,7 +7,7 @@ import { type NoticeAction, showFailure, showNotice } from '@Services/messages';
 import { commit, type PlanChange, redo, undo, usePlanStore } from '../planStore';
 import { highlightArc, selectArc } from '../selectionStore';
 import { useSettings } from '../settingsStore';
-import { showMinute, useView } from '../viewStore';
+import { isViewPinned, showMinute, useView } from '../viewStore';
 
 export interface ChangeOptions {
   /** Offered beside Undo. */
@@ -23,7 +23,7 @@ export interface ChangeOptions {
 /** Turns the Clock to what came back and highlights it, or else to where something has gone from. */
 function showOnClock({ arrived, left }: OccurrenceChanges, dayInView: Day): void {
   const occurrence = arrived[0] ?? left[0];
-  if (!occurrence) return;
+  if (!occurrence || isViewPinned()) return;
   const midnight = daySpan(dayInView).startMinute;
   const minute = holds(occurrence, midnight) ? midnight : occurrence.startMinute;
   if (arrived.length > 0) return highlightArc(minute, occurrenceKey(occurrence));
