@@ -20,8 +20,12 @@ const MOST_CHANGED_GROUPS = 1000;
 
 function build<Item>(records: readonly Item[], keysOf: KeysOf<Item>): Index<Item> {
   const built = new Map<Key, Item[]>();
-  for (const record of records) {
-    for (const key of keysOf(record)) {
+  // Indexed loops, since an engine with no JIT pays for an iterator on every record.
+  for (let at = 0; at < records.length; at++) {
+    const record = records[at] as Item;
+    const keys = keysOf(record);
+    for (let nth = 0; nth < keys.length; nth++) {
+      const key = keys[nth] as Key;
       const group = built.get(key);
       if (group) group.push(record);
       else built.set(key, [record]);

@@ -1,5 +1,5 @@
 import { type Plan, type PlannerEvent, type SeriesException, seriesIdOf } from '../plan';
-import { nextRuleDay } from '../repeat/ruleDays';
+import { ruleOf } from '../repeat/ruleDays';
 import { type Day, toDay } from '../time/days';
 import { Collection, type Replacement } from './collection';
 
@@ -15,12 +15,12 @@ const stretchOf = (day: Day, length: number): number => Math.floor(day / length)
 function stretchesOfSeries(event: PlannerEvent): (number | string)[] {
   if (!event.recurrence) return [];
   if (event.recurrence.endType === 'never') return [ANY_TIME];
-  const reaches = (stretch: number): boolean =>
-    nextRuleDay(event, stretch * LONG_STRETCH_DAYS) !== null;
-  const first = stretchOf(toDay(event.startAt), LONG_STRETCH_DAYS);
-  if (reaches(first + MOST_LONG_STRETCHES)) return [ANY_TIME];
-  const stretches = [first];
-  for (let stretch = first + 1; reaches(stretch); stretch++) stretches.push(stretch);
+  const { cadence, end } = ruleOf(event);
+  const first = stretchOf(cadence.first, LONG_STRETCH_DAYS);
+  const last = stretchOf(end, LONG_STRETCH_DAYS);
+  if (last - first >= MOST_LONG_STRETCHES) return [ANY_TIME];
+  const stretches = [];
+  for (let stretch = first; stretch <= last; stretch++) stretches.push(stretch);
   return stretches;
 }
 

@@ -41,19 +41,6 @@ export const weekdayNumber = (day: Day): number => weekdayOf(day) + 1;
 export const weekdayAfter = (weekday: number, days: number): number =>
   modulo(weekday - 1 + days, DAYS_PER_WEEK) + 1;
 
-function weekdaysOf({ freq, days }: Pattern, start: Day): readonly number[] {
-  if (freq === 'daily') return EVERY_DAY;
-  if (freq === 'weekdays') return WORKING_DAYS;
-  return days?.length ? days : [weekdayNumber(start)];
-}
-
-/** The weekdays of a repeat that is started on `start`, in order. None if it goes by dates. */
-export function chosenDays(pattern: Pattern, start: Day): number[] {
-  if (pattern.freq === 'monthly' || pattern.freq === 'yearly') return [];
-  const weekdays = weekdaysOf(pattern, start);
-  return EVERY_DAY.filter((weekday) => weekdays.includes(weekday));
-}
-
 /** One or two weeks from a Monday, as tables by the day's position in them. */
 interface Cycle {
   length: number;
@@ -61,26 +48,45 @@ interface Cycle {
   chosen: number[];
   chosenBefore: number[];
   daysToNext: number[];
+  /** For a repeat that is started there, which has no week to sit out. */
+  daysToFirst: number[];
 }
 
-const cycles = new Map<number, Cycle>();
-
 function cycleOf(weekdays: readonly number[], weeks: number): Cycle {
-  let key = weeks << (DAYS_PER_WEEK + 1);
-  for (const weekday of weekdays) key |= 1 << weekday;
-  let cycle = cycles.get(key);
-  if (!cycle) {
-    const length = weeks * DAYS_PER_WEEK;
-    const positions = Array.from({ length }, (_, position) => position);
-    const chosen = positions.filter((position) => weekdays.includes(position + 1));
-    const chosenBefore = positions.map((at) => chosen.filter((one) => one < at).length);
-    const daysToNext = positions.map((at) =>
-      Math.min(...chosen.map((one) => (one - at + length) % length)),
-    );
-    cycle = { length, chosen, chosenBefore, daysToNext };
-    cycles.set(key, cycle);
-  }
+  const length = weeks * DAYS_PER_WEEK;
+  const positions = Array.from({ length }, (_, position) => position);
+  const chosen = positions.filter((position) => weekdays.includes(position + 1));
+  const waitIn = (span: number, at: number): number =>
+    Math.min(...chosen.map((one) => modulo(one - at, span)));
+  return {
+    length,
+    chosen,
+    chosenBefore: positions.map((at) => chosen.filter((one) => one < at).length),
+    daysToNext: positions.map((at) => waitIn(length, at)),
+    daysToFirst: positions.map((at) => waitIn(DAYS_PER_WEEK, at)),
+  };
+}
+
+const DAILY = cycleOf(EVERY_DAY, 1);
+const ON_WORKING_DAYS = cycleOf(WORKING_DAYS, 1);
+const chosenCycles = new Map<number, Cycle>();
+
+/** Made once for each choice of days. `weekday` is that of the start, with Monday as 0. */
+function cycleFor({ freq, days }: Pattern, weekday: number): Cycle {
+  if (freq === 'daily') return DAILY;
+  if (freq === 'weekdays') return ON_WORKING_DAYS;
+  const weekdays = days?.length ? days : [weekday + 1];
+  const weeks = freq === 'biweekly' ? 2 : 1;
+  const key = weekdays.reduce((bits, day) => bits | (4 << day), weeks);
+  let cycle = chosenCycles.get(key);
+  if (!cycle) chosenCycles.set(key, (cycle = cycleOf(weekdays, weeks)));
   return cycle;
+}
+
+/** The weekdays of a repeat that is started on `start`, in order. None if it goes by dates. */
+export function chosenDays(pattern: Pattern, start: Day): number[] {
+  if (pattern.freq === 'monthly' || pattern.freq === 'yearly') return [];
+  return cycleFor(pattern, weekdayOf(start)).chosen.map((position) => position + 1);
 }
 
 class WeekCadence implements Cadence {
@@ -90,12 +96,16 @@ class WeekCadence implements Cadence {
   /** The chosen days of the first week that were over before it began. */
   private readonly missed: number;
 
-  constructor(weekdays: readonly number[], weeks: number, start: Day) {
+  constructor(pattern: Pattern, start: Day) {
+    const weekday = weekdayOf(start);
+    const cycle = cycleFor(pattern, weekday);
     // Weeks are counted from the first chosen day, which may be in the week after `start`.
-    this.first = start + (cycleOf(weekdays, 1).daysToNext[weekdayOf(start)] ?? 0);
-    this.cycle = cycleOf(weekdays, weeks);
-    this.monday = this.first - weekdayOf(this.first);
-    this.missed = this.cycle.chosenBefore[this.first - this.monday] ?? 0;
+    const wait = cycle.daysToFirst[weekday] ?? 0;
+    const firstWeekday = (weekday + wait) % DAYS_PER_WEEK;
+    this.first = start + wait;
+    this.cycle = cycle;
+    this.monday = this.first - firstWeekday;
+    this.missed = cycle.chosenBefore[firstWeekday] ?? 0;
   }
 
   onOrAfter(day: Day): Day {
@@ -166,6 +176,5 @@ class MonthCadence implements Cadence {
 export function cadenceOf(pattern: Pattern, start: Day): Cadence {
   if (pattern.freq === 'monthly') return new MonthCadence(1, start);
   if (pattern.freq === 'yearly') return new MonthCadence(MONTHS_PER_YEAR, start);
-  const days = weekdaysOf(pattern, start);
-  return new WeekCadence(days, pattern.freq === 'biweekly' ? 2 : 1, start);
+  return new WeekCadence(pattern, start);
 }

@@ -3,7 +3,7 @@ import { eventById, exceptionOn } from '../records/records';
 import { type Day, dayOf, MINUTES_PER_DAY, toDay, toDayId } from '../time/days';
 import { ZONE_REACH_DAYS } from '../time/realTime';
 import { shownOccurrence } from './occurrences';
-import { hasRuleDay, nextRuleDay } from './ruleDays';
+import { hasRuleDay, ruleDayFrom, ruleOf } from './ruleDays';
 
 /** The first day, `from` or later, that has anything on it, however far off. Null if none has. */
 export function nextPlannedDay(plan: Plan, from: Day): Day | null {
@@ -17,10 +17,11 @@ export function nextPlannedDay(plan: Plan, from: Day): Day | null {
   for (const event of plan.events) {
     if (first <= from) break;
     if (!event.recurrence && event.startAt < earliestId) continue;
-    let ruleDay = nextRuleDay(event, earliest);
-    while (ruleDay !== null && ruleDay - ZONE_REACH_DAYS < first) {
+    const rule = ruleOf(event);
+    let ruleDay = ruleDayFrom(rule, earliest);
+    while (ruleDay - ZONE_REACH_DAYS < first) {
       if (!exceptionOn(plan, event.id, ruleDay)) consider(shownOccurrence(plan, event, ruleDay));
-      ruleDay = nextRuleDay(event, ruleDay + 1);
+      ruleDay = ruleDayFrom(rule, ruleDay + 1);
     }
   }
 

@@ -54,8 +54,11 @@ export const dayOf = (minute: Minute): Day => Math.floor(minute / MINUTES_PER_DA
 
 export const minuteOfDay = (minute: Minute): number => modulo(minute, MINUTES_PER_DAY);
 
+export const toMinuteOfDay = (time: WallClock): number =>
+  twoDigits(time, 11) * MINUTES_PER_HOUR + twoDigits(time, 14);
+
 export const toMinute = (time: WallClock): Minute =>
-  toDay(time) * MINUTES_PER_DAY + twoDigits(time, 11) * MINUTES_PER_HOUR + twoDigits(time, 14);
+  toDay(time) * MINUTES_PER_DAY + toMinuteOfDay(time);
 
 const PADDED = Array.from({ length: 60 }, (_, value) => String(value).padStart(2, '0'));
 

@@ -44,7 +44,7 @@ function accept(drop: Drop, kind: Offer['kind'], planBeforeDrop: Plan): void {
 }
 
 export interface DropOffers {
-  actions: NoticeAction[];
+  actions: (NoticeAction & Pick<Offer, 'kind'>)[];
   /** To follow the drop's own message; empty unless the drop reached further than its offers will. */
   caveat: string;
 }
@@ -55,7 +55,11 @@ export function offersForDrop(drop: Drop): DropOffers {
   const plan = currentPlan();
   const offers = offersFor(plan, { occurrence, from: occurrence, to }, useClock.getState().minute);
   return {
-    actions: offers.map(({ label, kind }) => ({ label, onPress: () => accept(drop, kind, plan) })),
+    actions: offers.map(({ label, kind }) => ({
+      kind,
+      label,
+      onPress: () => accept(drop, kind, plan),
+    })),
     caveat: offers.length > 0 && scope !== 'this' ? `. Make room, ${THIS_DAY_ONLY}:` : '',
   };
 }
