@@ -16,9 +16,9 @@ export function UndoButtons(): ReactNode {
   return (
     <View style={styles.corner}>
       {/* Dimmed rather than removed after the last step, so that Redo never slides under a tap. */}
-      <StepButton icon="arrow-undo-outline" verb="Undo" step={undoStep} onPress={undoChange} />
+      <StepButton icon="return-up-back" verb="Undo" step={undoStep} onPress={undoChange} />
       {redoStep && (
-        <StepButton icon="arrow-redo-outline" verb="Redo" step={redoStep} onPress={redoChange} />
+        <StepButton icon="return-up-forward" verb="Redo" step={redoStep} onPress={redoChange} />
       )}
     </View>
   );
@@ -48,13 +48,13 @@ function StepButton({ icon, verb, step, onPress }: StepButtonProps): ReactNode {
   );
 }
 
-const DISC = METRICS.touch - SPACE.sm;
+const DISC = METRICS.touch - SPACE.md;
 
 const useStyles = themedStyles((theme) => ({
   corner: {
     position: 'absolute',
     top: -SPACE.xs,
-    left: SPACE.sm,
+    left: SPACE.xs,
     flexDirection: 'row',
     pointerEvents: 'box-none',
   },
