@@ -1,6 +1,7 @@
 import { STARTING_CATEGORIES } from '@Planner/categories';
 import { categorySchema, eventSchema, exceptionSchema, type Plan } from '@Planner/plan';
 import { occurrenceKey } from '@Planner/repeat/occurrences';
+import { isKnownZone } from '@Planner/time/zones';
 import { storage } from '@Services/storage';
 import { z, type ZodType } from 'zod';
 
@@ -53,7 +54,11 @@ interface RecordKind<Item> {
 /** Compiling a schema costs as much as checking this many records without it. */
 const FEW_RECORDS = 100;
 
-function readCollection<Item>(
+/** An event in a zone that cannot be resolved would stop every screen from drawing. */
+const hasKnownZone = (record: object): boolean =>
+  !('timeZone' in record) || isKnownZone(String(record.timeZone));
+
+function readCollection<Item extends object>(
   name: CollectionName,
   ids: string[],
   hasHead: boolean,
@@ -67,7 +72,8 @@ function readCollection<Item>(
   const total = found.reduce((sum, { stored }) => sum + (stored?.length ?? 0), 0);
   // Compiled, and with no copies made: this runs for every record before the first screen.
   const checker = total > FEW_RECORDS ? z.compile(schema) : schema;
-  const isReadable = (record: unknown): record is Item => z.validate(checker, record);
+  const isReadable = (record: unknown): record is Item =>
+    z.validate(checker, record) && hasKnownZone(record);
   // With no head to choose between them, a piece and its newer copy may both be there.
   const seen = new Set<string>();
   const isFirst = (record: Item): boolean => seen.size < seen.add(keyOf(record)).size;
@@ -117,8 +123,10 @@ export function readPlan(): StoredPlan {
     parsed ? [] : unnamed.filter((key) => key.startsWith(pieceKey(name, '')));
   const idsOf = (name: CollectionName): string[] =>
     head?.pieceIds[name] ?? salvagedKeys(name).map((key) => pieceId(name, key));
-  const read = <Item>(name: CollectionName, kind: RecordKind<Item>): ReadCollection<Item> =>
-    readCollection(name, idsOf(name), head !== null, kind);
+  const read = <Item extends object>(
+    name: CollectionName,
+    kind: RecordKind<Item>,
+  ): ReadCollection<Item> => readCollection(name, idsOf(name), head !== null, kind);
   const idOf = ({ id }: { id: string }): string => id;
   const collections = {
     events: read('events', { schema: eventSchema, keyOf: idOf, fallback: [] }),
