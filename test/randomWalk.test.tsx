@@ -1,5 +1,6 @@
 import { exportCalendar, importCalendar } from '@Ics/index';
 import { FREQUENCIES } from '@Planner/plan';
+import { takesChosenDays } from '@Planner/repeat/cadence';
 import { occurrencesBetween } from '@Planner/repeat/occurrences';
 import { formatLongDate } from '@Planner/text/format';
 import { shiftSpan, toDay, toMinute, toTimes } from '@Planner/time/days';
@@ -7,26 +8,37 @@ import { deviceContext } from '@Services/deviceContext';
 import { saveChanges, saveNewEvent } from '@Store/actions/draftActions';
 import { confirmAndDelete } from '@Store/actions/occurrenceActions';
 import { changePlan } from '@Store/actions/planActions';
-import { usePlanStore } from '@Store/planStore';
+import { lastChange, openPlan, usePlanStore } from '@Store/planStore';
 import { usePrompt } from '@Store/promptStore';
-import { readPlan } from '@Store/storage/planStorage';
 import { showNow } from '@Store/viewStore';
-import { act, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
 import fc from 'fast-check';
 import { Platform, StyleSheet } from 'react-native';
 
 import { App } from '../App';
-import { armedReminders, launchBackground, synced } from './background';
+import { armedReminders, launchBackground, leaveAndReturn, synced } from './background';
 import { dialPoint, pan } from './dialGestures';
-import { phone } from './phone';
-import { anEvent, repeat } from './plans';
+import { phone, setZone } from './phone';
+import { anEvent, aPlan, repeat } from './plans';
 import { SEED } from './properties';
 import { remind } from './reminders';
 import { press, renderApp, settle, storedPlan } from './renderApp';
 
 const [TODAY, TOMORROW] = ['2027-01-06', '2027-01-07'];
 const ROWS_IN_VIEW = 7;
-const nowMinute = () => Math.floor(Date.now() / 60_000);
+/** Minutes ahead of UTC in January. It is 6 January in each of them throughout the walk. */
+const ZONES = { 'Europe/London': 0, 'America/New_York': -300, 'Asia/Kolkata': 330 };
+const START = aPlan([
+  anEvent('Call', '2027-01-04T09:00', '10:00', {
+    recurrence: repeat('daily', { count: 5 }),
+    timeZone: 'America/New_York',
+    ...remind(5),
+  }),
+]);
+const zoneOffset = () => ZONES[getCalendars()[0].timeZone];
+const nowMinute = () => Math.floor(Date.now() / 60_000) + zoneOffset();
+const records = ({ events, exceptions, categories }) => ({ events, exceptions, categories });
 const between = (from, to) => occurrencesBetween(storedPlan(), from, to);
 const times = ({ startAt, endAt }) => `${startAt.slice(11)} to ${endAt.slice(11)}`;
 const labelOf = (element) => element.props.accessibilityLabel ?? element.props['aria-label'];
@@ -51,6 +63,30 @@ function someOccurrence({ pick }) {
   return near[pick % near.length];
 }
 
+const arcLabels = () => screen.queryAllByLabelText(/, lane \d/);
+
+function centreOf(arc) {
+  const { marginLeft, marginTop, width } = StyleSheet.flatten(arc.props.style);
+  const [x, y] = [marginLeft + width / 2, marginTop + width / 2];
+  return { degrees: (Math.atan2(x, -y) * 180) / Math.PI, radius: Math.hypot(x, y) };
+}
+
+async function dragBy(arc, turn, step) {
+  const { degrees, radius } = centreOf(arc);
+  const points = [0, 1, 2, 3, 4].map((part) => dialPoint(degrees + (turn / 4) * part, radius));
+  await pan('dial-hold', points);
+  await answerAnyPrompt(step);
+}
+
+/** Presses a button if it is there to be pressed, and notes that the walk came by it. */
+async function pressIfOffered(name, kind) {
+  if (!screen.queryByRole('button', { name, disabled: false })) return false;
+  await press(name);
+  reached.add(kind);
+  return true;
+}
+
+const reached = new Set();
 let backup;
 
 const STEPS = {
@@ -60,7 +96,10 @@ const STEPS = {
       startMinute,
       endMinute: startMinute + 30 + (pick % 9) * 30,
     });
-    const recurrence = freq && repeat(freq, { count: 4 });
+    const days = [1, 2, 3, 4, 5, 6, 7].filter((weekday) => pick & (1 << weekday));
+    const hasDays = freq && takesChosenDays(freq) && days.length > 0;
+    if (hasDays) reached.add('chosen days');
+    const recurrence = freq && { ...repeat(freq, { count: 4 }), ...(hasDays && { days }) };
     act(
       () =>
         void saveNewEvent(
@@ -70,18 +109,26 @@ const STEPS = {
     );
   },
   async drag(step) {
-    const arcs = screen.queryAllByLabelText(/, lane \d/);
-    if (arcs.length === 0) return;
-    const { marginLeft, marginTop, width } = StyleSheet.flatten(
-      arcs[step.pick % arcs.length].props.style,
-    );
-    const [x, y] = [marginLeft + width / 2, marginTop + width / 2];
-    const from = (Math.atan2(x, -y) * 180) / Math.PI;
-    await pan(
-      'dial-hold',
-      [0, 1, 2, 3, 4].map((part) => dialPoint(from + (step.minutes / 16) * part, Math.hypot(x, y))),
-    );
-    await answerAnyPrompt(step);
+    const arcs = arcLabels();
+    if (arcs.length > 0) await dragBy(arcs[step.pick % arcs.length], step.minutes / 4, step);
+  },
+  async dropOnAnother(step) {
+    const arcs = arcLabels();
+    if (arcs.length < 2) return;
+    const [arc, other] = [0, 1].map((next) => arcs[(step.pick + next) % arcs.length]);
+    const turn = ((centreOf(other).degrees - centreOf(arc).degrees + 540) % 360) - 180;
+    const before = records(storedPlan());
+    await dragBy(arc, turn + 5, step);
+    const message = screen.queryByTestId('message');
+    const offers = message ? within(message).queryAllByText(/^(Push|Shorten|Swap) /) : [];
+    if (offers.length === 0) return;
+    const dropped = records(storedPlan());
+    fireEvent.press(offers[step.pick % offers.length]);
+    await settle();
+    expect(records(storedPlan())).not.toEqual(dropped);
+    // One Undo takes back the drop with its offer.
+    expect(records(lastChange().before)).toEqual(before);
+    reached.add('offer');
   },
   async edit(step, index) {
     const target = someOccurrence(step);
@@ -101,11 +148,23 @@ const STEPS = {
     if (target) act(() => void confirmAndDelete(target));
     await answerAnyPrompt(step);
   },
-  async undo() {
-    const { previous } = usePlanStore.getState();
-    if (!screen.queryByRole('button', { name: 'Undo' })) return;
-    await press('Undo');
-    expect(storedPlan()).toEqual(previous);
+  async undo({ pick }) {
+    const step = lastChange();
+    if (!(await pressIfOffered('Undo last change', 'undo'))) return;
+    expect(records(storedPlan())).toEqual(records(step.before));
+    if (pick % 2) await STEPS.redo();
+  },
+  async redo() {
+    const step = usePlanStore.getState().redoSteps.at(-1);
+    if (!(await pressIfOffered('Redo last change', 'redo'))) return;
+    expect(records(storedPlan())).toEqual(records(step.after));
+  },
+  async travel({ pick }) {
+    const others = Object.keys(ZONES).filter((zone) => ZONES[zone] !== zoneOffset());
+    const before = records(storedPlan());
+    await leaveAndReturn(() => setZone(others[pick % others.length]));
+    expect(records(storedPlan())).toEqual(before);
+    reached.add('travel');
   },
   async import() {
     if (backup) {
@@ -117,7 +176,7 @@ const STEPS = {
   },
   async reload() {
     screen.unmount();
-    usePlanStore.setState({ ...readPlan(), previous: null });
+    openPlan();
     render(<App />);
     await launchBackground();
   },
@@ -127,9 +186,7 @@ async function expectAllToAgree() {
   act(showNow);
   await synced();
   const today = between(TODAY, TOMORROW);
-  const arcs = screen
-    .queryAllByLabelText(/, lane \d/)
-    .map((arc) => labelOf(arc).split(', lane')[0]);
+  const arcs = arcLabels().map((arc) => labelOf(arc).split(', lane')[0]);
   expect(arcs.sort()).toEqual(today.map((one) => `${one.title}, ${times(one)}`).sort());
 
   const week = between(TODAY, '2027-01-14').filter(({ endMinute }) => endMinute > nowMinute());
@@ -157,7 +214,7 @@ async function expectAllToAgree() {
     .filter(({ startMinute }) => startMinute <= nowMinute() + 14 * 1440)
     .map(({ title, startMinute, reminder }) => [
       title,
-      new Date((startMinute - reminder.offsetMinutes) * 60_000).toISOString(),
+      new Date((startMinute - zoneOffset() - reminder.offsetMinutes) * 60_000).toISOString(),
     ]);
   const isAhead = ([, instant]) => Date.parse(instant) > Date.now();
   expect(armedReminders().filter(isAhead).sort()).toEqual(due.filter(isAhead).sort());
@@ -172,13 +229,13 @@ async function expectAllToAgree() {
 
 test('after each step of a random walk, the dial, Upcoming, the Agenda, the reminders and the widget agree', async () => {
   const anyStep = fc.record({
-    kind: fc.constantFrom('create', 'drag', ...Object.keys(STEPS)),
+    kind: fc.constantFrom('create', 'create', 'dropOnAnother', ...Object.keys(STEPS)),
     pick: fc.nat(999),
     minutes: fc.integer({ min: -160, max: 160 }).map((steps) => steps * 5),
     freq: fc.constantFrom(null, 'daily', ...FREQUENCIES),
   });
-  const steps = fc.sample(fc.noBias(anyStep), { seed: SEED, numRuns: 45 });
-  await renderApp();
+  const steps = fc.sample(fc.noBias(anyStep), { seed: SEED, numRuns: 60 });
+  await renderApp({ plan: START });
   await launchBackground();
 
   const plans = new Set();
@@ -187,5 +244,6 @@ test('after each step of a random walk, the dial, Upcoming, the Agenda, the remi
     await expectAllToAgree();
     plans.add(JSON.stringify(storedPlan()));
   }
-  expect(plans.size).toBeGreaterThan(15);
-}, 180_000);
+  expect(plans.size).toBeGreaterThan(20);
+  expect([...reached].sort()).toEqual(['chosen days', 'offer', 'redo', 'travel', 'undo']);
+}, 300_000);

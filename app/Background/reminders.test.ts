@@ -14,11 +14,10 @@ import {
   synced,
   waitUntil,
 } from '@test/background';
-import { phone } from '@test/phone';
+import { phone, setZone } from '@test/phone';
 import { anEvent, aPlan, repeat } from '@test/plans';
 import { remind } from '@test/reminders';
 import { prepareDevice, settle } from '@test/renderApp';
-import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import { syncDevice } from './syncDevice';
@@ -42,7 +41,6 @@ const deleteFirst = () =>
   commit((plan, context) => deleteOccurrence(plan, first(plan), 'all', context));
 const add = (draft) => commit((plan, context) => addEvent(plan, draft, context));
 const deliveredTitles = () => phone.delivered.map(({ title }) => title);
-const setZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
 
 afterEach(() => setZone('Europe/London'));
 

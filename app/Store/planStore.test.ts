@@ -1,8 +1,8 @@
 import { addEvent } from '@Planner/edit/events';
 import { occurrencesBetween } from '@Planner/repeat/occurrences';
+import { setZone } from '@test/phone';
 import { anEvent, aPlan, storedEntries } from '@test/plans';
 import { dump, launchWith, leaveRoom, planInMemory } from '@test/storage';
-import { getCalendars } from 'expo-localization';
 
 import { startClock } from './clockStore';
 import { commit, lastChange, redo, undo, usePlanStore } from './planStore';
@@ -20,7 +20,7 @@ const add = (title, options?) =>
 const storedTitles = () => readPlan().plan.events.map(({ title }) => title);
 
 beforeEach(() => {
-  getCalendars.mockReturnValue([{ timeZone: 'Europe/London' }]);
+  setZone('Europe/London');
   launchWith(storedEntries(PLAN));
 });
 
@@ -90,7 +90,7 @@ test('the plan follows the device to another zone, with no write and no loss of 
   const [before, change] = [dump(), lastChange()];
   expect(callStart()).toBe('2027-01-07T14:00');
 
-  getCalendars.mockReturnValue([{ timeZone: 'Asia/Tokyo' }]);
+  setZone('Asia/Tokyo');
   startClock()();
   expect(callStart()).toBe('2027-01-07T23:00');
   expect(dump()).toEqual(before);

@@ -14,7 +14,7 @@ import BlobUtil from 'react-native-blob-util';
 
 import { useAccount } from '../accountStore';
 import { usePlanStore } from '../planStore';
-import { setAside } from '../storage/setAside';
+import { setAsideMark } from '../storage/setAside';
 import { showDay, useView } from '../viewStore';
 import { signIn } from './accountActions';
 import { changePlan } from './planActions';
@@ -36,7 +36,7 @@ test('a wipe leaves nothing behind, and returns to first run', async () => {
   );
   await act(async () => {
     await signIn({ email: 'ada@example.com', password: 'correct horse' });
-    setAside(['plan.events.seed']);
+    storage.set(...setAsideMark('plan.events.seed'));
     showDay(today + 3);
     changePlan('Changed', (old) => ({ ...old, categories: old.categories.slice(0, 1) }));
   });

@@ -1,8 +1,9 @@
+import { withWholeTimes } from '@Components/wholeTimes';
 import { deleteCategory } from '@Planner/categories';
 import { deleteOccurrence, editOccurrence } from '@Planner/edit/edits';
 import { toDay, toDayId } from '@Planner/time/days';
 import { changePlan } from '@Store/actions/planActions';
-import { useSelection } from '@Store/selectionStore';
+import { useDial } from '@Store/dialStore';
 import { showDay, useView } from '@Store/viewStore';
 import { anEvent, aPlan, repeat } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
@@ -34,7 +35,10 @@ const remove = (ref, scope) =>
         deleteOccurrence(plan, ref, scope, context),
       ),
   );
-const shown = () => [toDayId(useView.getState().day), useSelection.getState().selectedKey];
+const shown = () => [
+  toDayId(useView.getState().day),
+  useDial.getState().phase.selection?.key ?? null,
+];
 const button = (name) => screen.queryByRole('button', { name });
 
 test('Undo stays after the message has gone, and Redo comes beside it', async () => {
@@ -64,11 +68,15 @@ test('each turns to the day and the half of what it changed, and highlights it',
 
   await press(UNDO);
   expect([...shown(), useView.getState().half]).toEqual(['2027-01-06', 'Gym@2027-01-06', 'pm']);
-  expect(screen.getByText('Undone: “Gym” is back on Wed 6 Jan, 2:00–3:00 PM')).toBeOnTheScreen();
+  expect(
+    screen.getByText(withWholeTimes('Undone: “Gym” is back on Wed 6 Jan, 2:00–3:00 PM')),
+  ).toBeOnTheScreen();
 
   await press(REDO);
   expect([...shown(), useView.getState().half]).toEqual(['2027-01-09', 'Gym@2027-01-09', 'am']);
-  expect(screen.getByText('Redone: “Gym” is on Sat 9 Jan, 8:00–9:00 AM again')).toBeOnTheScreen();
+  expect(
+    screen.getByText(withWholeTimes('Redone: “Gym” is on Sat 9 Jan, 8:00–9:00 AM again')),
+  ).toBeOnTheScreen();
 });
 
 test('a joined change is told as one', async () => {
@@ -79,7 +87,9 @@ test('a joined change is told as one', async () => {
   await press(UNDO);
   expect(storedPlan()).toEqual(PLAN);
   expect(
-    screen.getByText('Undone: “Gym” is back at 14:00–15:00, and 1 other event moved too'),
+    screen.getByText(
+      withWholeTimes('Undone: “Gym” is back at 14:00–15:00, and 1 other event moved too'),
+    ),
   ).toBeOnTheScreen();
 });
 
