@@ -17,15 +17,19 @@ function endProblem(draft: EventDraft): string | undefined {
   return duration > MINUTES_PER_DAY ? 'An event can last 24 hours at most.' : undefined;
 }
 
-export function endingProblems(recurrence: Recurrence | null, startDay: Day): DraftProblems {
-  if (recurrence?.endType === 'count' && !((recurrence.count ?? 0) >= 1)) {
-    return { count: 'Repeat at least once.' };
-  }
-  if (recurrence?.endType !== 'until') return {};
-  if (recurrence.until === null) return { until: 'Choose the last day.' };
-  return toDay(recurrence.until) < firstDayOf(startDay, recurrence)
-    ? { until: 'The repeat cannot end before it begins.' }
-    : {};
+export const ENDS_TOO_EARLY = 'The repeat cannot end before it begins.';
+
+export function missingEndingProblems({ endType, until, count }: Recurrence): DraftProblems {
+  if (endType === 'count' && !((count ?? 0) >= 1)) return { count: 'Repeat at least once.' };
+  return endType === 'until' && until === null ? { until: 'Choose the last day.' } : {};
+}
+
+function endingProblems(recurrence: Recurrence | null, startDay: Day): DraftProblems {
+  if (!recurrence) return {};
+  const { endType, until } = recurrence;
+  return endType === 'until' && until !== null && toDay(until) < firstDayOf(startDay, recurrence)
+    ? { until: ENDS_TOO_EARLY }
+    : missingEndingProblems(recurrence);
 }
 
 export function reminderProblem(reminder: Reminder | null): string | undefined {
@@ -58,6 +62,15 @@ export function checkedDraft(draft: EventDraft): EventDraft {
     throw new Error(`The event's ${parsed.error.issues[0]?.path.join(' ')} is not valid.`);
   }
   const [problem] = Object.values(draftProblems(parsed.data));
+  if (problem) throw new Error(problem);
+  return parsed.data;
+}
+
+/** A repeat for a series that is under way, so that its last day is judged by what it leaves. */
+export function checkedRecurrence(recurrence: Recurrence): Recurrence {
+  const parsed = draftSchema.shape.recurrence.unwrap().safeParse(recurrence);
+  if (!parsed.success) throw new Error("The event's repeat is not valid.");
+  const [problem] = Object.values(missingEndingProblems(parsed.data));
   if (problem) throw new Error(problem);
   return parsed.data;
 }

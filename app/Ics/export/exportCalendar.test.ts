@@ -94,7 +94,7 @@ function edited(plan, { pick, scope, kind, minutes, details }) {
     plan,
     target,
     changes,
-    scopesFor(target, changes).scopes.includes(scope) ? scope : 'this',
+    scopesFor(plan, target, changes, aContext()).scopes.includes(scope) ? scope : 'this',
     aContext(),
   );
 }

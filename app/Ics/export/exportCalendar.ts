@@ -16,7 +16,7 @@ export interface DateRange {
 
 const CLOSING = 'END:VCALENDAR';
 
-const originOf = ({ id, icsUid }: PlannerEvent): string => icsUid ?? id;
+const originOf = ({ id, icsUid, seriesId }: PlannerEvent): string => icsUid ?? seriesId ?? id;
 
 /** The events that share a UID, by that UID. The first goes out under it, the rest under their ids. */
 function familiesIn(events: PlannerEvent[]): Map<string, PlannerEvent[]> {

@@ -11,7 +11,7 @@ export function knownSeries(plan: Plan, namedUids: Set<string>): Map<string, Ser
   const exceptions = byEventAndRuleDay(plan.exceptions);
   const known = new Map<string, Series[]>();
   for (const event of plan.events) {
-    const uid = namedUids.has(event.id) ? event.id : event.icsUid;
+    const uid = namedUids.has(event.id) ? event.id : (event.icsUid ?? event.seriesId ?? null);
     if (uid === null || !namedUids.has(uid)) continue;
     const family = known.get(uid) ?? [];
     family.push({ event, exceptions: [...(exceptions.get(event.id)?.values() ?? [])] });

@@ -1,4 +1,3 @@
-import { whyRepeatCannotMove } from '../../Planner/edit/scopes';
 import type { Frequency, Recurrence } from '../../Planner/plan';
 import { nextRuleDay } from '../../Planner/repeat/ruleDays';
 import {
@@ -60,7 +59,8 @@ function commonest(spans: Span[]): Span | undefined {
 function canShift(freq: Frequency, day: Day, days: number): boolean {
   const staysInMonth = toMonthDate(day).month === toMonthDate(day + days).month;
   const isByMonth = freq === 'monthly' || freq === 'yearly';
-  return !whyRepeatCannotMove(freq, day, day + days) && (staysInMonth || !isByMonth);
+  const isLate = [day, day + days].some((one) => toMonthDate(one).date > 28);
+  return days === 0 || (freq !== 'weekdays' && (!isByMonth || (staysInMonth && !isLate)));
 }
 
 /** The series takes its commonest local time; corrections carry the occurrences that differ. */

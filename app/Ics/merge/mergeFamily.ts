@@ -1,5 +1,6 @@
-import { hasOccurrences, type Series, withRuleDay } from '../../Planner/edit/series';
+import { hasOccurrences, type Series } from '../../Planner/edit/series';
 import type { PlannerEvent } from '../../Planner/plan';
+import { ruleDayOf } from '../../Planner/repeat/exceptions';
 import { hasRuleDay } from '../../Planner/repeat/ruleDays';
 import { dayOf, isAllDay, toSpan, toWallClock } from '../../Planner/time/days';
 import type { Entry } from '../parse/entries';
@@ -57,10 +58,13 @@ function mergeInstances({ uid, instances }: Family, old: Series[], setting: Impo
     const series = found?.event.recurrence ? (changed.get(found.event.id) ?? found) : undefined;
     if (series) {
       const ruleDay = ruleDayIn(series);
-      changed.set(
-        series.event.id,
-        withRuleDay(series, ruleDay, exceptionsFor(instance, series, ruleDay, setting)),
-      );
+      changed.set(series.event.id, {
+        event: series.event,
+        exceptions: [
+          ...series.exceptions.filter((one) => ruleDayOf(one) !== ruleDay),
+          ...exceptionsFor(instance, series, ruleDay, setting),
+        ],
+      });
     }
     const isOwnEvent = !instance.isCancelled && (!series || isOverADay(instance.timing));
     changed.set(
@@ -106,7 +110,7 @@ export function mergeFamily(family: Family, old: Series[], setting: ImportSettin
     const { series, absorbed } = buildMaster(master, loose, identityOf(master), setting);
     const taken = new Set(absorbed);
     loose = loose.filter((instance) => !taken.has(instance));
-    if (series && hasOccurrences(series))
+    if (series && (setting.isOwnFile || hasOccurrences(series)))
       parts.push(
         series.event.recurrence && masters.length === 1 ? withKeptStyles(series, old) : series,
       );

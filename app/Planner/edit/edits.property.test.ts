@@ -3,9 +3,10 @@ import { holdsFor } from '@test/properties';
 import { anySeries } from '@test/series';
 import fc from 'fast-check';
 
-import { eventSchema, exceptionSchema, FREQUENCIES } from '../plan';
+import { eventSchema, exceptionSchema, FREQUENCIES, seriesIdOf } from '../plan';
+import { eventById } from '../records/records';
 import { ruleDayOf } from '../repeat/exceptions';
-import { occurrencesBetween } from '../repeat/occurrences';
+import { isSameOccurrence, occurrencesBetween } from '../repeat/occurrences';
 import { hasRuleDay } from '../repeat/ruleDays';
 import { toTimes } from '../time/days';
 import { deleteOccurrence, editOccurrence } from './edits';
@@ -27,23 +28,32 @@ const anyStep = fc.record({
   freq: fc.constantFrom(null, ...FREQUENCIES),
 });
 
-function changesFor(target, { days, minutes, duration, title, kind, freq }) {
+function changesFor(target, { days, minutes, duration, title, kind, freq }, count) {
   const startMinute = target.startMinute + days * 1440 + minutes;
   const endMinute = startMinute + (duration ?? target.endMinute - target.startMinute);
   return {
     ...toTimes({ startMinute, endMinute }),
     title: title ?? target.title,
-    ...(kind === 'repeat' && { recurrence: freq && repeat(freq, { count: 20 }) }),
+    ...(kind === 'repeat' && { recurrence: freq && repeat(freq, { count }) }),
   };
 }
 
-const isReached = (target, scope) => (other) =>
-  other.eventId === target.eventId &&
+const seriesOf = (plan, { eventId }) => {
+  const event = eventById(plan, eventId);
+  return event.recurrence ? `series ${seriesIdOf(event)}` : eventId;
+};
+
+const isReached = (plan, target, scope) => (other) =>
+  seriesOf(plan, other) === seriesOf(plan, target) &&
   {
-    this: ruleDayOf(other) === ruleDayOf(target),
-    following: ruleDayOf(other) >= ruleDayOf(target),
+    this: isSameOccurrence(other, target),
+    following: other.startMinute >= target.startMinute,
     all: true,
   }[scope];
+
+/** Moved to an earlier date, such a series gains the months that it skipped. */
+const skipsMonths = ({ recurrence, startAt }) =>
+  ({ monthly: /-(29|30|31)T/, yearly: /-02-29T/ })[recurrence?.freq]?.test(startAt);
 
 function expectTidy(plan) {
   for (const event of plan.events) expect(eventSchema.strict().parse(event)).toEqual(event);
@@ -66,16 +76,20 @@ function expectTidy(plan) {
 function checkedStep(plan, step) {
   const before = all(plan);
   const target = before[step.pick % before.length];
-  const spared = before.filter((other) => !isReached(target, step.scope)(other));
+  const spared = before.filter((other) => !isReached(plan, target, step.scope)(other));
   if (step.kind === 'delete') {
     const next = deleteOccurrence(plan, target, step.scope, aContext());
     expect(looks(all(next))).toEqual(looks(spared));
     return next;
   }
 
-  const changes = changesFor(target, step);
+  // A count is the whole series', so this one leaves room for every day that it has had.
+  const changes = changesFor(target, step, before.length + plan.exceptions.length + 5);
   const apply = () => editOccurrence(plan, target, changes, step.scope, aContext());
-  if (!scopesFor(target, changes).scopes.includes(step.scope)) {
+  if (
+    target.recurrence &&
+    !scopesFor(plan, target, changes, aContext()).scopes.includes(step.scope)
+  ) {
     expect(apply).toThrow();
     return plan;
   }
@@ -83,16 +97,23 @@ function checkedStep(plan, step) {
   const after = all(next);
   expect(looks(after)).toEqual(expect.arrayContaining(looks(spared)));
   if (step.kind === 'edit') {
-    expect(after).toHaveLength(before.length);
+    if (plan.events.some(skipsMonths)) expect(after.length).toBeGreaterThanOrEqual(before.length);
+    else expect(after).toHaveLength(before.length);
     expect(looks(after)).toContain(looks([changes])[0]);
   } else {
     // No edit of another occurrence is lost, whatever the new repeat.
     const ownTitles = plan.exceptions
-      .filter((one) => one.override?.title && !isReached(target, 'this')(one))
+      .filter((one) => one.override?.title && !isSameOccurrence(one, target))
       .map(({ override }) => override.title);
     expect(after.map(({ title }) => title)).toEqual(expect.arrayContaining(ownTitles));
-    const mayWaitOrEnd = step.freq === 'weekdays' || step.freq === target.recurrence?.freq;
-    if (!mayWaitOrEnd) expect(looks(after)).toContain(looks([changes])[0]);
+    const mayWait = step.freq === 'weekdays';
+    const isPastEnd =
+      step.freq !== null &&
+      after.every(
+        ({ recurrence, originalStart }) => !recurrence || originalStart < changes.startAt,
+      );
+    if (!mayWait && !isPastEnd && step.freq !== target.recurrence?.freq)
+      expect(looks(after)).toContain(looks([changes])[0]);
   }
   return next;
 }

@@ -132,15 +132,20 @@ describe('a change to the repeat', () => {
 
 test.each([
   ['a new date for a weekdays series', repeat('weekdays'), '2027-01-04', at('01-05'), ['this']],
-  ['a monthly one from the 31st', repeat('monthly'), '2027-01-31', at('01-20'), ['this']],
   ['a monthly one to the 29th', repeat('monthly'), '2027-01-20', at('01-29'), ['this']],
-  ['a yearly one from 29 February', repeat('yearly'), '2028-02-29', at('03-01'), ['this']],
+  [
+    'a yearly one to 29 February',
+    repeat('yearly'),
+    '2028-03-01',
+    { startAt: '2028-02-29T10:00', endAt: '2028-02-29T11:00' },
+    ['this'],
+  ],
   ['a new repeat', repeat('daily'), '2027-01-04', { recurrence: null }, ['following', 'all']],
 ])(
   '%s is offered fewer scopes, and the others throw',
   (_name, recurrence, day, changes, offered) => {
     const plan = series(recurrence, day);
-    const { scopes, reason } = scopesFor(all(plan)[0], changes);
+    const { scopes, reason } = scopesFor(plan, all(plan)[0], changes, aContext());
     expect(scopes).toEqual(offered);
     for (const scope of ['this', 'following', 'all'].filter((one) => !offered.includes(one))) {
       expect(() => edit(plan, 0, changes, scope)).toThrow(reason);

@@ -1,4 +1,5 @@
 import type { Context, EventDraft, Plan, PlannerEvent } from '../plan';
+import { replaceRecords } from '../records/records';
 import { firstDayOf } from '../repeat/ruleDays';
 import { MINUTES_PER_DAY, shiftSpan, toDay, toSpan, toTimes } from '../time/days';
 import { checkedDraft } from '../validation';
@@ -18,14 +19,5 @@ export const newEvent = (draft: EventDraft, context: Context): PlannerEvent => (
   updatedAt: context.now,
 });
 
-/** A new event cut from `origin`. It keeps the UID, so that a re-import replaces it too. */
-export const splitOffEvent = (
-  origin: PlannerEvent,
-  draft: EventDraft,
-  context: Context,
-): PlannerEvent => ({ ...newEvent(draft, context), icsUid: origin.icsUid ?? origin.id });
-
-export const addEvent = (plan: Plan, draft: EventDraft, context: Context): Plan => ({
-  ...plan,
-  events: [...plan.events, newEvent(draft, context)],
-});
+export const addEvent = (plan: Plan, draft: EventDraft, context: Context): Plan =>
+  replaceRecords(plan, {}, { events: [newEvent(draft, context)] });

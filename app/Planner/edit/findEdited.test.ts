@@ -22,7 +22,7 @@ test('finds a moved occurrence in every scope, and never its twin in another ser
       const run = series(repeat(freq, { count: 5 }));
       const occurrence = occurrencesBetween(aPlan([run]), '2027-01-01', '2032-01-01')[index];
       const changes = toTimes(shiftSpan(occurrence, days * MINUTES_PER_DAY + 30));
-      const { scopes } = scopesFor(occurrence, changes);
+      const { scopes } = scopesFor(aPlan([run]), occurrence, changes, aContext());
       const plan = aPlan([{ ...run, ...changes, id: 'twin', recurrence: null }, run]);
       const scope = scopes[scopeIndex % scopes.length];
       const after = editOccurrence(plan, occurrence, changes, scope, aContext());

@@ -1,4 +1,11 @@
-import type { EventDraft, Occurrence, OccurrenceRef, Plan } from '../plan';
+import {
+  type EventDraft,
+  type Occurrence,
+  type OccurrenceRef,
+  type Plan,
+  seriesIdOf,
+} from '../plan';
+import { eventById, eventsOfSeries } from '../records/records';
 import { differences } from '../repeat/exceptions';
 import { findOccurrence, occurrencesOnDay } from '../repeat/occurrences';
 import { toDay } from '../time/days';
@@ -14,18 +21,21 @@ export function findEdited(
   ref: OccurrenceRef,
   changes: Partial<EventDraft>,
 ): Occurrence | null {
+  const event = eventById(before, ref.eventId);
   const original = findOccurrence(before, ref);
-  if (!original) return null;
-  const otherIds = new Set(before.events.map(({ id }) => id));
-  otherIds.delete(ref.eventId);
-  const parts = { ...after, events: after.events.filter(({ id }) => !otherIds.has(id)) };
+  if (!event || !original) return null;
+  const ids = new Set([event, ...eventsOfSeries(after, seriesIdOf(event))].map(({ id }) => id));
 
   const edited = { ...original, ...changes };
   for (const wanted of [edited, onFirstDay(edited)]) {
-    const found = [
-      findOccurrence(parts, ref),
-      ...occurrencesOnDay(parts, toDay(wanted.startAt)),
-    ].find((candidate) => candidate && Object.keys(differences(wanted, candidate)).length === 0);
+    const isWanted = (candidate: Occurrence | null): boolean =>
+      candidate !== null &&
+      ids.has(candidate.eventId) &&
+      Object.keys(differences(wanted, candidate)).length === 0;
+    const same = findOccurrence(after, ref);
+    const found = isWanted(same)
+      ? same
+      : occurrencesOnDay(after, toDay(wanted.startAt)).find(isWanted);
     if (found) return found;
   }
   return null;

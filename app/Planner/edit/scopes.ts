@@ -1,45 +1,74 @@
-import type { EventDraft, Frequency, Occurrence, Scope } from '../plan';
-import { ruleDayOf } from '../repeat/exceptions';
-import { isSameRecurrence } from '../repeat/ruleDays';
-import { toDay } from '../time/days';
-import { isLeapDay, toMonthDate } from '../time/months';
+import {
+  type Context,
+  type EventDraft,
+  inZone,
+  type Occurrence,
+  type OccurrenceRef,
+  type Plan,
+  type Scope,
+} from '../plan';
+import { changesRepeat, classifyEdit, type SeriesEdit } from './classify';
+import { REPEAT_IS_SHARED } from './edits';
+import { editSeries } from './editSeries';
+import { type Outcome, outcomeOf, type Tally, tallyFrom } from './outcome';
+import { ScopeRefusal } from './rewrite';
+import { locate, withExceptions } from './series';
+import { membersOf, wholeRepeatOf } from './wholeSeries';
 
-export const EVERY_SCOPE: readonly Scope[] = ['this', 'following', 'all'];
-const LAST_DATE_IN_EVERY_MONTH = 28;
+const SERIES_SCOPES = ['following', 'all'] as const;
 
-export interface ScopeOffer {
-  scopes: readonly Scope[];
-  /** Why some are left out, in the user's words. */
+type SeriesScope = (typeof SERIES_SCOPES)[number];
+
+export interface EditOffer {
+  occurrence: Occurrence;
+  /** Null for an event that does not repeat. */
+  edit: SeriesEdit | null;
+  scopes: Scope[];
+  outcomes: Partial<Record<SeriesScope, Outcome>>;
+  /** Why some scopes are left out, in the user's words. */
   reason: string | null;
 }
 
-export function whyRepeatCannotMove(freq: Frequency, from: number, to: number): string | null {
-  if (from === to) return null;
-  const dates = [toMonthDate(from), toMonthDate(to)];
-  if (freq === 'weekdays') {
-    return 'A weekdays repeat always falls on Monday to Friday, so only this event can change day.';
+/** The scopes in which an edit can be made, found by making it in each, and what it does there. */
+export function scopesFor(
+  given: Plan,
+  ref: OccurrenceRef,
+  changes: Partial<EventDraft>,
+  context: Context,
+): EditOffer {
+  const plan = inZone(given, context.timeZone);
+  const located = locate(plan, ref);
+  const { occurrence } = located;
+  const whole = wholeRepeatOf(plan, ref);
+  const edit = whole && classifyEdit(plan, located, whole, changes);
+  const offer: EditOffer = { occurrence, edit, scopes: ['this'], outcomes: {}, reason: null };
+  if (!edit) return offer;
+  if (changesRepeat(edit)) Object.assign(offer, { scopes: [], reason: REPEAT_IS_SHARED });
+
+  for (const scope of SERIES_SCOPES) {
+    try {
+      const edited = editSeries(plan, located, edit, scope, context);
+      const from = scope === 'all' ? -Infinity : occurrence.startMinute;
+      offer.outcomes[scope] = outcomeOf(plan, located, edit, edited, from);
+      offer.scopes.push(scope);
+    } catch (error) {
+      if (!(error instanceof ScopeRefusal)) throw error;
+      offer.reason = error.message;
+    }
   }
-  if (freq === 'monthly' && dates.some(({ date }) => date > LAST_DATE_IN_EVERY_MONTH)) {
-    return 'Not every month has a 29th, 30th or 31st, so only this event can change day.';
-  }
-  if (freq === 'yearly' && dates.some(isLeapDay)) {
-    return 'Not every year has a 29 February, so only this event can change day.';
-  }
-  return null;
+  return offer;
 }
 
-/** The scopes in which a change to a repeating occurrence lands exactly where it was put. */
-export function scopesFor(occurrence: Occurrence, changes: Partial<EventDraft>): ScopeOffer {
-  const { recurrence = occurrence.recurrence, startAt = occurrence.startAt } = changes;
-  if (!occurrence.recurrence) return { scopes: EVERY_SCOPE, reason: null };
-  if (!isSameRecurrence(occurrence.recurrence, recurrence)) {
-    return {
-      scopes: ['following', 'all'],
-      reason: 'The repeat belongs to the series, so it cannot change for one event alone.',
-    };
-  }
-  const ruleDay = ruleDayOf(occurrence);
-  const movedRuleDay = ruleDay + toDay(startAt) - toDay(occurrence.startAt);
-  const reason = whyRepeatCannotMove(occurrence.recurrence.freq, ruleDay, movedRuleDay);
-  return { scopes: reason ? ['this'] : EVERY_SCOPE, reason };
+export interface DeleteOffer {
+  occurrence: Occurrence;
+  /** What the wider scopes take. Null for an event that stands alone. */
+  tallies: Record<SeriesScope, Tally> | null;
+}
+
+export function deleteScopesFor(plan: Plan, ref: OccurrenceRef): DeleteOffer {
+  const { event, occurrence } = locate(plan, ref);
+  const parts = membersOf(plan, event).map((member) => withExceptions(plan, member));
+  if (!event.recurrence && parts.length === 1) return { occurrence, tallies: null };
+  const following = tallyFrom(plan, parts, occurrence.startMinute);
+  return { occurrence, tallies: { following, all: tallyFrom(plan, parts) } };
 }

@@ -20,11 +20,11 @@ import {
   shiftRecurrence,
 } from '../repeat/ruleDays';
 import { type Day, dayOf, toDay } from '../time/days';
-import { type DraftProblems, endingProblems } from '../validation';
+import { type DraftProblems, missingEndingProblems } from '../validation';
 
 // A split stores a series as several repeating events, its parts. The user still sees one series.
 
-export const byFirstDay = (a: PlannerEvent, b: PlannerEvent): number =>
+const byFirstDay = (a: PlannerEvent, b: PlannerEvent): number =>
   toDay(a.startAt) - toDay(b.startAt);
 
 /** The parts of the series that `event` belongs to, earliest first. */
@@ -111,5 +111,5 @@ export function editedEndingProblems(
     const isTooEarly = toDay(recurrence.until) < ruleDay;
     if (isTooEarly) return { until: 'The last day cannot be before this event.' };
   }
-  return endingProblems(recurrence, Math.min(whole.firstDay, day));
+  return missingEndingProblems(recurrence);
 }

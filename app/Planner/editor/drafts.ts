@@ -1,5 +1,6 @@
 import { categoryOf, isSameColor } from '../categories';
-import { locate, remainingRecurrence } from '../edit/series';
+import { locate } from '../edit/series';
+import { remainingRepeat, wholeRepeatOf } from '../edit/wholeSeries';
 import {
   type Category,
   draftSchema,
@@ -41,8 +42,9 @@ export function repeatReachingStart({ startAt, recurrence }: EventDraft): Recurr
 
 /** A copy that starts at this occurrence and ends when its series does. */
 export function duplicateOf(plan: Plan, ref: OccurrenceRef): EventDraft {
-  const { series, occurrence, ruleDay } = locate(plan, ref);
-  const recurrence = remainingRecurrence(series.event, ruleDay, occurrence.recurrence);
+  const { occurrence } = locate(plan, ref);
+  const whole = wholeRepeatOf(plan, ref);
+  const recurrence = whole && remainingRepeat(whole);
   const copy = { ...draftOf(occurrence), recurrence };
   return { ...copy, recurrence: repeatReachingStart(copy) };
 }

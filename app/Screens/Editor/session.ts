@@ -26,7 +26,7 @@ export function startSession(params: EditorParams): EditorSession | null {
   if (mode === 'duplicate') {
     return { mode, initial: duplicateOf(plan, params.occurrence), target: null };
   }
-  const { occurrence, series } = locate(plan, params.occurrence);
-  const target = { occurrence, seriesStartAt: series.event.startAt };
+  const { occurrence, event } = locate(plan, params.occurrence);
+  const target = { occurrence, seriesStartAt: event.startAt };
   return { mode, initial: draftOf(occurrence), target };
 }
