@@ -34,8 +34,7 @@ export function Setup({ navigation }: StackScreenProps<'Setup'>): ReactNode {
             Your day, around the clock
           </Text>
           <Text tone="muted">
-            Tap the dial to plan, and drag to move things. It works offline, and your plans stay on
-            this device.
+            Tap the dial to plan, and drag to move things. It works offline, and uploads nothing.
           </Text>
         </View>
         {hadUnreadableSettings && (
