@@ -97,9 +97,9 @@ function onDrag(phase: Dragging, drag: Drag): Outcome {
   if (drag.hold !== phase.drag.hold) effects.push(felt('lift'));
   else if (lift !== before) effects.push(felt(lift.isFlush ? 'flush' : 'step'));
   const { rest } = drag.trail.latest;
-  if (rest !== phase.drag.trail.latest.rest && awaitsRest(drag)) {
-    effects.push({ type: 'awaitRest', sinceMs: rest.sinceMs });
-  }
+  // A finger can creep far enough to count without ever leaving the place where it stopped.
+  const isAwaited = rest === phase.drag.trail.latest.rest && awaitsRest(phase.drag);
+  if (!isAwaited && awaitsRest(drag)) effects.push({ type: 'awaitRest', sinceMs: rest.sinceMs });
   return [{ ...phase, drag }, ...effects];
 }
 
