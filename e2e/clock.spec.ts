@@ -56,7 +56,7 @@ test('acceptance 3: lanes', async ({ page }) => {
   const events = [anEvent('B', `${DAY}T10:30`, '11:30'), anEvent('A', `${DAY}T10:00`, '11:00')];
   await openApp(page, { plan: aPlan(events) });
   expect(await arcLabels(page)).toEqual(['A, 10:00 to 11:00, lane 1', 'B, 10:30 to 11:30, lane 2']);
-  await expect(page.getByTestId('hub')).toHaveText(/^1h 30m\s+planned22h 30m free$/);
+  await expect(page.getByTestId('hub')).toHaveText(/^10:101h 30m\s+planned22h 30m free$/);
 
   const finger = await fingerOn(page);
   await finger.tap(finger.at('10:45', 90));
@@ -147,7 +147,7 @@ test('an all-day event reads "All day" and is not busy time', async ({ page }) =
   ];
   await openApp(page, { plan: aPlan(events) });
   await expect(page.getByTestId('dial').getByText('All day · Holiday')).toBeVisible();
-  await expect(page.getByTestId('hub')).toHaveText(/^1h\s+planned23h free$/);
+  await expect(page.getByTestId('hub')).toHaveText(/^10:101h\s+planned23h free$/);
 });
 
 test('the view follows noon and midnight only for someone looking at now', async ({ page }) => {

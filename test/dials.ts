@@ -12,7 +12,7 @@ const DAY = toDay(DATE);
 
 export const minuteAt = (time) => toMinute(`${DATE}T${time}`);
 
-function dialFor(events, { size = 370, format = '24', half = 'am' } = {}) {
+export function dialFor(events, { size = 370, format = '24', half = 'am' } = {}) {
   const period = periodOf(DAY, half, format);
   const ring = ringFor(size);
   const arcs = layOutArcs(occurrencesOnDay(aPlan(events), DAY), period, ring);
@@ -41,32 +41,36 @@ const TITLES = [
   '🏋️ Gym',
 ];
 
-const anyEvent = fc.record({
-  start: fc.oneof(fc.integer({ min: -300, max: 1439 }), fc.constantFrom(0, 720)),
-  duration: fc.oneof(
-    fc.integer({ min: 1, max: 180 }),
-    fc.integer({ min: 1, max: 1440 }),
-    fc.constantFrom(5, 720, 1439, 1440),
-  ),
-  title: fc.constantFrom(...TITLES),
-});
-
-/** Any day on any dial. */
-export const anyDial = fc
-  .record({
-    events: fc.array(anyEvent, { maxLength: 14, size: 'max' }),
-    size: fc.integer({ min: 280, max: 560 }),
-    format: fc.constantFrom('12', '24'),
-    half: fc.constantFrom('am', 'pm'),
-  })
-  .map(({ events, ...options }) =>
-    dialFor(
-      events.map(({ start, duration, title }, index) => {
-        const minute = DAY * 1440 + start;
-        return anEvent(title, toWallClock(minute), toWallClock(minute + duration), {
-          id: String(index),
-        });
-      }),
-      options,
+const anyEvent = (title) =>
+  fc.record({
+    start: fc.oneof(fc.integer({ min: -300, max: 1439 }), fc.constantFrom(0, 720)),
+    duration: fc.oneof(
+      fc.integer({ min: 1, max: 180 }),
+      fc.integer({ min: 1, max: 1440 }),
+      fc.constantFrom(5, 720, 1439, 1440),
     ),
-  );
+    title,
+  });
+
+/** Any day on any dial, with titles from an arbitrary. */
+export const anyDialWith = (anyTitle) =>
+  fc
+    .record({
+      events: fc.array(anyEvent(anyTitle), { maxLength: 14, size: 'max' }),
+      size: fc.integer({ min: 260, max: 560 }),
+      format: fc.constantFrom('12', '24'),
+      half: fc.constantFrom('am', 'pm'),
+    })
+    .map(({ events, ...options }) =>
+      dialFor(
+        events.map(({ start, duration, title }, index) => {
+          const minute = DAY * 1440 + start;
+          return anEvent(title, toWallClock(minute), toWallClock(minute + duration), {
+            id: String(index),
+          });
+        }),
+        options,
+      ),
+    );
+
+export const anyDial = anyDialWith(fc.constantFrom(...TITLES));

@@ -1,9 +1,7 @@
-import { roundedSector } from '@Planner/dial/draw/paths';
+import { ARC_GAP, roundedSector } from '@Planner/dial/draw/paths';
 import type { Sector } from '@Planner/dial/layout/geometry';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-
-const OUTLINE = 3;
 
 interface Props {
   sector: Sector;
@@ -19,7 +17,7 @@ export function ArcShape({ sector, color, outline, testID }: Props): ReactNode {
   return (
     <>
       {outline && (
-        <Path {...shape} fill="none" stroke={outline} strokeWidth={strokeWidth + OUTLINE} />
+        <Path {...shape} fill="none" stroke={outline} strokeWidth={strokeWidth + ARC_GAP * 2} />
       )}
       <Path {...shape} testID={testID} fill={color} stroke={color} strokeWidth={strokeWidth} />
     </>

@@ -1,8 +1,9 @@
-import { colord, extend } from 'colord';
+import type { Shade } from '@Planner/dial/draw/shades';
+import { type Colord, colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
 import mix from 'colord/plugins/mix';
 
-import { INKS, LAST_RESORT_INK, type Theme } from './Theme';
+import { DARKEST, INKS, LIGHTEST, type Theme } from './Theme';
 
 extend([a11y, mix]);
 
@@ -12,22 +13,62 @@ const inks = new Map<string, string>();
 export function inkOn(fill: string): string {
   let ink = inks.get(fill);
   if (ink === undefined) {
-    ink = INKS.find((candidate) => colord(fill).isReadable(candidate)) ?? LAST_RESORT_INK;
+    ink = INKS.find((candidate) => colord(fill).isReadable(candidate)) ?? DARKEST;
     inks.set(fill, ink);
   }
   return ink;
 }
 
-const quietened = new Map<string, string>();
+/** The colours of one arc. Its ink reads on both the fill and the elapsed part. */
+export interface ArcPaint {
+  fill: string;
+  elapsed: string;
+  ink: string;
+}
 
-/** The colour of an event that is over: paler and nearer the background, yet opaque. */
-export function quieter(color: string, theme: Theme): string {
-  const key = `${color}${theme.background}`;
-  let quiet = quietened.get(key);
-  if (quiet === undefined) {
-    const faded = theme.isDark ? colord(color).desaturate(0.3) : colord(color);
-    quiet = faded.mix(theme.background, theme.isDark ? 0.2 : 0.5).toHex();
-    quietened.set(key, quiet);
+/** How far each shade is mixed with white or, for a negative share, with black. */
+const SHADES = { ofDeep: [0, 0.36, 0.18], ofPale: [0, -0.17, -0.085] };
+const PALE_LUMINANCE = 0.45;
+/** What is over keeps this much of each shade's colour against the background. */
+const PAST_STRENGTHS = { dark: [0.24, 0.44, 0.34], light: [0.45, 0.22, 0.33] };
+/** Greyer too, so that it is not taken for a light shade of what is still to come. */
+const GREYED_SHARE = 0.3;
+/** A running arc's elapsed part takes the first of these that its title reads on. */
+const ELAPSED_STRENGTHS = [0.45, 0.55, 0.65, 0.75, 0.85];
+
+function shadeOf(color: Colord, shade: Shade): Colord {
+  const share = SHADES[color.luminance() < PALE_LUMINANCE ? 'ofDeep' : 'ofPale'][shade] ?? 0;
+  return share === 0 ? color : color.mix(share > 0 ? LIGHTEST : DARKEST, Math.abs(share));
+}
+
+const faded = (color: Colord, strength: number, theme: Theme): Colord =>
+  colord(theme.background).mix(color.mix(color.grayscale(), GREYED_SHARE), strength);
+
+function pastPaint(color: Colord, shade: Shade, theme: Theme): ArcPaint {
+  const strength = PAST_STRENGTHS[theme.isDark ? 'dark' : 'light'][shade] ?? 0;
+  const fill = faded(color, strength, theme);
+  const ink = fill.isReadable(theme.onPast) ? theme.onPast : inkOn(fill.toHex());
+  return { fill: fill.toHex(), elapsed: fill.toHex(), ink };
+}
+
+function livePaint(color: Colord, shade: Shade, theme: Theme): ArcPaint {
+  const fill = shadeOf(color, shade);
+  const ink = inkOn(fill.toHex());
+  const elapsed = ELAPSED_STRENGTHS.map((strength) => faded(fill, strength, theme).toHex()).find(
+    (candidate) => colord(candidate).isReadable(ink),
+  );
+  return { fill: fill.toHex(), elapsed: elapsed ?? fill.toHex(), ink };
+}
+
+const paints = new Map<string, ArcPaint>();
+
+/** Opaque, so that arcs which share the last lane do not show through each other. */
+export function paintFor(color: string, shade: Shade, isPast: boolean, theme: Theme): ArcPaint {
+  const key = `${color} ${shade} ${isPast} ${theme.isDark}`;
+  let paint = paints.get(key);
+  if (paint === undefined) {
+    paint = (isPast ? pastPaint : livePaint)(colord(color), shade, theme);
+    paints.set(key, paint);
   }
-  return quiet;
+  return paint;
 }

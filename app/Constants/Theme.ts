@@ -8,6 +8,8 @@ const DARK = {
   hairline: '#55585B',
   text: '#FFFFFF',
   muted: '#B4B6B7',
+  /** The title of an arc that is over. */
+  onPast: '#D5D7D8',
   accent: '#405DF0',
   onAccent: '#FFFFFF',
   accentText: '#9FB0FF',
@@ -35,6 +37,7 @@ const LIGHT: Theme = {
   hairline: '#D6D7D7',
   text: '#303334',
   muted: '#626566',
+  onPast: '#55585B',
   accentText: '#405DF0',
   warning: '#8F5400',
   error: '#C62828',
@@ -45,7 +48,8 @@ export const THEMES = { dark: DARK, light: LIGHT };
 
 /** Text on an event's colour is the first of these that reads well on it. */
 export const INKS = ['#151616', '#FFFFFF'] as const;
-export const LAST_RESORT_INK = '#000000';
+export const DARKEST = '#000000';
+export const LIGHTEST = '#FFFFFF';
 
 // A browser falls back to a serif for scripts that the typeface lacks, unless told otherwise.
 const family = (name: string): string => (Platform.OS === 'web' ? `${name}, sans-serif` : name);

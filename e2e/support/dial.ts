@@ -1,3 +1,5 @@
+import { ringFor } from '../../app/Planner/dial/layout/geometry';
+import { numeralRadius } from '../../app/Planner/dial/layout/numerals';
 import { shieldGone } from './taps';
 
 const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -19,7 +21,8 @@ export async function centreOf(locator) {
 export async function fingerOn(page, { hours = 24 } = {}) {
   const dial = page.getByTestId('dial');
   const centre = await centreOf(dial);
-  const scale = ((await dial.boundingBox()).width / 2 - 33) / 152;
+  const ring = ringFor((await dial.boundingBox()).width);
+  const scale = ring.outer / 152;
   const session = await page.context().newCDPSession(page);
   const send = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -35,7 +38,7 @@ export async function fingerOn(page, { hours = 24 } = {}) {
   const finger = {
     at,
     /** On the numerals. */
-    rim: (time) => polar(minutesOf(time) / (hours * 60), 152 * scale + 22),
+    rim: (time) => polar(minutesOf(time) / (hours * 60), numeralRadius(ring)),
     centre,
     send,
     async down(place) {

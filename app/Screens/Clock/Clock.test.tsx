@@ -120,7 +120,9 @@ test('during a drag nothing is stored, the page holds still, and the day is not 
   const writes = jest.spyOn(storage, 'set');
   holdAndMove('14:30', '15:00', '16:00', '17:00');
   expect(screen.getByTestId('clock-scroll').props.scrollEnabled).toBe(false);
-  expect([draws.mock.calls.length, writes.mock.calls.length]).toEqual([0, 0]);
+  expect(writes).not.toHaveBeenCalled();
+  await settle(60_000);
+  expect(draws).not.toHaveBeenCalled();
 
   await letGo();
   expect(draws).toHaveBeenCalled();

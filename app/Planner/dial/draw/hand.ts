@@ -1,24 +1,34 @@
-import { type Band, degreesOf } from '../layout/geometry';
-import { type Title, titleSector } from '../layout/titles';
-import { spokePath } from './paths';
+import { type Band, degreesOf, type Sector } from '../layout/geometry';
+import { spokePath, trianglePath } from './paths';
 
-const CLEARANCE = 2;
+const CLEARANCE = 3;
+/** A shorter piece of the hand would read as a stray mark. */
+const LEAST_PIECE = 5;
+/** Each marker's tip reaches this far into the ring, short of any title. */
+const MARKER_BITE = 1;
+const MARKER_SIZES = { rim: 7, hub: 4 };
 
-/** The now hand as one path, broken wherever it would strike through a title. */
-export function handPath(angle: number, reach: Band, titles: readonly Title[]): string {
-  const inTheWay = titles
-    .map(titleSector)
+/** The now hand as one path, broken wherever it would strike through a title or an arrowhead. */
+export function handPath(angle: number, ring: Band, lettering: readonly Sector[]): string {
+  const crossed = lettering
     .filter(({ from, to, inner }) => {
       const margin = degreesOf(CLEARANCE, inner);
       return angle > from - margin && angle < to + margin;
     })
     .sort((a, b) => a.inner - b.inner);
+  const piece = (inner: number, outer: number): string =>
+    outer - inner >= LEAST_PIECE ? spokePath(angle, inner, outer) : '';
 
   let path = '';
-  let radius = reach.inner;
-  for (const { inner, outer } of inTheWay) {
-    if (inner - CLEARANCE > radius) path += spokePath(angle, radius, inner - CLEARANCE);
+  let radius = ring.inner;
+  for (const { inner, outer } of crossed) {
+    path += piece(radius, inner - CLEARANCE);
     radius = Math.max(radius, outer + CLEARANCE);
   }
-  return path + spokePath(angle, radius, reach.outer);
+  return path + piece(radius, ring.outer);
 }
+
+/** Two arrowheads that point along the hand, from the rim and from the hub. */
+export const handMarkersPath = (angle: number, { inner, outer }: Band): string =>
+  trianglePath(angle, outer - MARKER_BITE, MARKER_SIZES.rim) +
+  trianglePath(angle, inner + MARKER_BITE, -MARKER_SIZES.hub);

@@ -3,13 +3,15 @@ import {
   FULL_TURN,
   lengthOf,
   middleAngle,
+  middleRadius,
   pointAt,
   type Sector,
   sweepOf,
   thicknessOf,
 } from '../layout/geometry';
 
-const GAP = 1.5;
+/** The background that shows between two arcs. */
+export const ARC_GAP = 2;
 const CORNER_RADIUS = 5;
 const LEAST_WIDTH = 2.5;
 
@@ -30,11 +32,15 @@ export const curvePath = (from: number, to: number, radius: number): string =>
 export const spokePath = (degrees: number, inner: number, outer: number): string =>
   `M${at(degrees, inner)}L${at(degrees, outer)}`;
 
-/** An arrowhead whose tip points clockwise. */
-export function chevronPath(degrees: number, radius: number, size: number): string {
-  const half = degreesOf(size / 2, radius);
-  const tail = degrees - half;
-  return `M${at(tail, radius + size)}L${at(degrees + half, radius)}L${at(tail, radius - size)}`;
+/** An arrowhead that fills a sector, and points clockwise. */
+export const chevronPath = (sector: Sector): string =>
+  `M${at(sector.from, sector.outer)}L${at(sector.to, middleRadius(sector))}L${at(sector.from, sector.inner)}`;
+
+/** A triangle on a spoke, with its tip at `radius` and its base `length` further out. */
+export function trianglePath(degrees: number, radius: number, length: number): string {
+  const base = radius + length;
+  const half = degreesOf(length / 2, base);
+  return `M${at(degrees, radius)}L${at(degrees - half, base)}L${at(degrees + half, base)}Z`;
 }
 
 /** A sector's outline, `inset` dp inside each edge. A whole turn is a ring with no seam. */
@@ -56,7 +62,8 @@ export function sectorPath(sector: Sector, inset = 0): string {
 
 /** A sector with rounded corners and a hairline gap: fill `d`, and stroke it with round joins. */
 export function roundedSector(sector: Sector): { d: string; strokeWidth: number } {
-  const narrowest = Math.min(lengthOf(sweepOf(sector), sector.inner), thicknessOf(sector)) - GAP;
+  const narrowest =
+    Math.min(lengthOf(sweepOf(sector), sector.inner), thicknessOf(sector)) - ARC_GAP;
   const strokeWidth = Math.max(LEAST_WIDTH, Math.min(CORNER_RADIUS * 2, narrowest));
-  return { d: sectorPath(sector, (strokeWidth + GAP) / 2), strokeWidth };
+  return { d: sectorPath(sector, (strokeWidth + ARC_GAP) / 2), strokeWidth };
 }

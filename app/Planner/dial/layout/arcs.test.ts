@@ -1,9 +1,11 @@
 import { anyDial, dialOf, minuteAt } from '@test/dials';
 import { holdsFor } from '@test/properties';
+import fc from 'fast-check';
 
 import { isAllDay, overlaps } from '../../time/days';
 import { badgesFor } from './badges';
-import { thicknessOf } from './geometry';
+import { pointAt , thicknessOf } from './geometry';
+import { numeralsFor } from './numerals';
 
 const lanes = (lines) =>
   dialOf(lines).arcs.map((arc) => `${arc.occurrence.title} ${arc.lane} ${thicknessOf(arc)}`);
@@ -53,15 +55,36 @@ test('an all-day event is a thin outer ring, and a 24-hour one fills the dial', 
 test('each stretch with more than four lanes gets its own badge', () => {
   const crowd = (count, times) =>
     Array.from({ length: count }, (_, index) => `${times[0]}${index} ${times}`);
-  const { arcs } = dialOf([
+  const { arcs, period, ring } = dialOf([
     ...crowd(6, '09:00 10:00'),
     ...crowd(5, '15:00 16:00'),
     'Long 08:00 17:00',
   ]);
-  expect(badgesFor(arcs, 170)).toMatchObject([
+  expect(badgesFor(arcs, period, ring)).toMatchObject([
     { count: 3, startMinute: minuteAt('09:00') },
     { count: 2, startMinute: minuteAt('15:00') },
   ]);
+});
+
+test('a badge covers no numeral', () => {
+  const anyCrowd = fc.tuple(fc.integer({ min: 0, max: 23 }), fc.constantFrom(5, 15));
+  const anySize = fc.integer({ min: 260, max: 560 });
+  holdsFor([anyCrowd, anySize, fc.constantFrom(12, 24)], ([hour, count], size, hours) => {
+    const at = (minutes) => `${String(hour).padStart(2, '0')}:${minutes}`;
+    const { arcs, period, ring } = dialOf(
+      Array.from({ length: count }, (_, index) => `E${index} ${at('00')} ${at('10')}`),
+      { size, format: String(hours), half: hour < 12 ? 'am' : 'pm' },
+    );
+    const [{ angle, radius, width, height }] = badgesFor(arcs, period, ring);
+    const { x, y } = pointAt(angle, radius);
+    const covered = numeralsFor(ring, hours).filter(
+      (numeral) =>
+        Math.abs(numeral.x - x) * 2 < numeral.width + width &&
+        Math.abs(numeral.y - y) * 2 < numeral.fontSize + height,
+    );
+    expect(covered).toEqual([]);
+    expect(radius).toBeGreaterThan(ring.outer - height / 2);
+  });
 });
 
 test('each arc takes the lowest free lane, and covers no other unless it overflows', () => {

@@ -1,4 +1,4 @@
-import { modulo } from '../../time/days';
+import { clamp, modulo } from '../../time/days';
 
 /** In dp from the dial's centre, with y pointing down. Angles are degrees clockwise from the top. */
 export interface Point {
@@ -19,13 +19,14 @@ export interface Sector extends Band {
 
 export const FULL_TURN = 360;
 const RADIANS_PER_DEGREE = Math.PI / 180;
-const NUMERAL_MARGIN = 33;
+/** What the ticks and numerals take. It narrows with the dial, as far as still holds a handle. */
+const RIM = { share: 33 / 370, least: 27, most: 33 };
 const HUB_SHARE = 68 / 152;
 const LEAST_HUB_RADIUS = 58;
 
 /** The ring that arcs are drawn in, on a dial `size` dp square. */
 export function ringFor(size: number): Band {
-  const outer = size / 2 - NUMERAL_MARGIN;
+  const outer = size / 2 - clamp(size * RIM.share, RIM.least, RIM.most);
   return { inner: Math.max(outer * HUB_SHARE, LEAST_HUB_RADIUS), outer };
 }
 

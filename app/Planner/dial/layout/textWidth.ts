@@ -1,19 +1,38 @@
 // Advance widths in Space Grotesk SemiBold, in ems, rounded up.
 const LETTERS_BY_WIDTH: [number, string][] = [
-  [0.3, " !',.:;I`ijl|‘’·"],
-  [0.45, '()/[\\]r-1fł'],
-  [0.55, '"t{}“”*FLsvz'],
-  [0.6, '&257?ETZacekx–'],
-  [0.65, '#$+034689<=>ACJKPRSVXY^_bdghnopquy~ßøđ'],
-  [0.7, 'BDGHNOQUØ'],
-  [0.9, '%w…ÆMWm—æ'],
-  [1.05, '@'],
+  [0.26, ' I|·'],
+  [0.28, 'ijl'],
+  [0.3, "!',.:;`‘’"],
+  [0.4, '()/[\\]r'],
+  [0.46, '-f1t{}ł'],
+  [0.54, '"“”z*Fs'],
+  [0.58, '7ELkv?Za'],
+  [0.6, '&25Tcex–'],
+  [0.62, '$+3689<=>JPSV^_hnouy~ø'],
+  [0.64, '#4AKRYbdgpqđ'],
+  [0.68, '0CHXßBDGNOQUØ'],
+  [0.8, '%…w'],
+  [0.9, 'ÆmMWæ—'],
+  [1.02, '@'],
 ];
 const WIDTHS = new Map(
   LETTERS_BY_WIDTH.flatMap(([width, letters]) => [...letters].map((letter) => [letter, width])),
 );
 const LAST_ACCENTED_LATIN = 0x17f;
-const FIRST_WIDE_SCRIPT = 0x1100;
+/** For what the system's own typefaces draw. */
+const GUESSED_WIDTHS = { narrow: 0.65, wide: 1.05, emoji: 1.3 };
+
+const WIDE = /^[\u1100-\u11ff\u2e80-\ud7af\uf900-\ufaff\uff00-\uffef]/;
+const EMOJI = /^[\u2190-\u2bff\ud800-\udbff]/;
+// Hermes has no Intl.Segmenter. This takes a flag, or a character with its marks, skin tone and joins.
+const LETTER =
+  /[\u{1f1e6}-\u{1f1ff}]{2}|[^](?:\p{M}|[\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]|\u200d[^])*/gu;
+
+/** Text in the units that a reader sees, which must not be cut apart. */
+export const lettersOf = (text: string): string[] => text.match(LETTER) ?? [];
+
+/** Chinese, Japanese and Korean letters, between which a line may break. */
+export const isWide = (letter: string): boolean => WIDE.test(letter);
 
 function measuredWidth(letter: string): number | undefined {
   const isAccented = letter > '~' && letter.charCodeAt(0) <= LAST_ACCENTED_LATIN;
@@ -24,21 +43,11 @@ function measuredWidth(letter: string): number | undefined {
 
 /** Whether the typeface has every letter, so that `widthInEms` is more than an estimate. */
 export const isMeasured = (text: string): boolean =>
-  [...text].every((letter) => measuredWidth(letter) !== undefined);
+  lettersOf(text).every((letter) => measuredWidth(letter) !== undefined);
 
-export function widthInEms(text: string): number {
-  let width = 0;
-  for (const letter of text) {
-    width += measuredWidth(letter) ?? (letter.charCodeAt(0) >= FIRST_WIDE_SCRIPT ? 1.1 : 0.65);
-  }
-  return width;
-}
+export const letterWidth = (letter: string): number =>
+  measuredWidth(letter) ??
+  GUESSED_WIDTHS[isWide(letter) ? 'wide' : EMOJI.test(letter) ? 'emoji' : 'narrow'];
 
-/** Measured text, shortened with an ellipsis if it is wider than `ems`. */
-export function shortenedTo(text: string, ems: number): string {
-  if (widthInEms(text) <= ems) return text;
-  let room = ems - widthInEms('…');
-  let length = 0;
-  while ((room -= widthInEms(text.charAt(length))) >= 0) length += 1;
-  return `${text.slice(0, length).trimEnd()}…`;
-}
+export const widthInEms = (text: string): number =>
+  lettersOf(text).reduce((width, letter) => width + letterWidth(letter), 0);

@@ -1,5 +1,6 @@
 import { clamp, isAllDay, overlaps } from '../../time/days';
-import { clearOfMarks } from '../draw/continuesMarks';
+import { ARC_GAP } from '../draw/paths';
+import { clearOfMarks } from '../draw/seam';
 import { type Arc, MAX_LANES } from './arcs';
 import {
   degreesOf,
@@ -7,23 +8,22 @@ import {
   middleAngle,
   middleRadius,
   type Sector,
+  sectorLength,
   sweepOf,
   thicknessOf,
   toRadians,
 } from './geometry';
-import { isMeasured, shortenedTo, widthInEms } from './textWidth';
+import { isMeasured, widthInEms } from './textWidth';
+import { cutsOf, type Setting, setWhole, type TextBox } from './titleText';
 
-const FONT_SIZES = [13, 11];
-/** Tried only where the others leave an arc with no title at all. */
-const LAST_RESORT_SIZES = [10];
-const PADDING = 4;
-/** How tall the letters stand, in ems. */
-const INK_HEIGHT = 1.1;
-export const TITLE_LINE_HEIGHT = 1.2;
+const FONT_SIZES = [13, 12, 11];
+/** For a title that the other sizes would cut. */
+const LEAST_FONT_SIZE = 10;
+const PADDING = 3.5;
+/** From the top of a capital to the foot of a descender, in ems. */
+const INK_HEIGHT = 0.92;
+export const TITLE_LINE_HEIGHT = 1.15;
 const WRAPPED_LINES = [2, 3];
-/** How full a wrapped line is, at a guess. */
-const WRAP_FILL = 0.8;
-const LEAST_ROOM_EMS = 2;
 /** How far a curved title may bend past the vertical before it would read upside down. */
 const BEND_DEGREES = 12;
 
@@ -34,107 +34,136 @@ export interface Title {
    * and emoji, so those run `along` it in a straight line. `across` runs like a spoke.
    */
   run: 'curved' | 'along' | 'across';
-  /** Curved text is already shortened; straight text is cut to `room` by its view. */
+  /** Already wrapped and cut to fit, with a newline between its lines. */
   text: string;
   fontSize: number;
-  /** Straight text may wrap. */
   lines: number;
   angle: number;
   radius: number;
   room: number;
-  /** About how much of the room the text fills. */
+  /** How much of the room its longest line fills. */
   length: number;
 }
 
-type Place = Pick<Title, 'run' | 'angle' | 'radius' | 'room'>;
+/** A way that a title could lie in an arc. */
+type Box = TextBox & Pick<Title, 'run' | 'fontSize' | 'radius' | 'room'> & { sector: Sector };
 
 const halfTangent = (sector: Sector): number =>
   Math.tan(toRadians(Math.min(sweepOf(sector) / 2, 89)));
 
-const inkHeight = ({ fontSize, lines }: Pick<Title, 'fontSize' | 'lines'>): number =>
+const inkHeight = (fontSize: number, lines: number): number =>
   fontSize * (INK_HEIGHT + (lines - 1) * TITLE_LINE_HEIGHT);
 
-function curvedPlace(sector: Sector, width: number): Place {
-  const radius = middleRadius(sector);
-  const middle = middleAngle(sector);
-  const halfMiddle = Math.round(middle / 180) * 180;
-  const padding = degreesOf(PADDING, radius);
-  const from = Math.max(sector.from + padding, halfMiddle - 90 - BEND_DEGREES);
-  const to = Math.min(sector.to - padding, halfMiddle + 90 + BEND_DEGREES);
-  const reach = Math.min(degreesOf(width, radius), to - from) / 2;
-  const angle = clamp(middle, from + reach, to - reach);
-  return { run: 'curved', angle, radius, room: lengthOf(to - from, radius) };
+/** Only the least size may fill its arc from edge to edge. */
+const heightWithMargins = (fontSize: number, lines: number): number =>
+  inkHeight(fontSize, lines) + ARC_GAP + Math.min(fontSize - LEAST_FONT_SIZE, PADDING);
+
+/** The angles between which a curved title stays in its arc and the right way up. */
+function curvedReach(sector: Sector): [number, number] {
+  const level = Math.round(middleAngle(sector) / 180) * 180;
+  const padding = degreesOf(PADDING + ARC_GAP, middleRadius(sector));
+  return [
+    Math.max(sector.from + padding, level - 90 - BEND_DEGREES),
+    Math.min(sector.to - padding, level + 90 + BEND_DEGREES),
+  ];
 }
 
-function alongPlace(sector: Sector, height: number): Place {
+/** The longest line, `height` tall with its margins, that the sector holds; and its middle's radius. */
+function roomFor(run: Title['run'], sector: Sector, height: number): Pick<Box, 'room' | 'radius'> {
+  if (run === 'across') {
+    const inner = Math.max(sector.inner + PADDING, height / 2 / halfTangent(sector));
+    const outer = Math.sqrt(sector.outer ** 2 - (height / 2) ** 2) - PADDING;
+    return { room: outer - inner, radius: (inner + outer) / 2 };
+  }
   const radius = middleRadius(sector);
+  if (thicknessOf(sector) < height + ARC_GAP) return { room: 0, radius };
+  if (run === 'curved') {
+    const [from, to] = curvedReach(sector);
+    return { room: lengthOf(to - from, radius), radius };
+  }
   const withinRim = Math.sqrt(sector.outer ** 2 - (radius + height / 2) ** 2);
   const withinEnds = (radius - height / 2) * halfTangent(sector);
-  const room = 2 * (Math.min(withinRim, withinEnds) - PADDING);
-  return { run: 'along', angle: middleAngle(sector), radius, room };
+  return { room: 2 * (Math.min(withinRim, withinEnds) - PADDING), radius };
 }
 
-function acrossPlace(sector: Sector, height: number, width: number): Place {
-  const inner = Math.max(sector.inner + PADDING, height / 2 / halfTangent(sector));
-  const outer = Math.sqrt(sector.outer ** 2 - (height / 2) ** 2) - PADDING;
-  // A narrow arc is roomiest at the rim, so its title sits there.
-  const isNarrow = inner > sector.inner + PADDING;
-  const room = isNarrow ? Math.min(outer - inner, width + PADDING) : outer - inner;
-  return { run: 'across', angle: middleAngle(sector), radius: outer - room / 2, room };
-}
-
-function titleOf(arc: Arc, fontSizes: number[]): Title | null {
-  const words = arc.occurrence.title.normalize('NFC').replace(/\s+/g, ' ').trim();
-  const text = isAllDay(arc.occurrence) ? `All day · ${words}` : words;
-  const ems = widthInEms(text);
-  const canCurve = isMeasured(text);
-  const sector = clearOfMarks(arc);
-
-  const longestWordEms = Math.max(...text.split(' ').map(widthInEms));
-
-  const optionsIn = (
-    lines: number,
-  ): (Place & Pick<Title, 'fontSize' | 'lines'> & { roomEms: number })[] =>
-    fontSizes.flatMap((fontSize) => {
-      const [height, width] = [inkHeight({ fontSize, lines }), fontSize * ems];
-      const places = [acrossPlace(sector, height, width)];
-      if (thicknessOf(sector) >= height + PADDING) {
-        places.unshift(
-          canCurve && lines === 1 ? curvedPlace(sector, width) : alongPlace(sector, height),
-        );
+/** The boxes that a sector has room for, best first: large before small, one line before several. */
+function boxesIn(sector: Sector, canCurve: boolean, sizeTiers: readonly number[][]): Box[] {
+  const isWedge = sectorLength(sector) < thicknessOf(sector);
+  const boxes: Box[] = [];
+  for (const fontSizes of sizeTiers) {
+    for (const lines of [1, ...WRAPPED_LINES]) {
+      const lengthwise = canCurve && lines === 1 ? 'curved' : 'along';
+      const runs: Title['run'][] = isWedge ? ['across', lengthwise] : [lengthwise, 'across'];
+      for (const fontSize of fontSizes) {
+        for (const run of runs) {
+          const { room, radius } = roomFor(run, sector, heightWithMargins(fontSize, lines));
+          const ems = room / fontSize;
+          if (ems > 0) boxes.push({ run, fontSize, lines, room, radius, ems, sector });
+        }
       }
-      return places
-        .filter(({ room }) => lines === 1 || room >= longestWordEms * fontSize)
-        .map((place) => {
-          const roomEms = (place.room / fontSize) * (lines === 1 ? 1 : lines * WRAP_FILL);
-          return { ...place, fontSize, lines, roomEms };
-        });
-    });
-  const options = optionsIn(1);
-  if (options.every((option) => option.roomEms < ems))
-    options.push(...WRAPPED_LINES.flatMap(optionsIn));
-  const { roomEms, ...best } =
-    options.find((option) => option.roomEms >= ems) ??
-    options.reduce((a, b) => (b.roomEms > a.roomEms ? b : a));
-  if (roomEms < Math.min(ems, LEAST_ROOM_EMS)) return null;
-
-  return {
-    ...best,
-    key: arc.key,
-    text: best.run === 'curved' ? shortenedTo(text, roomEms) : text,
-    length: Math.min(best.room, ems * best.fontSize),
-  };
+    }
+  }
+  return boxes;
 }
 
-/** A title for each arc that has room for one and is not painted over. `arcs` are in paint order. */
-export function titlesFor(arcs: readonly Arc[], textScale: number): Title[] {
-  const fontSizes = [...FONT_SIZES.map((size) => size * textScale), Math.min(...FONT_SIZES)];
+function titleFrom(key: string, { box, lines }: Setting<Box>): Title {
+  const { run, fontSize, radius, room, sector } = box;
+  const length = Math.max(...lines.map(widthInEms)) * fontSize;
+  let angle = middleAngle(sector);
+  if (run === 'curved') {
+    const [from, to] = curvedReach(sector);
+    const half = degreesOf(length / 2, radius);
+    angle = clamp(angle, from + half, to - half);
+  }
+  const text = lines.join('\n');
+  return { key, run, text, fontSize, lines: lines.length, angle, radius, room, length };
+}
+
+function textOf({ occurrence }: Arc): string {
+  const words = occurrence.title.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return isAllDay(occurrence) ? `All day · ${words}` : words;
+}
+
+/** The longer of the two parts into which the hand divides a sector, if it crosses it. */
+function besideHand(sector: Sector, hand: number): Sector | undefined {
+  if (hand <= sector.from || hand >= sector.to) return undefined;
+  return hand < middleAngle(sector) ? { ...sector, from: hand } : { ...sector, to: hand };
+}
+
+/**
+ * A title for each arc that has room for one and is not painted over. `arcs` are in paint order.
+ * A title shrinks and wraps before it is cut, and steps aside for the `hand` if it loses nothing.
+ */
+export function titlesFor(arcs: readonly Arc[], textScale: number, hand = -1): Title[] {
+  const scaled = FONT_SIZES.map((size) => size * textScale);
+  const sizeTiers = [scaled, ...(textScale > 1 ? [FONT_SIZES] : []), [LEAST_FONT_SIZE]];
+  const texts = [...new Set(arcs.map(textOf))];
+  const textByCut = new Map(texts.map((text) => [text, text]));
   const isCovered = (arc: Arc, index: number): boolean =>
     arc.lane === MAX_LANES &&
     arcs.some((other, above) => above > index && other.lane === MAX_LANES && overlaps(other, arc));
-  return arcs.flatMap((arc, index) =>
-    isCovered(arc, index) ? [] : (titleOf(arc, fontSizes) ?? titleOf(arc, LAST_RESORT_SIZES) ?? []),
-  );
+
+  function settingOf(arc: Arc): Setting<Box> | undefined {
+    const text = textOf(arc);
+    const canCurve = isMeasured(text);
+    const sector = clearOfMarks(arc);
+    const boxes = boxesIn(sector, canCurve, sizeTiers);
+    const whole = setWhole(text, boxes);
+    if (whole) {
+      const side = isAllDay(arc.occurrence) ? undefined : besideHand(sector, hand);
+      return (side && setWhole(text, boxesIn(side, canCurve, [[whole.box.fontSize]]))) ?? whole;
+    }
+    const cut = cutsOf(text, boxes, texts).find(
+      ({ lines }) => (textByCut.get(lines.join(' ')) ?? text) === text,
+    );
+    if (cut) textByCut.set(cut.lines.join(' '), text);
+    return cut;
+  }
+
+  return arcs.flatMap((arc, index) => {
+    const setting = isCovered(arc, index) ? undefined : settingOf(arc);
+    return setting ? titleFrom(arc.key, setting) : [];
+  });
 }
 
 /** Whether a title would be upside down unless it is turned half round. */
@@ -143,9 +172,8 @@ export function isFlipped({ run, angle }: Title): boolean {
 }
 
 /** The part of the dial that a title covers. */
-export function titleSector(title: Title): Sector {
-  const { run, angle, radius, length } = title;
-  const height = inkHeight(title);
+export function titleSector({ run, angle, radius, length, fontSize, lines }: Title): Sector {
+  const height = inkHeight(fontSize, lines);
   const [radial, around] = run === 'across' ? [length, height] : [height, length];
   const inner = radius - radial / 2;
   const reach = degreesOf(around / 2, inner);

@@ -18,6 +18,8 @@ import { showDay } from '@Store/viewStore';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DaySlide } from './DaySlide';
+
 const formatHeaderDate = dateFormatter('ddd, D MMMM');
 /** What the margins, the caret and the arrows take, and what the toggle does. */
 const ARROWS_WIDTH = 130;
@@ -46,19 +48,21 @@ export function DateHeader({ day, toggle }: { day: Day; toggle: ReactNode }): Re
         valueText={`${relativeDay(day, today)}, ${formatLongDate(day, today)}`}
         style={styles.date}
       >
-        <Text variant="detail" tone="muted">
-          {relativeDay(day, today)}
-        </Text>
-        <View style={styles.row}>
-          <Text
-            testID="selected-date"
-            variant={fits(date) ? 'title' : 'strong'}
-            style={styles.words}
-          >
-            {date}
+        <DaySlide day={day}>
+          <Text variant="detail" tone="muted">
+            {relativeDay(day, today)}
           </Text>
-          <Icon name="caret-down" size={METRICS.smallIcon} />
-        </View>
+          <View style={styles.row}>
+            <Text
+              testID="selected-date"
+              variant={fits(date) ? 'title' : 'strong'}
+              style={styles.words}
+            >
+              {date}
+            </Text>
+            <Icon name="caret-down" size={METRICS.smallIcon} />
+          </View>
+        </DaySlide>
       </DateTimeButton>
       <View style={styles.controls}>
         {toggle}

@@ -3,6 +3,7 @@ import { useView } from '@Store/viewStore';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { measureHeader } from '../hooks/useClockLayout';
 import { useDayOccurrences } from '../hooks/useDayOccurrences';
 import { DateHeader } from './DateHeader';
 import { Dial } from './Dial/Dial';
@@ -20,8 +21,10 @@ export function DayPlanner(): ReactNode {
   return (
     <>
       <LetGoArea>
-        <DateHeader day={day} toggle={hasHalves && <HalfToggle occurrences={occurrences} />} />
-        <WeekStrip day={day} />
+        <View onLayout={measureHeader}>
+          <DateHeader day={day} toggle={hasHalves && <HalfToggle occurrences={occurrences} />} />
+          <WeekStrip day={day} />
+        </View>
       </LetGoArea>
       <View>
         <Dial occurrences={occurrences} />

@@ -10,7 +10,11 @@ import { shallow } from 'zustand/shallow';
 import { centredOn } from './placement';
 
 /** From the middle of a capital down to the baseline, in ems. */
-const BASELINE_DROP = 0.35;
+export const BASELINE_DROP = 0.35;
+/** Descenders make a line's ink hang below its middle, by this many ems. */
+const INK_DROP = 0.08;
+/** Spare width, so that a platform's own rounding never wraps or cuts a line. */
+const SLACK = 4;
 const LINE_HEIGHT = 1.4;
 
 interface Props {
@@ -25,7 +29,7 @@ export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): Rea
   const id = useId().replace(/\W/g, '');
   const { angle, radius, fontSize, text } = title;
   const direction = isFlipped(title) ? -1 : 1;
-  const baseline = radius - direction * fontSize * BASELINE_DROP;
+  const baseline = radius - direction * fontSize * (BASELINE_DROP - INK_DROP);
   const d = curvePath(angle - direction * 150, angle + direction * 150, baseline);
   return (
     <>
@@ -48,17 +52,18 @@ export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): Rea
   );
 }, isSame);
 
-/** An ordinary text view, so the system shapes any script and shortens it to fit. */
+/** An ordinary text view, so that the system shapes any script. */
 export const StraightTitle = memo(function StraightTitle({ title, ink }: Props): ReactNode {
   const { run, angle, radius, room, fontSize, lines, text } = title;
   const rotation = angle - (run === 'across' ? 90 : 0) + (isFlipped(title) ? 180 : 0);
   const box = centredOn(
     pointAt(angle, radius),
-    room,
+    room + SLACK,
     fontSize * (LINE_HEIGHT + (lines - 1) * TITLE_LINE_HEIGHT),
   );
+  const transform = [{ rotate: `${rotation}deg` }, { translateY: -fontSize * INK_DROP }];
   return (
-    <View aria-hidden style={[box, styles.box, { transform: [{ rotate: `${rotation}deg` }] }]}>
+    <View aria-hidden testID="arc-title" style={[box, styles.box, { transform }]}>
       <NativeText
         numberOfLines={lines}
         allowFontScaling={false}
@@ -75,6 +80,6 @@ export const StraightTitle = memo(function StraightTitle({ title, ink }: Props):
 }, isSame);
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center', overflow: 'hidden', pointerEvents: 'none' },
+  box: { justifyContent: 'center', pointerEvents: 'none' },
   text: { fontFamily: TYPEFACE.semiBold, textAlign: 'center', includeFontPadding: false },
 });

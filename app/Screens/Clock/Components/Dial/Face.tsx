@@ -2,36 +2,41 @@ import { DialCanvas } from '@Components/DialCanvas';
 import { TYPEFACE } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { sectorPath, spokePath } from '@Planner/dial/draw/paths';
-import { FULL_TURN, pointAt, ringFor } from '@Planner/dial/layout/geometry';
-import { memo, type ReactNode } from 'react';
-import { G, Path, Text } from 'react-native-svg';
+import { SEAM_WIDTH } from '@Planner/dial/draw/seam';
+import { FULL_TURN, ringFor } from '@Planner/dial/layout/geometry';
+import { numeralRadius, numeralsFor } from '@Planner/dial/layout/numerals';
+import { Fragment, memo, type ReactNode } from 'react';
+import { Path, Text } from 'react-native-svg';
 
-export const NUMERAL_OFFSET = 22;
-const TICK = { gap: 4, minor: 8, major: 11 };
-const MAJOR_EVERY_HOURS = 3;
+import { BASELINE_DROP } from './ArcTitle';
+
+/** A tick starts this far from the ring, and stops this far short of its numeral's middle. */
+const TICK = { gap: 3, minor: 13, major: 11 };
 
 /** The track, with a tick and a numeral for each hour. */
 export const Face = memo(function Face(props: { size: number; hours: number }): ReactNode {
   const { size, hours } = props;
   const theme = useTheme();
   const ring = ringFor(size);
-  const angles = Array.from({ length: hours }, (_, hour) => (hour / hours) * FULL_TURN);
+  const numerals = numeralsFor(ring, hours);
   return (
     <DialCanvas size={size}>
       <Path d={sectorPath({ ...ring, from: 0, to: FULL_TURN })} fill={theme.track} />
       <Path
-        d={angles.map((angle) => spokePath(angle, ring.inner, ring.outer)).join('')}
+        d={numerals.map(({ angle }) => spokePath(angle, ring.inner, ring.outer)).join('')}
         stroke={theme.hairline}
         strokeOpacity={0.55}
       />
-      {angles.map((angle, hour) => {
-        const isMajor = hour % MAJOR_EVERY_HOURS === 0;
+      <Path
+        d={spokePath(0, ring.inner - 1, ring.outer + 1)}
+        stroke={theme.background}
+        strokeWidth={SEAM_WIDTH}
+      />
+      {numerals.map(({ text, angle, x, y, isMajor, fontSize }) => {
         const color = isMajor ? theme.text : theme.muted;
-        const fontSize = isMajor ? 13 : 11;
-        const { x, y } = pointAt(angle, ring.outer + NUMERAL_OFFSET);
-        const tickEnd = ring.outer + (isMajor ? TICK.major : TICK.minor);
+        const tickEnd = numeralRadius(ring) - (isMajor ? TICK.major : TICK.minor);
         return (
-          <G key={hour}>
+          <Fragment key={text}>
             <Path
               testID="hour-tick"
               d={spokePath(angle, ring.outer + TICK.gap, tickEnd)}
@@ -40,16 +45,17 @@ export const Face = memo(function Face(props: { size: number; hours: number }): 
               strokeLinecap="round"
             />
             <Text
+              testID="numeral"
               x={x}
-              y={y + fontSize * 0.35}
+              y={y + fontSize * BASELINE_DROP}
               textAnchor="middle"
               fontFamily={isMajor ? TYPEFACE.semiBold : TYPEFACE.regular}
               fontSize={fontSize}
               fill={color}
             >
-              {String(hours === 12 && hour === 0 ? 12 : hour)}
+              {text}
             </Text>
-          </G>
+          </Fragment>
         );
       })}
     </DialCanvas>

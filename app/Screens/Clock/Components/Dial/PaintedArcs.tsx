@@ -1,42 +1,65 @@
 import { ArcShape } from '@Components/ArcShape';
-import { DialCanvas } from '@Components/DialCanvas';
-import { inkOn } from '@Constants/Ink';
+import type { ArcPaint } from '@Constants/Ink';
 import { useTheme } from '@Hooks/useTheme';
-import { continuesMarksPath } from '@Planner/dial/draw/continuesMarks';
+import { sectorPath, spokePath } from '@Planner/dial/draw/paths';
+import { continuesMarksPath, isUnderSeam, SEAM_WIDTH } from '@Planner/dial/draw/seam';
 import { type Arc, MAX_LANES } from '@Planner/dial/layout/arcs';
-import type { Sector } from '@Planner/dial/layout/geometry';
-import type { Title } from '@Planner/dial/layout/titles';
-import { memo, type ReactNode } from 'react';
-import { Path } from 'react-native-svg';
+import type { Band, Sector } from '@Planner/dial/layout/geometry';
+import { memo, type ReactNode, useId } from 'react';
+import { ClipPath, Defs, G, Path } from 'react-native-svg';
 
-import { useSettlingBand } from '../../hooks/useSettlingBand';
-import { CurvedTitle, StraightTitle } from './ArcTitle';
+/** The seam also cuts a running arc's outline, which lies just outside the ring. */
+const SEAM_OVERHANG = 2;
 
-interface ArcProps extends Sector {
-  color: string;
-  marks: string;
-  isOutlined: boolean;
+/** The running arc, again, as far as the hand. */
+function ElapsedPart(props: { sector: Sector; hand: number; color: string }): ReactNode {
+  const { sector, hand, color } = props;
+  // A phone keeps the clip that it first resolved for an id.
+  const id = `${useId()}${hand}`.replace(/\W/g, '');
+  return (
+    <>
+      <Defs>
+        <ClipPath id={id}>
+          <Path d={sectorPath({ ...sector, to: hand })} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${id})`}>
+        <ArcShape testID="elapsed" sector={sector} color={color} />
+      </G>
+    </>
+  );
 }
 
-// Its props are plain values, so that a change redraws only the arcs that it moves.
+interface ArcProps extends Sector {
+  paint: ArcPaint;
+  marks: string;
+  /** It may lie over another arc. */
+  isInLastLane: boolean;
+  /** The hand's angle, while the event is running. */
+  hand: number | undefined;
+}
+
+// Its props are plain or shared values, so that a change redraws only the arcs that it touches.
 const PaintedArc = memo(function PaintedArc(props: ArcProps): ReactNode {
-  const { from, to, color, marks, isOutlined } = props;
-  const { track } = useTheme();
-  const band = useSettlingBand(props);
+  const { from, to, inner, outer, paint, marks, isInLastLane, hand } = props;
+  const theme = useTheme();
+  const sector = { from, to, inner, outer };
+  const edge = isInLastLane ? theme.track : undefined;
   return (
     <>
       <ArcShape
         testID="arc"
-        sector={{ from, to, ...band }}
-        color={color}
-        outline={isOutlined ? track : undefined}
+        sector={sector}
+        color={paint.fill}
+        outline={hand === undefined ? edge : theme.text}
       />
+      {hand !== undefined && <ElapsedPart sector={sector} hand={hand} color={paint.elapsed} />}
       {marks !== '' && (
         <Path
           testID="continues-mark"
           d={marks}
           fill="none"
-          stroke={inkOn(color)}
+          stroke={paint.ink}
           strokeWidth={1.5}
           strokeLinecap="round"
         />
@@ -46,39 +69,40 @@ const PaintedArc = memo(function PaintedArc(props: ArcProps): ReactNode {
 });
 
 interface Props {
-  size: number;
+  ring: Band;
   /** In paint order. */
   arcs: readonly Arc[];
-  titles: readonly Title[];
-  colorOf: (arc: Arc) => string;
+  hand: number | undefined;
+  isRunning: (arc: Arc) => boolean;
+  paintOf: (arc: Arc) => ArcPaint;
 }
 
-export function PaintedArcs({ size, arcs, titles, colorOf }: Props): ReactNode {
-  const inks = new Map(arcs.map((arc) => [arc.key, inkOn(colorOf(arc))]));
-  const drawTitles = (isCurved: boolean): ReactNode => {
-    const Drawn = isCurved ? CurvedTitle : StraightTitle;
-    return titles
-      .filter(({ run }) => (run === 'curved') === isCurved)
-      .map((title) => <Drawn key={title.key} title={title} ink={inks.get(title.key) ?? ''} />);
+/** Goes inside the dial's drawing. */
+export function PaintedArcs({ ring, arcs, hand, isRunning, paintOf }: Props): ReactNode {
+  const { background } = useTheme();
+  const draw = (arc: Arc): ReactNode => {
+    const { key, from, to, inner, outer, lane } = arc;
+    return (
+      <PaintedArc
+        key={key}
+        {...{ from, to, inner, outer }}
+        paint={paintOf(arc)}
+        marks={continuesMarksPath(arc)}
+        isInLastLane={lane === MAX_LANES}
+        hand={isRunning(arc) ? hand : undefined}
+      />
+    );
   };
   return (
     <>
-      <DialCanvas size={size}>
-        {arcs.map((arc) => (
-          <PaintedArc
-            key={arc.key}
-            from={arc.from}
-            to={arc.to}
-            inner={arc.inner}
-            outer={arc.outer}
-            color={colorOf(arc)}
-            marks={continuesMarksPath(arc)}
-            isOutlined={arc.lane === MAX_LANES}
-          />
-        ))}
-        {drawTitles(true)}
-      </DialCanvas>
-      {drawTitles(false)}
+      {arcs.filter(isUnderSeam).map(draw)}
+      <Path
+        testID="seam"
+        d={spokePath(0, ring.inner - SEAM_OVERHANG, ring.outer + SEAM_OVERHANG)}
+        stroke={background}
+        strokeWidth={SEAM_WIDTH}
+      />
+      {arcs.filter((arc) => !isUnderSeam(arc)).map(draw)}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { themedStyles } from '@Hooks/useTheme';
 import type { Arc } from '@Planner/dial/layout/arcs';
 import { badgesFor } from '@Planner/dial/layout/badges';
 import { type Band, degreesOf, middleRadius, pointAt } from '@Planner/dial/layout/geometry';
+import { numeralRadius } from '@Planner/dial/layout/numerals';
 import type { Period } from '@Planner/dial/layout/period';
 import { formatTime } from '@Planner/text/format';
 import type { Minute } from '@Planner/time/days';
@@ -15,7 +16,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsDragging } from '../../touch/useDialState';
-import { NUMERAL_OFFSET } from './Face';
 import { centredOn } from './placement';
 
 interface BadgesProps {
@@ -23,25 +23,32 @@ interface BadgesProps {
   onOpenHour: (minute: Minute) => void;
 }
 
-/** On the rim, where they cover no arc. */
+/** On the rim between two numerals. The target lies further out, so that it takes no arc's taps. */
 export function OverflowBadges({ scene, onOpenHour }: BadgesProps): ReactNode {
   const styles = useStyles();
   const format = useClockFormat();
-  const radius = scene.ring.outer + NUMERAL_OFFSET - SPACE.xs;
-  return badgesFor(scene.arcs, radius).map(({ count, startMinute, angle }) => (
-    <Touchable
-      key={startMinute}
-      aria-label={`+${count} more at ${formatTime(startMinute, format)}, open in the Agenda`}
-      onPress={() => onOpenHour(startMinute)}
-      style={[centredOn(pointAt(angle, radius), METRICS.touch), styles.target]}
-    >
-      <View style={styles.disc}>
-        <Text variant="caption" tone="onAccent" numberOfLines={1} allowFontScaling={false}>
-          +{count}
-        </Text>
-      </View>
-    </Touchable>
-  ));
+  const { arcs, period, ring } = scene;
+  const targetRadius = numeralRadius(ring) - SPACE.xs;
+  return badgesFor(arcs, period, ring).map((badge) => {
+    const { count, text, startMinute, angle, radius, width, height, fontSize } = badge;
+    return (
+      <Touchable
+        key={startMinute}
+        aria-label={`+${count} more at ${formatTime(startMinute, format)}, open in the Agenda`}
+        onPress={() => onOpenHour(startMinute)}
+        style={[centredOn(pointAt(angle, targetRadius), METRICS.touch), styles.target]}
+      >
+        <View
+          testID="overflow-badge"
+          style={[styles.pill, centredOn(pointAt(angle, radius - targetRadius), width, height)]}
+        >
+          <Text variant="strong" tone="onAccent" allowFontScaling={false} style={{ fontSize }}>
+            {text}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  });
 }
 
 /** In place of a handle, just past a selected arc's clipped end: it leads to the other piece. */
@@ -64,7 +71,7 @@ export function ContinuesButtons({ arc }: { arc: Arc }): ReactNode {
           onPress={() => showMinute(minute)}
           style={[centredOn(pointAt(angle, radius), METRICS.touch), styles.target]}
         >
-          <View style={styles.disc}>
+          <View style={[styles.pill, styles.disc]}>
             <Icon name={`arrow-${side}`} tone="onAccent" size={METRICS.smallIcon} />
           </View>
         </Touchable>
@@ -76,12 +83,10 @@ const DISC = 28;
 
 const useStyles = themedStyles((theme) => ({
   target: { alignItems: 'center', borderRadius: RADIUS.pill },
-  disc: {
-    minWidth: DISC,
-    minHeight: DISC,
+  disc: { width: DISC, height: DISC },
+  pill: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.pill,
     backgroundColor: theme.accent,
   },

@@ -2,14 +2,19 @@ import { Text } from '@Components/Text';
 import { SPACE, TYPE } from '@Constants/Theme';
 import { plannedMinutes } from '@Planner/lists/busyTime';
 import type { Occurrence } from '@Planner/plan';
-import { formatDuration } from '@Planner/text/format';
-import { type Day, MINUTES_PER_DAY } from '@Planner/time/days';
+import { formatDuration, formatTime } from '@Planner/text/format';
+import { type Day, dayOf, MINUTES_PER_DAY } from '@Planner/time/days';
+import { useClock } from '@Store/clockStore';
+import { useClockFormat } from '@Store/settingsStore';
 import type { ReactNode } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
 
 import { useDialTextScale } from '../../hooks/useDialTextScale';
+import { DaySlide } from '../DaySlide';
 
-const MAX_TOTALS_SCALE = 1.15;
+const MAX_TOTALS_SCALE = 1.1;
+
+type Variant = keyof typeof TYPE;
 
 interface Props {
   scale: number;
@@ -17,36 +22,44 @@ interface Props {
   occurrences: readonly Occurrence[];
 }
 
+/** The centre at rest: today's time in digits, and the day's planned and free time. */
 export function Totals({ scale, day, occurrences }: Props): ReactNode {
-  const textScale = scale * Math.min(useDialTextScale(), MAX_TOTALS_SCALE);
-  const sized = (variant: keyof typeof TYPE): TextProps & { variant: keyof typeof TYPE } => ({
-    variant,
-    allowFontScaling: false,
-    style: [styles.line, { fontSize: TYPE[variant].fontSize * textScale }],
-  });
-  if (occurrences.length === 0) {
-    return (
-      <Text {...sized('label')} tone="muted">
-        Tap the clock to add an event
-      </Text>
-    );
-  }
+  const format = useClockFormat();
+  const time = useClock(({ minute }) => dayOf(minute) === day && formatTime(minute, format));
+  const textScale = Math.min(useDialTextScale(), MAX_TOTALS_SCALE);
+  const sized = (variant: Variant): TextProps & { variant: Variant } => {
+    const fontSize = Math.max(TYPE[variant].fontSize * scale, TYPE.caption.fontSize) * textScale;
+    return {
+      variant,
+      allowFontScaling: false,
+      style: { fontSize, textAlign: 'center' },
+    };
+  };
   const planned = plannedMinutes(occurrences, day);
   return (
-    <>
-      <Text {...sized('caption')} tone="muted">
-        <Text {...sized('title')} style={{ fontSize: TYPE.title.fontSize * textScale }}>
-          {formatDuration(planned)}
+    <DaySlide day={day} style={styles.lines}>
+      {time !== false && (
+        <Text testID="time-now" {...sized('label')}>
+          {time}
         </Text>
-        {'\nplanned'}
-      </Text>
-      <Text {...sized('caption')} tone="accentText">
-        {`${formatDuration(MINUTES_PER_DAY - planned)} free`}
-      </Text>
-    </>
+      )}
+      {occurrences.length === 0 ? (
+        <Text {...sized('label')} tone="muted">
+          Tap the clock to add an event
+        </Text>
+      ) : (
+        <>
+          <Text {...sized('caption')} tone="muted">
+            <Text {...sized('title')}>{formatDuration(planned)}</Text>
+            {'\nplanned'}
+          </Text>
+          <Text {...sized('caption')} tone="accentText">
+            {`${formatDuration(MINUTES_PER_DAY - planned)} free`}
+          </Text>
+        </>
+      )}
+    </DaySlide>
   );
 }
 
-const styles = StyleSheet.create({
-  line: { textAlign: 'center', paddingHorizontal: SPACE.sm, marginVertical: SPACE.xxs },
-});
+const styles = StyleSheet.create({ lines: { paddingHorizontal: SPACE.sm } });
