@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { isAllDay, overlaps } from '../../time/days';
 import { badgesFor } from './badges';
-import { pointAt , thicknessOf } from './geometry';
+import { pointAt, thicknessOf } from './geometry';
 import { numeralsFor } from './numerals';
 
 const lanes = (lines) =>
