@@ -4,6 +4,7 @@ import { storage } from '@Services/storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { answer } from './answer';
 import { press, settle } from './renderApp';
 
 export async function openScreen(name, params?) {
@@ -39,7 +40,7 @@ export async function pick(label, value) {
 export async function saveAs(scope) {
   await press('Save');
   await settle();
-  await press(scope);
+  await answer(scope);
 }
 
 export const expectValue = (label, text) =>

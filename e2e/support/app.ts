@@ -57,9 +57,10 @@ export const choose = (scope, name) => scope.getByRole('radio', { name, exact: t
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).tap();
 
-/** Taps an option in the open sheet, and waits for the sheet to leave. */
+/** Taps an option in the open sheet, whatever line it has under it, and waits for the sheet to leave. */
 export async function answer(page, name) {
-  const option = button(page.getByRole('dialog'), name);
+  const sheet = page.getByRole('dialog');
+  const option = button(sheet, name).or(sheet.locator(`[aria-label^="${name}, "]`));
   await option.tap();
   await expect(option).toHaveCount(0);
 }

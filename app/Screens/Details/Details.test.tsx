@@ -1,3 +1,4 @@
+import { answer } from '@test/answer';
 import { failNextWrite, openScreen, pick, saveAs, type } from '@test/editor';
 import { anEvent, aPlan, repeat } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
@@ -58,7 +59,7 @@ test('closes when its occurrence is deleted in the editor', async () => {
   await press('Edit');
   await type('Title', 'Unsaved');
   await press('Delete');
-  await press('This and following');
+  await answer('This and following');
   expect(screen.getByTestId('clock-screen')).toBeOnTheScreen();
   expect(storedPlan().events).toMatchObject([
     { title: 'Yoga', recurrence: { until: '2027-01-05' } },
@@ -78,7 +79,7 @@ test('stays, and says why, when the delete cannot be written', async () => {
   await openThird();
   await press('Delete');
   failNextWrite();
-  await press('All');
+  await answer('All');
   expect(screen.getByTestId('message')).toHaveTextContent(/Couldn't save/);
   expect(details()).toHaveTextContent(/Yoga/);
 });
