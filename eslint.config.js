@@ -39,7 +39,7 @@ const layerRules = Object.entries(MAY_IMPORT).map(([layer, allowed]) => {
     }));
   if (PURE.includes(layer)) {
     patterns.push({
-      regex: '^(@|react|expo|zustand)',
+      regex: '^(@(?!exodus/)|react|expo|zustand)',
       message: `${layer} is pure: no aliases, React, React Native or Expo.`,
     });
   }

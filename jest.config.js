@@ -20,7 +20,7 @@ const phone = (platform) => ({
   // As Metro does, take the sheet's source, so that Babel turns its callbacks into worklets.
   moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@gorhom|@shopify/flash-list|'),
+    pattern.replace('(?!(', '(?!(@gorhom|@shopify/flash-list|@exodus|'),
   ),
   testPathIgnorePatterns: [RULES],
   resolver: 'react-native-worklets/jest/resolver.js',
@@ -31,7 +31,12 @@ const phone = (platform) => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...shared, displayName: 'rules', testMatch: ['<rootDir>/app/{Planner,Ics}/**/*.test.ts'] },
+    {
+      ...shared,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/app/{Planner,Ics}/**/*.test.ts'],
+      transformIgnorePatterns: ['/node_modules/(?!@exodus)'],
+    },
     phone('android'),
     phone('ios'),
   ],
