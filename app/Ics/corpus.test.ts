@@ -5,8 +5,7 @@ import { aContext, aPlan } from '@test/plans';
 
 import { occurrencesBetween } from '../Planner/repeat/occurrences';
 import { addDays, toDay, toMinute, toWallClock } from '../Planner/time/days';
-import { importCalendar } from './importCalendar';
-import { decodeCalendar } from './parse/fileText';
+import { decodeCalendar, importCalendar } from './index';
 
 // Public files from real exporters, each with its true occurrences. They are not in the project.
 const CORPUS = path.join(__dirname, '../../../shared/ics-corpus');
@@ -36,14 +35,20 @@ for (const name of names) {
   const { window, zones, disputed, features } = JSON.parse(
     readFileSync(path.join(CORPUS, name.replace(/ics$/, 'expected.json')), 'utf8'),
   );
-  test.each(Object.keys(zones))(`${name} in %s`, async (timeZone) => {
-    const text = decodeCalendar(readFileSync(path.join(CORPUS, name)));
+  const runs = Object.keys(zones).flatMap((zone) => [
+    [zone, false],
+    [zone, true],
+  ]);
+  test.each(runs)(`${name} in %s, with all dates: %s`, async (timeZone, allDates) => {
+    const text = await decodeCalendar(readFileSync(path.join(CORPUS, name)));
     const context = aContext({ timeZone, now: `${window.from}T00:00` });
     if (features.includes('vtodo-only')) {
       return expect(importCalendar(text, aPlan(), context)).rejects.toThrow('no events');
     }
 
-    const { plan, simplified, skipped } = await importCalendar(text, aPlan(), context);
+    const { plan, simplified, skipped } = await importCalendar(text, aPlan(), context, {
+      allDates,
+    });
     expect(skipped).toEqual([]);
     const mayBeSimplified = features.some((feature) => UNSUPPORTED.test(feature));
     expect(
@@ -51,21 +56,23 @@ for (const name of names) {
     ).toEqual([]);
 
     const isExact = (uid, title) =>
-      !simplified.some((one) => (one.uid ? one.uid === uid : one.title === title));
-    const unsure = disputed[timeZone].flatMap(blocksOf);
-    const counts = (line) => line >= window.from && line < window.to && !unsure.includes(line);
+      allDates || !simplified.some((one) => (one.uid ? one.uid === uid : one.title === title));
+    const counts = (line) => line >= window.from && line < window.to;
     const uids = new Map(plan.events.map(({ id, icsUid }) => [id, icsUid]));
     const found = occurrencesBetween(plan, window.from, window.to)
       .filter(({ eventId, title }) => isExact(uids.get(eventId), title))
       .map(({ startAt, endAt, title }) => `${startAt} ${endAt} ${title}`);
-    const truth = zones[timeZone].filter(({ uid, title }) => isExact(uid, title)).flatMap(blocksOf);
+    // The disputed days are Outlook's last bin days, which are real.
+    const inFile = new Set(
+      [...zones[timeZone], ...disputed[timeZone]].map((one) => JSON.stringify(one)),
+    );
+    const truth = [...inFile]
+      .map((one) => JSON.parse(one))
+      .filter(({ uid, title }) => isExact(uid, title))
+      .flatMap(blocksOf);
     expect(found.filter(counts).sort()).toEqual(truth.filter(counts).sort());
 
     const again = await importCalendar(text, plan, context);
-    expect([again.added, again.overwritten, again.plan.events.length]).toEqual([
-      0,
-      [],
-      plan.events.length,
-    ]);
+    expect([again.added, again.overwritten, again.warnings, again.plan]).toEqual([0, [], [], plan]);
   });
 }

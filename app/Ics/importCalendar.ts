@@ -1,119 +1,123 @@
-import type { Series } from '../Planner/edit/series';
-import type { Context, Plan } from '../Planner/plan';
+import { type Context, inZone, type Plan } from '../Planner/plan';
+import { toMinute } from '../Planner/time/days';
 import { CategoryBook } from './merge/categoryBook';
-import type { ImportSetting } from './merge/entryEvents';
-import { groupIntoFamilies } from './merge/families';
-import { contentOf, knownSeries } from './merge/knownSeries';
-import { type Merge, mergeFamily } from './merge/mergeFamily';
-import { categoryListSchema, readOwn } from './ownProperties';
-import { splitIntoBlocks } from './parse/blocks';
-import { type Entry, readEntry, type Remark } from './parse/entries';
-import { orUndefined, parseProperty } from './parse/jcal';
-import { ianaZone, zoneFinder } from './parse/zones';
+import { type Family, groupIntoFamilies } from './merge/families';
+import { mergeFamilies } from './merge/mergeFamilies';
+import { emptyReport, type ImportSetting, remark, type Report } from './merge/report';
+import { restoreCategories, restoreFamilies } from './merge/restore';
+import { type Contents, contentsSchema, OWN_PROPERTY, readOwn } from './ownProperties';
+import { type Block, childrenOfKind, lineNamed, readCalendars } from './parse/blocks';
+import { type Cancellation, type Entry, readEntry } from './parse/entries';
+import { tidy } from './parse/ical';
+import { clocksOf, zoneDefinitions } from './parse/zones';
+import { during, inTurns, type Pacing, type Work } from './turns';
 
-export interface ImportResult {
-  plan: Plan;
-  added: number;
-  updated: number;
-  simplified: Remark[];
-  skipped: Remark[];
-  /** The titles of updated events that differ from the file's version, which replaces them. */
-  overwritten: string[];
-  /** The titles of events in the plan that the file cancels. */
-  removed: string[];
+export interface ImportOptions extends Pacing {
+  /** Brings in all the dates of repeats that would otherwise be simplified. */
+  allDates?: boolean;
 }
 
-const ITEMS_BETWEEN_PAUSES = 200;
+export interface ImportResult extends Report {
+  plan: Plan;
+}
 
-/** Pauses now and then, so that the screen stays alive through a large file. */
-async function inTurns<Item>(items: Item[], work: (item: Item) => void): Promise<void> {
-  for (const [index, item] of items.entries()) {
-    if (index > 0 && index % ITEMS_BETWEEN_PAUSES === 0)
-      await new Promise((resume) => setTimeout(resume));
-    work(item);
+/** Entries that are merged together: those of one of this app's calendars, or of all the others. */
+interface Batch {
+  entries: (Entry | Cancellation)[];
+  contents?: Contents;
+}
+
+function* readBatches(calendars: Block[], context: Context, report: Report): Work<Batch[]> {
+  const others: Batch = { entries: [] };
+  const batches = [others];
+  const anyDefinitions = yield* zoneDefinitions(calendars);
+  const total = calendars.reduce((sum, { children }) => sum + children.length, 0);
+  let done = 0;
+  for (const calendar of calendars) {
+    const definitions = yield* zoneDefinitions([calendar]);
+    const definitionOf = (tzid: string): Block | undefined =>
+      definitions.get(tzid) ?? anyDefinitions.get(tzid);
+    const contents = readOwn(contentsSchema, lineNamed(calendar, OWN_PROPERTY.contents));
+    const batch: Batch = contents ? { entries: [], contents } : others;
+    if (contents) batches.push(batch);
+    const setting = {
+      clocks: clocksOf(calendar, definitionOf, context.timeZone, toMinute(context.now)),
+      isCancellation: tidy(lineNamed(calendar, 'method')?.value ?? '') === 'CANCEL',
+      isOwn: contents !== undefined,
+    };
+    for (const event of childrenOfKind(calendar, 'VEVENT')) {
+      const entry = yield* readEntry(event, setting);
+      if ('reason' in entry) report.skipped.push(entry);
+      else batch.entries.push(entry);
+      yield ++done / total;
+    }
+  }
+  return batches.filter(({ entries }) => entries.length > 0);
+}
+
+function* mergeBatch(
+  { entries, contents }: Batch,
+  before: Plan,
+  shared: Omit<ImportSetting, 'book'>,
+): Work<Plan> {
+  const { context, report } = shared;
+  let plan = contents ? yield* restoreCategories(before, contents, context.newId, report) : before;
+  const setting = { ...shared, book: new CategoryBook(plan.categories, context.newId) };
+  const families = yield* groupIntoFamilies(entries, setting);
+  const isRestored = ({ events }: Family): boolean => contents !== undefined && events.length === 1;
+  if (contents) {
+    plan = yield* restoreFamilies(families.filter(isRestored), plan, contents, setting);
+    if (contents.file) report.file = contents.file;
+  }
+  const others = families.filter((family) => !isRestored(family));
+  plan = yield* mergeFamilies(
+    others,
+    plan,
+    setting,
+    report.skipped.map(({ uid }) => uid),
+  );
+  const { categories } = setting.book;
+  return categories === plan.categories ? plan : { ...plan, categories };
+}
+
+/** A file that brings nothing in and takes nothing out says why, for each of its events. */
+function explainNothing(batches: Batch[], report: Report): void {
+  if (report.added + report.updated + report.removed.length + report.simplified.length > 0) return;
+  for (const entry of batches.flatMap(({ entries }) => entries)) {
+    const isCancelled = !('timing' in entry) || entry.isCancelled;
+    const reason = isCancelled
+      ? 'it is cancelled, and is not in your plan'
+      : 'all its dates are excluded or cancelled';
+    remark(report.skipped, entry, [reason]);
   }
 }
 
-function withParts(plan: Plan, replaced: Series[], parts: Series[]): Omit<Plan, 'categories'> {
-  const gone = new Set([...replaced, ...parts].map(({ event }) => event.id));
-  return {
-    events: [...plan.events.filter(({ id }) => !gone.has(id)), ...parts.map(({ event }) => event)],
-    exceptions: [
-      ...plan.exceptions.filter(({ eventId }) => !gone.has(eventId)),
-      ...parts.flatMap(({ exceptions }) => exceptions),
-    ],
-  };
+function* importing(
+  text: string,
+  before: Plan,
+  context: Context,
+  allDates: boolean,
+): Work<ImportResult> {
+  const report = emptyReport();
+  const calendars = yield* during(0, 0.15, readCalendars(text));
+  const batches = yield* during(0.15, 0.6, readBatches(calendars, context, report));
+  let plan = before;
+  for (const [index, batch] of batches.entries()) {
+    const shareAt = (done: number): number => 0.6 + (0.4 * done) / batches.length;
+    plan = yield* during(
+      shareAt(index),
+      shareAt(index + 1),
+      mergeBatch(batch, plan, { context, allDates, report }),
+    );
+  }
+  explainNothing(batches, report);
+  return { ...report, plan: inZone(plan, context.timeZone) };
 }
 
 /** Changes nothing: the result holds the plan that confirming would store. */
-export async function importCalendar(
+export const importCalendar = (
   text: string,
   plan: Plan,
   context: Context,
-): Promise<ImportResult> {
-  const { events, zones, categoriesLine } = splitIntoBlocks(text);
-  const device = ianaZone(context.timeZone);
-  const findZone = zoneFinder(zones);
-  const listed = readOwn(
-    categoryListSchema,
-    categoriesLine && orUndefined(() => parseProperty(categoriesLine)[3]),
-  );
-
-  const skipped: Remark[] = [];
-  const simplified = new Map<Entry, Remark>();
-  const setting: ImportSetting = {
-    context,
-    device,
-    book: new CategoryBook(plan, listed, context.newId),
-    isOwnFile: listed !== undefined,
-    skip: ({ uid, fileTitle: title }, reason) => void skipped.push({ uid, title, reason }),
-    simplify: (entry, reason) => {
-      const reasons = [simplified.get(entry)?.reason, reason].filter(Boolean);
-      simplified.set(entry, { uid: entry.uid, title: entry.fileTitle, reason: reasons.join('; ') });
-    },
-  };
-
-  const entries: Entry[] = [];
-  await inTurns(events, (block) => {
-    const entry = readEntry(block, findZone, device);
-    if ('reason' in entry) skipped.push(entry);
-    else entries.push(entry);
-  });
-
-  const families = groupIntoFamilies(entries, device, (entry) =>
-    setting.skip(entry, 'a newer event in the file has the same UID'),
-  );
-  const otherParts = entries.flatMap((entry) => entry.otherParts);
-  const known = knownSeries(plan, new Set([...families.map(({ uid }) => uid), ...otherParts]));
-  const result = { added: 0, updated: 0, overwritten: [] as string[], removed: [] as string[] };
-  const merges: Merge[] = [];
-  await inTurns(families, (family) => {
-    const merge = mergeFamily(family, known.get(family.uid) ?? [], setting);
-    const { replaced, parts } = merge;
-    merges.push(merge);
-    if (!replaced[0]) result.added += parts.length;
-    else result.updated += Math.max(1, parts.length);
-    if (replaced[0] && contentOf(replaced) !== contentOf(parts)) {
-      (parts.length > 0 ? result.overwritten : result.removed).push(replaced[0].event.title);
-    }
-
-    for (const entry of [...family.masters, ...family.instances]) {
-      if (entry.reachesLaterOnes)
-        setting.simplify(entry, 'changes later dates too; only its own date is changed');
-      if (entry.isCancelled || entry.shortened.length === 0) continue;
-      setting.simplify(entry, `shortened to fit: ${entry.shortened.join(', ')}`);
-    }
-  });
-
-  const merged = withParts(
-    plan,
-    merges.flatMap(({ replaced }) => replaced),
-    merges.flatMap(({ parts }) => parts),
-  );
-  return {
-    ...result,
-    plan: { ...merged, categories: setting.book.categories },
-    simplified: [...simplified.values()],
-    skipped,
-  };
-}
+  { allDates = false, ...pacing }: ImportOptions = {},
+): Promise<ImportResult> => inTurns(importing(text, plan, context, allDates), pacing);

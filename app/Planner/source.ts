@@ -8,7 +8,7 @@ export const sourceSchema = z.object({
   fingerprint: z.string().optional(),
   /** The one instance of a repeat that this event stands for: its first start, in UTC if zoned. */
   instance: z.string().optional(),
-  /** If its repeat came in with all its dates, the day before which they were all brought in. */
+  /** If its repeat came in with all its dates, the time before which they were all brought in. */
   datesBefore: z.string().optional(),
   /** By instance, the version of each update to a series that came in a file of its own. */
   updates: z.record(z.string(), z.string()).optional(),

@@ -1,11 +1,11 @@
-import { checkFileSize, decodeCalendar } from '@Ics/parse/fileText';
+import type * as calendarCode from '@Ics/index';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { shareAsync } from 'expo-sharing';
 import BlobUtil from 'react-native-blob-util';
 
 interface PickedCalendar {
-  /** Rejects, in the user's words, if the file is too large or is not UTF-8. */
-  readText: () => Promise<string>;
+  /** Null, with nothing read, if the file is larger. */
+  readBytes: (mostBytes: number) => Promise<Uint8Array | null>;
 }
 
 interface TextFile {
@@ -14,28 +14,42 @@ interface TextFile {
   text: string;
 }
 
+export type Ics = typeof calendarCode;
+/** The calendar-file code and its libraries, which a launch does without. */
+export type LoadIcs = () => Promise<Ics>;
 /** Resolves with null if the user cancels. */
 export type PickCalendar = () => Promise<PickedCalendar | null>;
-/** A cancelled share resolves like a finished one. */
-export type ShareTextFile = (file: TextFile) => Promise<void>;
+/** One after another. A cancelled share resolves like a finished one. */
+export type ShareTextFile = (...files: TextFile[]) => Promise<void>;
 export type ClearCachedFiles = () => Promise<void>;
 
 const { fs } = BlobUtil;
 const EXPORTS_FOLDER = 'planner-exports';
 const PICKED_NAME = 'planner-import.ics';
+const BYTES_BETWEEN_PAUSES = 250_000;
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would run at launch.
+export const loadIcs: LoadIcs = async () => require('@Ics/index') as Ics;
 
 // blob-util's text mode differs by platform, so the file is read as bytes.
 async function readBytes(path: string): Promise<Uint8Array> {
   const binary = atob((await fs.readFile(path, 'base64')) as string);
   const bytes = new Uint8Array(binary.length);
-  for (let at = 0; at < binary.length; at++) bytes[at] = binary.charCodeAt(at);
+  for (let at = 0; at < binary.length; at++) {
+    bytes[at] = binary.charCodeAt(at);
+    if ((at + 1) % BYTES_BETWEEN_PAUSES === 0) await new Promise((resume) => setTimeout(resume));
+  }
   return bytes;
 }
 
-async function readPicked(uri: string, size: number | null): Promise<string> {
+async function readPicked(
+  uri: string,
+  size: number | null,
+  mostBytes: number,
+): Promise<Uint8Array | null> {
   // Android reports the copy of an empty file as a failure.
-  if (size === 0) return '';
-  checkFileSize(size ?? 0);
+  if (size === 0) return new Uint8Array();
+  if ((size ?? 0) > mostBytes) return null;
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: PICKED_NAME }],
     destination: 'cachesDirectory',
@@ -46,8 +60,7 @@ async function readPicked(uri: string, size: number | null): Promise<string> {
   const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
   try {
     // A provider need not know the size, and Android gives it as a string.
-    checkFileSize(Number((await fs.stat(path)).size));
-    return decodeCalendar(await readBytes(path));
+    return Number((await fs.stat(path)).size) > mostBytes ? null : await readBytes(path);
   } finally {
     await fs.unlink(path.slice(0, path.lastIndexOf('/')));
   }
@@ -57,7 +70,7 @@ export const pickCalendar: PickCalendar = async () => {
   try {
     // Providers mislabel .ics files, so any type is offered and the content decides.
     const [{ uri, size }] = await pick();
-    return { readText: () => readPicked(uri, size) };
+    return { readBytes: (mostBytes) => readPicked(uri, size, mostBytes) };
   } catch (error) {
     if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
     throw error;
@@ -74,10 +87,12 @@ export const clearCachedFiles: ClearCachedFiles = async () => {
   }
 };
 
-export const shareTextFile: ShareTextFile = async ({ name, mimeType, text }) => {
-  // The receiving app may read the file after the sheet closes, so it stays until the next export.
+export const shareTextFile: ShareTextFile = async (...files) => {
+  // The receiving app may read a file after the sheet closes, so it stays until the next export.
   await clearCachedFiles();
-  const path = `${fs.dirs.CacheDir}/${EXPORTS_FOLDER}/${name}`;
-  await fs.writeFile(path, text, 'utf8');
-  await shareAsync(`file://${encodeURI(path)}`, { mimeType });
+  for (const { name, mimeType, text } of files) {
+    const path = `${fs.dirs.CacheDir}/${EXPORTS_FOLDER}/${name}`;
+    await fs.writeFile(path, text, 'utf8');
+    await shareAsync(`file://${encodeURI(path)}`, { mimeType });
+  }
 };

@@ -1,13 +1,16 @@
-import { checkFileSize, decodeCalendar } from '@Ics/parse/fileText';
+import type { ClearCachedFiles, LoadIcs, PickCalendar, ShareTextFile } from './calendarFiles';
 
-import type { ClearCachedFiles, PickCalendar, ShareTextFile } from './calendarFiles';
+const downloadUrls: string[] = [];
 
-let downloadUrl: string | null = null;
+export const loadIcs: LoadIcs = () =>
+  import('@Ics/index').catch((cause: unknown) => {
+    throw new Error('Couldn’t load calendar files. Check your connection and try again.', {
+      cause,
+    });
+  });
 
-async function readPicked(file: File): Promise<string> {
-  checkFileSize(file.size);
-  return decodeCalendar(new Uint8Array(await file.arrayBuffer()));
-}
+const readPicked = async (file: File, mostBytes: number): Promise<Uint8Array | null> =>
+  file.size > mostBytes ? null : new Uint8Array(await file.arrayBuffer());
 
 export const pickCalendar: PickCalendar = () =>
   new Promise((resolve) => {
@@ -15,7 +18,7 @@ export const pickCalendar: PickCalendar = () =>
     const finish = (): void => {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? { readText: () => readPicked(file) } : null);
+      resolve(file ? { readBytes: (mostBytes) => readPicked(file, mostBytes) } : null);
     };
     input.addEventListener('change', finish);
     input.addEventListener('cancel', finish);
@@ -25,12 +28,14 @@ export const pickCalendar: PickCalendar = () =>
   });
 
 export const clearCachedFiles: ClearCachedFiles = async () => {
-  if (downloadUrl) URL.revokeObjectURL(downloadUrl);
-  downloadUrl = null;
+  for (const url of downloadUrls.splice(0)) URL.revokeObjectURL(url);
 };
 
-export const shareTextFile: ShareTextFile = async ({ name, mimeType, text }) => {
+export const shareTextFile: ShareTextFile = async (...files) => {
   await clearCachedFiles();
-  downloadUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
-  Object.assign(document.createElement('a'), { href: downloadUrl, download: name }).click();
+  for (const { name, mimeType, text } of files) {
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    downloadUrls.push(href);
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+  }
 };

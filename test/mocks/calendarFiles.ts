@@ -23,3 +23,11 @@ jest.mock('@react-native-documents/picker', () => ({
   keepLocalCopy: jest.fn(),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+// It picks its code by whether there is a `Buffer`, which a phone lacks.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  delete globalThis.Buffer;
+  const onPhone = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return onPhone;
+});

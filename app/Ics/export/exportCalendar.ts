@@ -1,12 +1,18 @@
-import ICAL from 'ical.js';
-
-import type { Context, Plan, PlannerEvent } from '../../Planner/plan';
-import { byEventAndRuleDay, occurrencesBetween } from '../../Planner/repeat/occurrences';
-import { type DayId, toMinute } from '../../Planner/time/days';
-import { instantOf } from '../../Planner/time/zones';
-import { type CategoryList, OWN_PROPERTY } from '../ownProperties';
-import type { Component, Property } from '../parse/jcal';
-import { jsonProperty, textProperty, writeSeries } from './writeEvent';
+import type { Series } from '../../Planner/edit/series';
+import { type Context, inZone, type Plan, type PlannerEvent, seriesIdOf } from '../../Planner/plan';
+import { occurrencesBetween } from '../../Planner/repeat/occurrences';
+import { nextRuleDay } from '../../Planner/repeat/ruleDays';
+import { type DayId, toDay, toDayId, toMinute, toWallClock } from '../../Planner/time/days';
+import { seriesIn } from '../merge/knownSeries';
+import { type Contents, FILE_FORMAT, OWN_PROPERTY } from '../ownProperties';
+import { byteLength } from '../parse/fileText';
+import type { Property } from '../parse/ical';
+import { minuteIn, UTC } from '../parse/stamps';
+import { atOnce, during, grouped, inTurns, type Pacing, type Work } from '../turns';
+import { pack } from './packing';
+import { jsonProperty, textProperty, writeComponent } from './writeComponent';
+import { writeSeries, type WrittenSeries } from './writeEvent';
+import { writeZone } from './writeZone';
 
 /** `to` is excluded. */
 export interface DateRange {
@@ -14,71 +20,127 @@ export interface DateRange {
   to: DayId;
 }
 
-const CLOSING = 'END:VCALENDAR';
+/** Under 5 MB however a megabyte is counted, with room for the calendar's own lines. */
+const FILE_BYTES = 4_990_000;
+/** Quotes, an escaped comma and folding, for each id in a list. */
+const LISTED_ID_BYTES = 8;
+const DAYS_AT_A_TIME = 7;
 
-const originOf = ({ id, icsUid, seriesId }: PlannerEvent): string => icsUid ?? seriesId ?? id;
-
-/** The events that share a UID, by that UID. The first goes out under it, the rest under their ids. */
-function familiesIn(events: PlannerEvent[]): Map<string, PlannerEvent[]> {
-  const families = new Map<string, PlannerEvent[]>();
-  for (const event of events) {
-    const family = families.get(originOf(event)) ?? [];
-    if (event.id === originOf(event)) family.unshift(event);
-    else family.push(event);
-    families.set(originOf(event), family);
+/** The events that fall in the range. A series goes with all its parts, or importing it would cut it. */
+function* inRange(all: Series[], plan: Plan, { from, to }: DateRange): Work<Series[]> {
+  const ids = new Set<string>();
+  for (let day = toDay(from); day < toDay(to); day += DAYS_AT_A_TIME) {
+    const end = toDayId(Math.min(day + DAYS_AT_A_TIME, toDay(to)));
+    for (const { eventId } of occurrencesBetween(plan, toDayId(day), end)) ids.add(eventId);
+    yield;
   }
-  return families;
+  const seriesIds = new Set(
+    all.filter(({ event }) => ids.has(event.id)).map(({ event }) => seriesIdOf(event)),
+  );
+  return all.filter(
+    ({ event }) => ids.has(event.id) || (event.recurrence && seriesIds.has(seriesIdOf(event))),
+  );
 }
 
-/** With no line end after its last line. */
-function stringify(component: Component): string {
-  // ical.js does not count a folded line's leading space towards RFC 5545's 75 octets.
-  const { foldLength } = ICAL;
-  ICAL.foldLength = 74;
-  try {
-    return ICAL.stringify(component).trimEnd();
-  } finally {
-    ICAL.foldLength = foldLength;
-  }
+/** The first event that came with a UID goes out under it, and every other under its id. */
+function* uidsOf(events: PlannerEvent[]): Work<(event: PlannerEvent) => string> {
+  const byId = yield* grouped(events, ({ id }) => id);
+  const byUid = yield* grouped(events, ({ icsUid }) => icsUid ?? undefined);
+  return (event) =>
+    event.icsUid !== null && !byId.has(event.icsUid) && byUid.get(event.icsUid)?.[0] === event
+      ? event.icsUid
+      : event.id;
 }
 
-/** With a range, the events that fall in it. A series goes whole, or importing it would cut it. */
-export function exportCalendar(plan: Plan, context: Context, range?: DateRange): string {
-  const inRange =
-    range && new Set(occurrencesBetween(plan, range.from, range.to).map(({ eventId }) => eventId));
-  const isExported = ({ id }: PlannerEvent): boolean => inRange?.has(id) ?? true;
-  const exceptions = byEventAndRuleDay(plan.exceptions);
-  const families = familiesIn(plan.events);
-  const ids = new Set(plan.events.map(({ id }) => id));
-  const now = new Date(instantOf(toMinute(context.now), context.timeZone)).toISOString();
-  const written: Property = ['dtstamp', {}, 'date-time', `${now.slice(0, 19)}Z`];
-  const usedCategories = new Set<string | null | undefined>();
+function* writeEvents(exported: Series[], plan: Plan, context: Context): Work<WrittenSeries[]> {
+  const now = toWallClock(minuteIn({ minute: toMinute(context.now), zone: context.timeZone }, UTC));
+  const writtenAt: Property = ['dtstamp', {}, 'date-time', `${now}:00Z`];
+  const uidOf = yield* uidsOf(plan.events);
+  const written: WrittenSeries[] = [];
+  for (const [index, series] of exported.entries()) {
+    if (nextRuleDay(series.event, toDay(series.event.startAt)) === null) continue;
+    written.push(yield* writeSeries(series, uidOf(series.event), writtenAt, plan.categories));
+    yield index / exported.length;
+  }
+  return written;
+}
 
-  // Each is made text at once, so that a large plan is never in memory as a tree as well.
-  const events = plan.events.filter(isExported).flatMap((event) => {
-    const origin = originOf(event);
-    const family = families.get(origin) ?? [];
-    const leads = family[0] === event && (event.id === origin || !ids.has(origin));
-    const shared = [textProperty('uid', leads ? origin : event.id), written];
-    if (!leads) shared.push(textProperty(OWN_PROPERTY.origin, origin));
-    const leftOut = leads ? family.filter((part) => !isExported(part)).map(({ id }) => id) : [];
-    if (leftOut.length > 0) shared.push(jsonProperty(OWN_PROPERTY.otherParts, leftOut));
-
-    const own = [...(exceptions.get(event.id)?.values() ?? [])];
-    for (const details of [event, ...own.map(({ override }) => override)])
-      usedCategories.add(details?.categoryId);
-    return writeSeries({ event, exceptions: own }, shared, plan.categories).map(stringify);
-  });
-
-  const list: CategoryList = {
-    isComplete: !range,
-    categories: plan.categories.filter(({ id }) => !range || usedCategories.has(id)),
+/** The definitions of the zones that the events use, and the categories that they are in. */
+function* whatTheyUse(
+  exported: Series[],
+  now: string,
+): Work<{ zones: string; categoryIds: Set<unknown> }> {
+  const years = new Map<string, [number, number]>();
+  const categoryIds = new Set<unknown>();
+  const thisYear = parseInt(now);
+  const note = (zone: string | undefined, { startAt, categoryId }: Partial<PlannerEvent>): void => {
+    categoryIds.add(categoryId);
+    if (!zone || zone === UTC || !startAt) return;
+    const [first, last] = years.get(zone) ?? [thisYear, thisYear];
+    years.set(zone, [Math.min(first, parseInt(startAt)), Math.max(last, parseInt(startAt))]);
   };
-  const properties = [
-    textProperty('version', '2.0'),
-    textProperty('prodid', '-//Radial Daily Planner//EN'),
-    jsonProperty(OWN_PROPERTY.categories, list),
-  ];
-  const opening = stringify(['vcalendar', properties, []]).slice(0, -CLOSING.length);
-  return `${opening}${[...events, CLOSING].join('\r\n')}\r\n`;
+  for (const { event, exceptions } of exported) {
+    note(event.timeZone, event);
+    for (const { timeZone, override } of exceptions) if (override) note(timeZone, override);
+    yield;
+  }
+  let zones = '';
+  for (const [zone, [first, last]] of years) zones += yield* writeZone(zone, first, last);
+  return { zones, categoryIds };
 }
+
+function* exporting(
+  plan: Plan,
+  context: Context,
+  range: DateRange | undefined,
+  fileBytes: number,
+): Work<string[]> {
+  const all = yield* seriesIn(plan);
+  const exported = range ? yield* inRange(all, inZone(plan, context.timeZone), range) : all;
+  const written = yield* during(0, 0.9, writeEvents(exported, plan, context));
+  const { zones, categoryIds } = yield* whatTheyUse(exported, context.now);
+  const categories = plan.categories.filter(({ id }) => !range || categoryIds.has(id));
+
+  const bySeries = yield* grouped(plan.events, seriesIdOf);
+  const partsOf = (seriesId: string): string[] =>
+    (bySeries.get(seriesId) ?? []).map(({ id }) => id);
+  const listSize = (seriesId: string): number => {
+    const ids = partsOf(seriesId);
+    return ids.length > 1 ? byteLength(ids.join('')) * 1.1 + ids.length * LISTED_ID_BYTES : 0;
+  };
+  const room = fileBytes - byteLength(zones) - 2 * byteLength(JSON.stringify(categories));
+  const packed = yield* pack(written, room, listSize);
+
+  const files: string[] = [];
+  for (const { texts, ids, seriesIds, pieces } of packed) {
+    const contents: Contents = {
+      format: FILE_FORMAT,
+      isComplete: !range,
+      categories,
+      otherParts: [...seriesIds].flatMap(partsOf).filter((id) => !ids.has(id)),
+      pieces,
+      file: packed.length > 1 ? [files.length + 1, packed.length] : undefined,
+    };
+    yield;
+    const properties = [
+      textProperty('version', '2.0'),
+      textProperty('prodid', '-//Radial Daily Planner//EN'),
+      jsonProperty(OWN_PROPERTY.contents, contents),
+    ];
+    files.push(writeComponent('VCALENDAR', properties, zones + texts.join('')));
+    yield 0.9 + (0.1 * files.length) / packed.length;
+  }
+  return files;
+}
+
+/** One file, whatever its size. */
+export const exportCalendar = (plan: Plan, context: Context, range?: DateRange): string =>
+  atOnce(exporting(plan, context, range, Infinity)).join('');
+
+/** As many files as it takes for each to be importable. They restore the plan in any order. */
+export const exportFiles = (
+  plan: Plan,
+  context: Context,
+  range?: DateRange,
+  { fileBytes = FILE_BYTES, ...pacing }: Pacing & { fileBytes?: number } = {},
+): Promise<string[]> => inTurns(exporting(plan, context, range, fileBytes), pacing);

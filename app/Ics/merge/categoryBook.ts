@@ -3,12 +3,10 @@ import {
   EVENT_COLORS,
   isSameCategoryName,
   isSameColor,
-  STARTING_CATEGORIES,
   UNCATEGORISED,
 } from '../../Planner/categories';
-import type { Category, EventDetails, Plan } from '../../Planner/plan';
-import type { CategoryList } from '../ownProperties';
-import type { FileDetails } from '../parse/details';
+import type { Category, EventDetails } from '../../Planner/plan';
+import type { Entry } from '../parse/entries';
 
 /** Some exporters use categories as tags, with hundreds of them. */
 const MOST_NEW_CATEGORIES = 30;
@@ -18,29 +16,40 @@ export type Style = Pick<EventDetails, 'categoryId' | 'color' | 'reminder'>;
 
 export const NO_STYLE: Style = { categoryId: null, color: UNCATEGORISED.color, reminder: null };
 
+export const styleOf = ({ categoryId, color, reminder }: Style): Style => ({
+  categoryId,
+  color,
+  reminder,
+});
+
+export function categoryNamed(
+  categories: Category[],
+  name: string,
+): Category | typeof UNCATEGORISED | undefined {
+  const all = [...categories, UNCATEGORISED];
+  return (
+    all.find((one) => one.name === name) ?? all.find((one) => isSameCategoryName(one.name, name))
+  );
+}
+
+export const withCategory = (
+  categories: Category[],
+  added: Omit<Category, 'sortOrder'>,
+): Category[] => [...categories, { ...added, sortOrder: (categories.at(-1)?.sortOrder ?? -1) + 1 }];
+
 /** The plan's categories as an import adds to them. They are matched by name. */
 export class CategoryBook {
-  categories: Category[];
   private readonly limit: number;
 
   constructor(
-    plan: Plan,
-    listed: CategoryList | undefined,
+    public categories: Category[],
     private readonly newId: () => string,
   ) {
-    const isUntouched =
-      plan.events.length === 0 &&
-      JSON.stringify(plan.categories) === JSON.stringify(STARTING_CATEGORIES);
-    const restoresAll = listed?.isComplete && (isUntouched || plan.categories.length === 0);
-    this.categories = restoresAll ? listed.categories : plan.categories;
-    for (const { name, color } of listed?.categories ?? []) {
-      if (!this.find(name)) this.add(name, color);
-    }
-    this.limit = this.categories.length + MOST_NEW_CATEGORIES;
+    this.limit = categories.length + MOST_NEW_CATEGORIES;
   }
 
   /** `kept` with whatever the file gives in its place. A colour of the event's own stays. */
-  styleFor({ categoryName, color, reminder }: FileDetails, kept: Style): Style {
+  styleFor({ categoryName, color, reminder }: Entry, kept: Style): Style {
     const categoryId = categoryName === undefined ? kept.categoryId : this.idFor(categoryName);
     const woreCategory = isSameColor(
       kept.color,
@@ -53,23 +62,12 @@ export class CategoryBook {
     };
   }
 
-  private find(name: string): Category | typeof UNCATEGORISED | undefined {
-    const all = [...this.categories, UNCATEGORISED];
-    return (
-      all.find((one) => one.name === name) ?? all.find((one) => isSameCategoryName(one.name, name))
-    );
-  }
-
-  private add(name: string, color: string): Category {
-    const sortOrder = (this.categories.at(-1)?.sortOrder ?? -1) + 1;
-    const category = { id: this.newId(), name, color, sortOrder };
-    this.categories = [...this.categories, category];
-    return category;
-  }
-
   private idFor(name: string): string | null {
-    const known = this.find(name);
+    const known = categoryNamed(this.categories, name);
     if (known || this.categories.length >= this.limit) return known?.id ?? null;
-    return this.add(name, COLORS[this.categories.length % COLORS.length] ?? UNCATEGORISED.color).id;
+    const id = this.newId();
+    const color = COLORS[this.categories.length % COLORS.length] ?? UNCATEGORISED.color;
+    this.categories = withCategory(this.categories, { id, name, color });
+    return id;
   }
 }

@@ -1,8 +1,8 @@
 import type { Series } from '../../Planner/edit/series';
 import type { EventDetails } from '../../Planner/plan';
-import { modificationsFor, ruleDayOf } from '../../Planner/repeat/exceptions';
-import { occurrenceOn } from '../../Planner/repeat/occurrences';
+import { deletionOf, ruleDayOf } from '../../Planner/repeat/exceptions';
 import { hasRuleDay } from '../../Planner/repeat/ruleDays';
+import { grouped, type Work } from '../turns';
 
 const STYLE_FIELDS = ['categoryId', 'color', 'reminder'];
 
@@ -12,15 +12,18 @@ const styleIn = (override: Partial<EventDetails> | null): Partial<EventDetails> 
   );
 
 /** The updated series, with the categories, colours and reminders that single occurrences had. */
-export function withKeptStyles({ event, exceptions }: Series, old: Series[]): Series {
-  const byRuleDay = new Map(exceptions.map((exception) => [ruleDayOf(exception), [exception]]));
+export function* withKeptStyles({ event, exceptions }: Series, old: Series[]): Work<Series> {
+  const byRuleDay = yield* grouped(exceptions, ruleDayOf);
   for (const before of old.flatMap((series) => series.exceptions)) {
+    yield;
     const [ruleDay, kept] = [ruleDayOf(before), styleIn(before.override)];
     const [now] = byRuleDay.get(ruleDay) ?? [];
     if (Object.keys(kept).length === 0 || now?.kind === 'deleted' || !hasRuleDay(event, ruleDay))
       continue;
-    const details = occurrenceOn(event, ruleDay, { ...kept, ...now?.override });
-    byRuleDay.set(ruleDay, modificationsFor(event, ruleDay, details));
+    const override = { ...kept, ...now?.override };
+    byRuleDay.set(ruleDay, [
+      { ...(now ?? deletionOf(event, ruleDay)), kind: 'modified', override },
+    ]);
   }
   return { event, exceptions: [...byRuleDay.values()].flat() };
 }

@@ -1,84 +1,96 @@
-import { OWN_PROPERTY } from '../ownProperties';
-import { isImportable, NOT_UTF8, TOO_LARGE } from './fileText';
+import type { Work } from '../turns';
+import { checkTextSize, whyNotACalendar } from './fileText';
+import { type Line, nameOf, parseLine } from './ical';
+import { readLines } from './lines';
 
-/** A file's parts, each to be parsed alone so that one broken event cannot spoil the others. */
-export interface Blocks {
-  events: string[];
-  zones: string[];
-  /** The line that lists the categories, in a file that this app wrote. */
-  categoriesLine: string | undefined;
+/** The unparsed lines between a BEGIN and its END, so that one bad line cannot spoil the others. */
+export interface Block {
+  /** In upper case. */
+  kind: string;
+  lines: string[];
+  children: Block[];
+  /** Its BEGIN or its END is missing. */
+  isBroken: boolean;
 }
 
-// Anchored on \n, since ^ and $ also match at U+2028, which may be in someone's text.
-const BOUNDARY = /\n(BEGIN|END):(VEVENT|VTIMEZONE|VCALENDAR)(?=\n)/g;
-/** An invitation's cancellation says so for the whole calendar. */
-const CANCEL_METHOD = /\nMETHOD:CANCEL\b/i;
-const CASELESS_VALUE =
-  /\n((?:BEGIN|END|DTSTART|DTEND|DURATION|EXDATE|RDATE|RRULE|RECURRENCE-ID|STATUS|TRIGGER|ACTION)(?:;[^\n]*)?:)([^\n:]*)(?=\n)/gi;
+const EDGE = /^(BEGIN|END):\s*(V[A-Z]{4,}|STANDARD|DAYLIGHT|PARTICIPANT|AVAILABLE|X-[\w-]+)\s*$/i;
+const IN_CALENDAR = /^V(EVENT|TIMEZONE|TODO|JOURNAL|FREEBUSY|AVAILABILITY)$/;
 
-/** A file whose first line ends in spaces has them on every line, folded ones included. */
-function withoutPadding(lines: string): string {
-  const padding = /^\n[^\n]{0,80}?([ \t]{1,80})\n/.exec(lines)?.[1];
-  return padding ? lines.replaceAll(`${padding}\n`, '\n') : lines;
+const newBlock = (kind: string, lines: string[] = []): Block => ({
+  kind,
+  lines,
+  children: [],
+  isBroken: true,
+});
+
+export const lineNamed = ({ lines }: Block, name: string): Line | undefined =>
+  parseLine(lines.find((line) => nameOf(line) === name) ?? '');
+
+export const childrenOfKind = ({ children }: Block, kind: string): Block[] =>
+  children.filter((child) => child.kind === kind);
+
+/** Blocks nest by their kind, so a missing BEGIN or END spoils one block and not those after it. */
+class BlockTree {
+  readonly calendars: Block[] = [];
+  /** The open blocks: a calendar, an event or the like, and an alarm or the like. */
+  private open: Block[] = [];
+  /** How many of the calendar's own lines came before its latest block. */
+  private settledLines = 0;
+
+  take(line: string): void {
+    const match = EDGE.exec(line);
+    const edge = match?.[1];
+    const name = match?.[2];
+    if (!edge || !name) return void this.open.at(-1)?.lines.push(line);
+    const kind = name.toUpperCase();
+    const depth = kind === 'VCALENDAR' ? 0 : IN_CALENDAR.test(kind) ? 1 : 2;
+    if (edge.toUpperCase() === 'BEGIN') this.begin(newBlock(kind), depth);
+    else this.end(kind, depth);
+  }
+
+  get isCutShort(): boolean {
+    return this.open.length > 0;
+  }
+
+  private begin(block: Block, depth: number): void {
+    // An event after its calendar's END still belongs to that calendar.
+    if (depth > 0 && this.open.length === 0) this.open = this.calendars.slice(-1);
+    const siblings = depth === 0 ? this.calendars : this.open.slice(0, depth).at(-1)?.children;
+    if (!siblings) return;
+    siblings.push(block);
+    this.open = [...this.open.slice(0, depth), block];
+    if (depth < 2) this.settledLines = this.open[0]?.lines.length ?? 0;
+  }
+
+  private end(kind: string, depth: number): void {
+    const at = this.open.findIndex((block) => block.kind === kind);
+    const block = this.open[at];
+    if (block) block.isBroken = false;
+    else if (depth === 1)
+      this.begin(newBlock(kind, this.open[0]?.lines.splice(this.settledLines)), 1);
+    else if (depth === 2) this.begin(newBlock(kind), 2);
+    this.open = this.open.slice(0, block ? at : Math.min(depth, this.open.length - 1));
+  }
 }
 
-/** One property a line, with the forgivable slips of real exporters and editors put right. */
-const tidied = (text: string): string =>
-  withoutPadding(`\n${text.trim()}\n`.replace(/[\r\n]+\ufeff?/g, '\n'))
-    .replace(/\n[ \t]/g, '')
-    .replace(CASELESS_VALUE, (_line, head: string, value: string) => {
-      const name = head.includes(';') ? head : head.toUpperCase();
-      return `\n${name}${value.replace(/\s/g, '').toUpperCase()}`;
-    });
-
-function refuseUnreadable(text: string): void {
-  if (text.trim() === '') throw new Error('This file is empty, so it is not a calendar.');
-  if (!text.includes('\nBEGIN:VCALENDAR\n')) {
-    throw new Error(
-      text.includes('\0') ? NOT_UTF8 : 'This is not a calendar. Choose an .ics file.',
-    );
-  }
-  if (text.lastIndexOf('\nEND:VCALENDAR\n') < text.lastIndexOf('\nBEGIN:V')) {
-    throw new Error('This file is cut short. Export or download it again.');
-  }
-  if (/\nVERSION:1\.0\s*\n/i.test(text)) {
+function refuseUnreadable(text: string, { calendars, isCutShort }: BlockTree): void {
+  if (calendars.length === 0) throw new Error(whyNotACalendar(text));
+  if (isCutShort) throw new Error('This file is cut short. Export or download it again.');
+  if (calendars.some((calendar) => lineNamed(calendar, 'version')?.value.trim() === '1.0')) {
     throw new Error('This is an old vCalendar (.vcs) file. Export it as iCalendar (.ics) instead.');
   }
+  const has = (wanted: string): boolean =>
+    calendars.some(({ children }) => children.some(({ kind }) => kind === wanted));
+  if (has('VEVENT')) return;
+  const only = has('VTODO') ? ', only to-dos' : has('VFREEBUSY') ? ', only busy times' : '';
+  throw new Error(`This calendar has no events in it${only}.`);
 }
 
-/** A part whose BEGIN or END is missing runs to the next boundary, and fails to parse on its own. */
-function blocksNamed(wanted: string, text: string): string[] {
-  const blocks: string[] = [];
-  let open: string | undefined;
-  let from = 0;
-  for (const { 0: line, 1: edge, 2: name, index } of text.matchAll(BOUNDARY)) {
-    const closed = edge === 'END' && name !== 'VCALENDAR' ? name : undefined;
-    const lineEnd = index + line.length;
-    if ((open ?? closed) === wanted) blocks.push(text.slice(from, closed ? lineEnd : index));
-    open = edge === 'BEGIN' && name !== 'VCALENDAR' ? name : undefined;
-    from = open ? index + 1 : lineEnd;
-  }
-  return blocks;
-}
-
-function eventsIn(calendar: string): string[] {
-  // Closed here too, so that a calendar with no END of its own keeps its last event.
-  const events = blocksNamed('VEVENT', `${calendar}\nEND:VCALENDAR\n`);
-  if (!CANCEL_METHOD.test(calendar)) return events;
-  return events.map((event) => event.replace(/^BEGIN:VEVENT/, '$&\nSTATUS:CANCELLED'));
-}
-
-/** Throws, in the user's words, for a file that cannot be imported at all. */
-export function splitIntoBlocks(fileText: string): Blocks {
-  if (!isImportable(fileText)) throw new Error(TOO_LARGE);
-  const text = tidied(fileText);
-  refuseUnreadable(text);
-
-  const events = text.split('\nBEGIN:VCALENDAR').flatMap(eventsIn);
-  if (events.length === 0) throw new Error('This calendar has no events in it.');
-
-  const categoriesLine = new RegExp(`\n(${OWN_PROPERTY.categories}[;:][^\n]*)`, 'i').exec(
-    text,
-  )?.[1];
-  return { events, zones: blocksNamed('VTIMEZONE', text), categoriesLine };
+/** The file's calendars. Throws, in the user's words, for a file that cannot be imported at all. */
+export function* readCalendars(text: string): Work<Block[]> {
+  yield* checkTextSize(text);
+  const tree = new BlockTree();
+  yield* readLines(text, (line) => tree.take(line));
+  refuseUnreadable(text, tree);
+  return tree.calendars;
 }

@@ -1,18 +1,16 @@
-import { otherPartsSchema, OWN_PROPERTY, readOwn } from '../ownProperties';
+import type { Reminder } from '../../Planner/plan';
+import { type OwnEvent, readOwnEvent } from '../ownProperties';
+import type { Work } from '../turns';
+import { readReminder } from './alarms';
+import { type Block, childrenOfKind } from './blocks';
+import { readExcluded, readExtraDates } from './dateLists';
 import { type FileDetails, readDetails } from './details';
-import {
-  type Component,
-  parseComponent,
-  parseProperty,
-  propertiesNamed,
-  propertyNamed,
-  textOf,
-} from './jcal';
-import { orUndefined } from './jcal';
-import { readRule, type RuleReading } from './rules';
-import { type Stamp, stampsOf } from './stamps';
+import { type EventLines, readEventLines } from './eventLines';
+import { type Line, orUndefined, parseText, tidy } from './ical';
+import { type FileRule, readRule } from './rules';
+import { type Clocks, type Stamp, stampOf, UTC, type Warn } from './stamps';
+import { textOf } from './text';
 import { readTiming, type Timing } from './timing';
-import type { Zone, ZoneFinder } from './zones';
 
 export const UNTITLED = 'Untitled';
 
@@ -23,79 +21,148 @@ export interface Remark {
   reason: string;
 }
 
-/** One VEVENT. */
-export interface Entry extends FileDetails {
+/** What any VEVENT has, however little it says. */
+export interface Heading {
   uid: string;
   fileTitle: string;
+  /** Its title before any decoding, which names an event that has no UID. */
+  writtenTitle: string;
   sequence: number;
+}
+
+/** A VEVENT that calls a whole event off. */
+export interface Cancellation extends Heading {
+  start: Stamp | undefined;
+}
+
+/** Any other VEVENT. */
+export interface Entry extends Heading, FileDetails {
+  /** Only an instance can be. */
   isCancelled: boolean;
   timing: Timing;
-  rule: RuleReading | undefined;
+  /** If not, an instance is as long as its series. */
+  hasLength: boolean;
+  /** A rule that cannot be read is undefined. */
+  rules: (FileRule | undefined)[];
+  exclusionRules: (FileRule | undefined)[];
   excluded: Stamp[];
-  extraDates: Stamp[];
+  extraDates: Timing[];
   /** Which occurrence of its series it replaces, if it is an instance. */
   replaces: Stamp | undefined;
   reachesLaterOnes: boolean;
-  otherParts: string[];
-  origin: string | undefined;
+  reminder: Reminder | undefined;
+  /** What it loses: alarms, and damaged lines. */
+  warnings: string[];
+  own: OwnEvent | undefined;
 }
 
-// Under this name ical.js leaves the rule as text, so a bad rule does not cost the whole event.
-const RAW_RULE = 'x-raw-rule';
-// Exporters often get these wrong, and the planner has no use for them.
-const UNUSED_LINES = /\n(ORGANIZER|ATTENDEE|ATTACH|X-(?!PLANNER-))[^\n]*/gi;
-
-function ruleOf(event: Component, start: Stamp, device: Zone): RuleReading | undefined {
-  const texts = propertiesNamed(event, RAW_RULE).map((property) => String(property[3]));
-  const [text, ...others] = new Set(texts.filter(Boolean));
-  if (text === undefined) return undefined;
-  return others.length > 0 || propertyNamed(event, 'exrule')
-    ? { unsupported: 'repeats by several rules' }
-    : readRule(text, start, device);
+/** What a calendar says for all of its events. */
+export interface CalendarSetting {
+  clocks: Clocks;
+  /** An invitation's cancellation says so for the whole calendar. */
+  isCancellation: boolean;
+  isOwn: boolean;
 }
 
-function entryOf(event: Component, findZone: ZoneFinder, device: Zone): Entry {
-  const stamps = (name: string): Stamp[] =>
-    propertiesNamed(event, name).flatMap((property) => stampsOf(property, findZone));
-  const isCancelled = textOf(event, 'status') === 'CANCELLED';
-  const replaced = propertyNamed(event, 'recurrence-id');
-  // A cancellation need not say more than which occurrence it is.
-  if (isCancelled && replaced) event[1].push(['dtstart', replaced[1], replaced[2], replaced[3]]);
-  const timing = readTiming(event, findZone, device);
+const ALL_DAY_FLAGS = ['x-microsoft-cdo-alldayevent', 'x-microsoft-msncalendar-alldayevent'];
+
+const filled = (line: Line | undefined): Line | undefined =>
+  line?.value.trim() ? line : undefined;
+
+function headingOf(lines: EventLines): Heading {
+  const summary = lines.first('summary');
+  const writtenTitle = parseText(summary?.value ?? '').trim() || UNTITLED;
   return {
-    uid: textOf(event, 'uid')?.trim() ?? '',
-    fileTitle: textOf(event, 'summary')?.trim() || UNTITLED,
-    sequence: Number(propertyNamed(event, 'sequence')?.[3]) || 0,
+    uid: parseText(lines.first('uid')?.value ?? '').trim(),
+    fileTitle: (summary && orUndefined(() => textOf(summary).trim())) || writtenTitle,
+    writtenTitle,
+    sequence: Number(lines.first('sequence')?.value) || 0,
+  };
+}
+
+function rulesOf(lines: EventLines, name: string, start: Stamp, clocks: Clocks): Entry['rules'] {
+  const texts = new Set(lines.all(name).map(({ value }) => tidy(value)));
+  const rules = [...texts].filter(Boolean).map((text) => readRule(text, start, clocks));
+  // The start is an occurrence even if a rule ends before it.
+  const running = rules.filter((rule) => !rule || rule.lastMinute >= start.minute);
+  return lines.damaged.has(name) ? [...running, undefined] : running;
+}
+
+function* entryOf(
+  event: Block,
+  lines: EventLines,
+  calendar: CalendarSetting,
+  warnings: Set<string>,
+): Work<Entry | Cancellation> {
+  const warn: Warn = (reason) => warnings.add(reason);
+  const says = (name: string, word: string): boolean =>
+    tidy(lines.first(name)?.value ?? '') === word;
+  const isCancelled = calendar.isCancellation || says('status', 'CANCELLED');
+  const replaced = filled(lines.first('recurrence-id'));
+  const written = filled(lines.first('dtstart'));
+  if (isCancelled && !replaced && !lines.damaged.has('recurrence-id')) {
+    const start = written && orUndefined(() => stampOf(written, calendar.clocks, warn));
+    return { ...headingOf(lines), start };
+  }
+  if (lines.hasDamagedTime) throw new Error('it has a date or time that cannot be read');
+
+  // An instance need not say more than which occurrence it is.
+  const start = isCancelled ? replaced : (written ?? replaced);
+  if (!start) throw new Error('it has no start');
+  const [end, duration] = isCancelled
+    ? []
+    : [lines.first('dtend'), lines.first('duration')].map(filled);
+  const { zone } = stampOf(start, calendar.clocks, warn);
+  const homes = zone && zone !== UTC ? [zone, ...calendar.clocks.homes] : calendar.clocks.homes;
+  const clocks = { ...calendar.clocks, homes };
+  const isFlaggedAllDay = ALL_DAY_FLAGS.some((flag) => says(flag, 'TRUE'));
+  const timing = readTiming({ start, end, duration, isFlaggedAllDay }, clocks, warn);
+
+  const { uid, fileTitle, writtenTitle, sequence } = headingOf(lines);
+  const { title, location, notes, categoryName, color, shortened } = readDetails(
+    lines,
+    calendar.isOwn,
+    warn,
+  );
+
+  return {
+    uid,
+    fileTitle,
+    writtenTitle,
+    sequence,
+    title,
+    location,
+    notes,
+    categoryName,
+    color,
+    shortened,
     isCancelled,
     timing,
-    rule: ruleOf(event, timing.start, device),
-    excluded: stamps('exdate'),
-    extraDates: stamps('rdate'),
-    replaces: stamps('recurrence-id')[0],
-    reachesLaterOnes: replaced?.[1].range !== undefined,
-    otherParts: readOwn(otherPartsSchema, textOf(event, OWN_PROPERTY.otherParts)) ?? [],
-    origin: textOf(event, OWN_PROPERTY.origin),
-    ...readDetails(event),
+    hasLength: Boolean(end ?? duration),
+    rules: rulesOf(lines, 'rrule', timing.start, clocks),
+    exclusionRules: rulesOf(lines, 'exrule', timing.start, clocks),
+    excluded: yield* readExcluded(lines.all('exdate'), clocks, warn),
+    extraDates: yield* readExtraDates(lines.all('rdate'), timing, clocks, warn),
+    replaces: replaced && stampOf(replaced, clocks, warn),
+    reachesLaterOnes: replaced?.parameters.range !== undefined,
+    reminder: readReminder(childrenOfKind(event, 'VALARM'), timing, clocks, warn),
+    own: calendar.isOwn ? readOwnEvent((name) => lines.first(name)) : undefined,
+    warnings: [...warnings],
   };
-}
-
-function remarkOnBroken(block: string, reason: string): Remark {
-  const lineValue = (name: string): string => {
-    const line = new RegExp(`\n(${name}[;:][^\n]*)`, 'i').exec(block)?.[1];
-    return String((line && orUndefined(() => parseProperty(line)[3])) ?? '').trim();
-  };
-  return { uid: lineValue('UID'), title: lineValue('SUMMARY') || UNTITLED, reason };
 }
 
 /** The event, or a remark on why it is skipped. */
-export function readEntry(block: string, findZone: ZoneFinder, device: Zone): Entry | Remark {
-  const event = orUndefined(() =>
-    parseComponent(block.replace(UNUSED_LINES, '').replace(/\nRRULE(?=[;:])/gi, `\n${RAW_RULE}`)),
-  );
-  if (!event) return remarkOnBroken(block, 'its part of the file is damaged');
+export function* readEntry(
+  event: Block,
+  calendar: CalendarSetting,
+): Work<Entry | Cancellation | Remark> {
+  const warnings = new Set<string>();
+  const lines = yield* readEventLines(event, (reason) => warnings.add(reason));
   try {
-    return entryOf(event, findZone, device);
+    if (event.isBroken) throw new Error('its part of the file is damaged');
+    return yield* entryOf(event, lines, calendar, warnings);
   } catch (error) {
-    return remarkOnBroken(block, (error as Error).message);
+    const { uid, fileTitle } = headingOf(lines);
+    return { uid, title: fileTitle, reason: (error as Error).message };
   }
 }

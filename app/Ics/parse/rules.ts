@@ -1,49 +1,63 @@
 import type { Frequency, Recurrence } from '../../Planner/plan';
 import { countRuleDaysBefore } from '../../Planner/repeat/ruleDays';
-import { dayOf, minuteOfDay, toDayId, toWallClock, weekdayOf } from '../../Planner/time/days';
+import {
+  dayOf,
+  type Minute,
+  minuteOfDay,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  toDayId,
+  toWallClock,
+  weekdayOf,
+} from '../../Planner/time/days';
 import { MONTHS_PER_YEAR, toMonthDate } from '../../Planner/time/months';
-import { orUndefined, parseProperty } from './jcal';
-import { minuteIn, readStamp, type Stamp } from './stamps';
-import type { Zone } from './zones';
+import { orUndefined, parseRule, type Rule } from './ical';
+import { type Clocks, minuteIn, readStamp, type Stamp } from './stamps';
 
-const DAY_NAMES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
+export const DAY_NAMES = ['MO', 'TU', 'WE', 'TH', 'FR', 'SA', 'SU'];
 export const WEEKDAY_NAMES = DAY_NAMES.slice(0, 5);
 
-interface Rule {
-  freq?: string;
-  interval?: number;
-  count?: number;
-  until?: string;
-  byday?: string | string[];
-  [part: string]: unknown;
+/** One RRULE, on the clock of its event's start. */
+export interface FileRule {
+  /** Its text, without its ending. */
+  pattern: string;
+  freq: string;
+  interval: number;
+  count: number | undefined;
+  /** The latest that an occurrence may start. Infinity if it has no UNTIL. */
+  lastMinute: Minute;
+  /** The repeat that it means, if that is one of the six. */
+  recurrence: Recurrence | undefined;
+  /** The repeat that it means, if that is one on chosen weekdays. */
+  onChosenDays: Recurrence | undefined;
+  namesSeveralDays: boolean;
 }
 
-/** The repeat on its own zone's days, or why this app has none like it. */
-export type RuleReading = { recurrence: Recurrence } | { unsupported: string };
+type Pattern = Pick<Recurrence, 'freq' | 'days'>;
 
 const DAY_STEPS: Record<number, Frequency> = { 1: 'daily', 7: 'weekly', 14: 'biweekly' };
 const MONTH_STEPS: Record<number, Frequency> = { 1: 'monthly', 12: 'yearly' };
 
-/** The parts that only repeat what the start already says. */
-function redundantParts({ freq }: Rule, start: Stamp, hasMonth: boolean): Record<string, unknown> {
+/** Whether its other parts only repeat what the start already says. */
+function hasOnlyWeekdays(rule: Rule, start: Stamp): boolean {
+  const { freq } = rule;
   const { month, date } = toMonthDate(dayOf(start.minute));
-  return {
-    byhour: Math.floor(minuteOfDay(start.minute) / 60),
-    byminute: minuteOfDay(start.minute) % 60,
+  const redundant: Record<string, unknown> = {
+    byhour: Math.floor(minuteOfDay(start.minute) / MINUTES_PER_HOUR),
+    byminute: minuteOfDay(start.minute) % MINUTES_PER_HOUR,
     bysecond: 0,
-    rscale: 'GREGORIAN',
     ...(freq === 'YEARLY' && { bymonth: (month % MONTHS_PER_YEAR) + 1 }),
-    ...((freq === 'MONTHLY' || (freq === 'YEARLY' && hasMonth)) && { bymonthday: date }),
+    ...((freq === 'MONTHLY' || (freq === 'YEARLY' && 'bymonth' in rule)) && { bymonthday: date }),
   };
+  return Object.entries(rule).every(
+    ([part, value]) => /^(freq|interval|byday|wkst)$/.test(part) || redundant[part] === value,
+  );
 }
 
-function frequencyOf(rule: Rule, start: Stamp): Frequency | undefined {
-  const { freq, interval = 1, byday = [], ...parts } = rule;
-  const redundant = redundantParts(rule, start, 'bymonth' in parts);
-  const changesDays = ([part, value]: [string, unknown]): boolean =>
-    !/^(count|until|wkst|x-.*|)$/.test(part) && redundant[part] !== value;
-  if (Object.entries(parts).some(changesDays)) return undefined;
-
+function plainPattern(
+  { freq, interval = 1, byday = [] }: Rule,
+  start: Stamp,
+): Frequency | undefined {
   const days = [byday].flat();
   if (freq === 'MONTHLY' || freq === 'YEARLY') {
     return days.length > 0 ? undefined : MONTH_STEPS[interval * (freq === 'YEARLY' ? 12 : 1)];
@@ -60,47 +74,67 @@ function frequencyOf(rule: Rule, start: Stamp): Frequency | undefined {
   return fallsOn(...DAY_NAMES) ? 'daily' : undefined;
 }
 
-/** The last day on which an occurrence would still start by `until`, which may be an instant. */
-function lastDayOf(until: Stamp, start: Stamp, device: Zone): number {
-  if (until.isDate || start.isDate) return dayOf(until.minute);
-  return dayOf(minuteIn(until, start.zone ?? device) - minuteOfDay(start.minute));
+function chosenDaysPattern(rule: Rule, start: Stamp): Pattern | undefined {
+  const { freq, interval = 1, byday = [], wkst = 0 } = rule;
+  const weekdays = [...new Set([byday].flat())].map((name) => DAY_NAMES.indexOf(name)).sort();
+  if (weekdays.length === 0 || weekdays.includes(-1)) return undefined;
+  const days = weekdays.map((weekday) => weekday + 1);
+  if (interval === 1 && (freq === 'WEEKLY' || freq === 'DAILY')) return { freq: 'weekly', days };
+
+  // The app's weeks start on Monday, so the file's must hold the same days.
+  const first = weekdayOf(dayOf(start.minute));
+  const hasSameWeeks =
+    weekdays.includes(first) && weekdays.every((weekday) => weekday < wkst === first < wkst);
+  return interval === 2 && freq === 'WEEKLY' && hasSameWeeks
+    ? { freq: 'biweekly', days }
+    : undefined;
 }
 
-function withEnding(freq: Frequency, rule: Rule, start: Stamp, device: Zone): Recurrence {
-  const endless: Recurrence = { freq, endType: 'never', until: null, count: null };
-  const counted: Recurrence =
-    rule.count && Number.isSafeInteger(rule.count)
-      ? { ...endless, endType: 'count', count: rule.count }
-      : endless;
-  if (rule.until === undefined) return counted;
-
-  const until = readStamp(rule.until, () => null);
+function lastMinuteOf(until: string | undefined, start: Stamp, clocks: Clocks): Minute {
   // "Until the year 9999" is how some exporters say "for ever".
-  if (rule.until.startsWith('9999')) return counted;
-  const lastDay = lastDayOf(until, start, device);
-  const ruleDays = countRuleDaysBefore(
-    { startAt: toWallClock(start.minute), recurrence: endless },
-    lastDay + 1,
-  );
-  return rule.count && rule.count <= ruleDays
+  if (until === undefined || until.startsWith('9999')) return Infinity;
+  const stamp = readStamp(until, clocks);
+  return stamp.isDate || start.isDate
+    ? (stamp.day + 1) * MINUTES_PER_DAY - 1
+    : minuteIn(stamp, start.zone ?? clocks.device);
+}
+
+function withEnding(
+  pattern: Pattern,
+  count: number | undefined,
+  lastMinute: Minute,
+  start: Stamp,
+): Recurrence {
+  const endless: Recurrence = { ...pattern, endType: 'never', until: null, count: null };
+
+  const counted: Recurrence = count ? { ...endless, endType: 'count', count } : endless;
+  if (lastMinute === Infinity) return counted;
+
+  const lastDay = dayOf(lastMinute - minuteOfDay(start.minute));
+  const series = { startAt: toWallClock(start.minute), recurrence: endless };
+  return count && count <= countRuleDaysBefore(series, lastDay + 1)
     ? counted
     : { ...endless, endType: 'until', until: toDayId(lastDay) };
 }
 
-function describeUnsupported({ freq, byday }: Rule): string {
-  if (Array.isArray(byday) && (freq === 'WEEKLY' || freq === 'DAILY'))
-    return 'repeats on several days';
-  return 'repeats in a pattern that this app does not have';
-}
-
-/** A rule counts by what it means, not by how it is spelled. */
-export function readRule(text: string, start: Stamp, device: Zone): RuleReading {
-  const reading = orUndefined((): RuleReading => {
-    const rule = parseProperty(`RRULE:${text}`)[3] as Rule;
-    const freq = (rule.count ?? 0) < 0 ? undefined : frequencyOf(rule, start);
-    return freq
-      ? { recurrence: withEnding(freq, rule, start, device) }
-      : { unsupported: describeUnsupported(rule) };
+/** A rule counts by what it means, not by how it is spelled. Undefined if it cannot be read. */
+export function readRule(text: string, start: Stamp, clocks: Clocks): FileRule | undefined {
+  return orUndefined(() => {
+    const { rule, pattern, until, count } = parseRule(text);
+    if (!rule.freq) return undefined;
+    const lastMinute = lastMinuteOf(until, start, clocks);
+    const isSimple = hasOnlyWeekdays(rule, start);
+    const freq = isSimple ? plainPattern(rule, start) : undefined;
+    const chosen = isSimple ? chosenDaysPattern(rule, start) : undefined;
+    return {
+      pattern,
+      freq: rule.freq,
+      interval: rule.interval ?? 1,
+      count,
+      lastMinute,
+      recurrence: freq && withEnding({ freq }, count, lastMinute, start),
+      onChosenDays: chosen && withEnding(chosen, count, lastMinute, start),
+      namesSeveralDays: Array.isArray(rule.byday) && /^(WEEKLY|DAILY)$/.test(rule.freq),
+    };
   });
-  return reading ?? { unsupported: 'its repeat cannot be read' };
 }

@@ -1,7 +1,21 @@
-import { wallClockSchema } from '../../Planner/plan';
-import { type Minute, toMinute, toWallClock } from '../../Planner/time/days';
-import type { Property } from './jcal';
-import { UTC, type Zone, type ZoneFinder } from './zones';
+import {
+  type Day,
+  dayOf,
+  type Minute,
+  minuteOfDay,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HALF,
+  modulo,
+  MS_PER_MINUTE,
+  toMinute,
+  toWallClock,
+} from '../../Planner/time/days';
+import { instantOf, isKnownZone, wallMinuteAt } from '../../Planner/time/zones';
+import { type Line, tidy } from './ical';
+
+export const UTC = 'UTC';
+/** Every zone is a whole number of these from UTC. */
+const QUARTER_HOUR = 15;
 
 /** A date or a time, as a file wrote it. */
 export interface Stamp {
@@ -9,31 +23,100 @@ export interface Stamp {
   minute: Minute;
   isDate: boolean;
   /** Null for a date, and for a floating time. */
-  zone: Zone | null;
+  zone: string | null;
+  /** The day that it means to an all-day event. */
+  day: Day;
 }
 
-// A date without VALUE=DATE comes out of ical.js with an empty time: "2027-01-06T::".
-const STAMP = /^(\d{4}-\d\d-\d\d)(?:T::|T(\d\d:\d\d):(?:\d\d)?(Z)?)?$/;
+export type Warn = (reason: string) => void;
 
-export function readStamp(value: unknown, zoneOf: () => Zone | null): Stamp {
-  const [, date, time, utc] = STAMP.exec(String(value)) ?? [];
-  const written = `${date}T${time ?? '00:00'}`;
-  if (!wallClockSchema.safeParse(written).success || toWallClock(toMinute(written)) !== written) {
+/** The zones that a calendar's times are read by. */
+export interface Clocks {
+  device: string;
+  /** The zones that it names, in one of which it was probably written. */
+  homes: string[];
+  /** Throws, in the user's words, for a zone that is not known. */
+  zoneNamed: (tzid: string, warn: Warn) => string;
+}
+
+const TIME =
+  /^([1-9]\d{3})-?(\d\d)-?(\d\d)(?:T(\d\d):?(\d\d)(?::?\d\d(?:\.\d+)?)?(?:(Z)|([+-]\d\d):?(\d\d))?|Z)?$/;
+
+/** What the value itself says, whatever type it is labelled as. */
+export function parseTime(written: string): Omit<Stamp, 'day'> {
+  const [, year, month, date, hour, minute, utc, offsetHours, offsetMinutes] =
+    TIME.exec(written) ?? [];
+  const time = `${year}-${month}-${date}T${hour ?? '00'}:${minute ?? '00'}`;
+  const zone = utc ? UTC : offsetHours ? `${offsetHours}:${offsetMinutes}` : null;
+  if (!year || toWallClock(toMinute(time)) !== time || (zone && !isKnownZone(zone))) {
     throw new Error('it has a date or time that cannot be read');
   }
-  const isDate = time === undefined;
-  return { minute: toMinute(written), isDate, zone: isDate ? null : utc ? UTC : zoneOf() };
+  return { minute: toMinute(time), isDate: hour === undefined, zone };
 }
 
-/** Each of a property's values. Of a period, its start. */
-export function stampsOf([, { tzid }, , ...values]: Property, findZone: ZoneFinder): Stamp[] {
-  const zoneOf = (): Zone | null => (typeof tzid === 'string' && tzid ? findZone(tzid) : null);
-  return values
-    .map((value) => (Array.isArray(value) ? value[0] : value))
-    .filter((value) => /\d/.test(String(value)))
-    .map((value) => readStamp(value, zoneOf));
+/** Outlook writes an all-day event's days as its local midnights, in UTC. */
+function dayMeantInUtc(utcMinute: Minute, { homes, device }: Clocks): Day {
+  // 23:59 is the end of a day, not the start of the next.
+  const endsDay = Number(modulo(utcMinute + 1, QUARTER_HOUR) === 0);
+  const edge = utcMinute + endsDay;
+  const midnight = [...homes, device]
+    .map((zone) => wallMinuteAt(edge * MS_PER_MINUTE, zone))
+    .find((minute) => minuteOfDay(minute) === 0);
+  if (midnight !== undefined) return dayOf(midnight) - endsDay;
+  // A file that names no zone may be from any, so the nearest midnight is meant.
+  const mayBeMidnight = homes.length === 0 && modulo(edge, QUARTER_HOUR) === 0;
+  return mayBeMidnight ? dayOf(edge + MINUTES_PER_HALF - 1) - endsDay : dayOf(utcMinute);
 }
+
+export function readStamp(written: string, clocks: Clocks, zoneOf?: () => string): Stamp {
+  const { minute, isDate, zone } = parseTime(written);
+  return {
+    minute,
+    isDate,
+    zone: isDate ? null : (zone ?? zoneOf?.() ?? null),
+    day: zone === UTC ? dayMeantInUtc(minute, clocks) : dayOf(minute),
+  };
+}
+
+/** One of a line's values, in the line's zone. */
+export function stampOf(line: Line, clocks: Clocks, warn: Warn, value = line.value): Stamp {
+  const { tzid } = line.parameters;
+  return readStamp(tidy(value), clocks, tzid ? () => clocks.zoneNamed(tzid, warn) : undefined);
+}
+
+export const dateStamp = (day: Day): Stamp => ({
+  minute: day * MINUTES_PER_DAY,
+  isDate: true,
+  zone: null,
+  day,
+});
+
+/** Another time on the same clock. */
+export const stampAt = (stamp: Stamp, minute: Minute): Stamp => ({
+  ...stamp,
+  minute,
+  day: dayOf(minute),
+});
 
 /** What another zone's wall clock reads at that time. Floating times read the same everywhere. */
-export const minuteIn = ({ minute, zone }: Stamp, other: Zone | null): number =>
-  zone && other && zone.name !== other.name ? other.wallMinuteAt(zone.instantOf(minute)) : minute;
+export const minuteIn = (
+  { minute, zone }: Pick<Stamp, 'minute' | 'zone'>,
+  other: string | null,
+): Minute =>
+  zone && other && zone !== other ? wallMinuteAt(instantOf(minute, zone), other) : minute;
+
+/** The same for any two ways of writing one date, instant or floating time. `parseTime` reads it. */
+export function nameOfStamp(stamp: Stamp): string {
+  const time = toWallClock(minuteIn(stamp, UTC));
+  return stamp.isDate ? time.slice(0, 10) : stamp.zone ? `${time}Z` : time;
+}
+
+/** The day, on the clock of a series that starts at `start`, of the occurrence that a stamp names. */
+export function dayNamedBy(stamp: Stamp, start: Stamp, device: string): Day | null {
+  if (start.isDate || stamp.isDate) return stamp.day;
+  const readings = [minuteIn(stamp, start.zone), minuteIn(stamp, start.zone ?? device)];
+  const minute = readings.find((reading) => minuteOfDay(reading) === minuteOfDay(start.minute));
+  if (minute !== undefined) return dayOf(minute);
+  // Some exporters name a timed occurrence by the midnight of its day.
+  return minuteOfDay(stamp.minute) === 0 ? dayOf(stamp.minute) : null;
+}

@@ -1,54 +1,55 @@
-import ICAL from 'ical.js';
-
-import { holds, MINUTES_PER_DAY, MS_PER_MINUTE, type Span, toSpan } from '../../Planner/time/days';
-import { type Component, propertyNamed, textOf } from './jcal';
-import { orUndefined } from './jcal';
-import { minuteIn, type Stamp, stampsOf } from './stamps';
-import type { Zone, ZoneFinder } from './zones';
+import {
+  holds,
+  minuteOfDay,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  modulo,
+  toSpan,
+} from '../../Planner/time/days';
+import { type Line, parseDuration } from './ical';
+import { type Clocks, dateStamp, minuteIn, type Stamp, stampOf, UTC, type Warn } from './stamps';
 
 const NO_LENGTH_MINUTES = 5;
-
-/** When an event starts, and how long it is: partly on the wall clock, partly in real time. */
-export interface Timing {
-  start: Stamp;
-  wallMinutes: number;
-  realMinutes: number;
-}
-
-type Length = Omit<Timing, 'start'>;
-
-function lengthUntil(start: Stamp, end: Stamp, device: Zone): Length {
-  if (start.zone && end.zone && start.zone.name !== end.zone.name) {
-    const realMs = end.zone.instantOf(end.minute) - start.zone.instantOf(start.minute);
-    return { wallMinutes: 0, realMinutes: realMs / MS_PER_MINUTE };
-  }
-  const endMinute = start.isDate ? end.minute : minuteIn(end, start.zone ?? device);
-  return { wallMinutes: endMinute - start.minute, realMinutes: 0 };
-}
-
-function lengthOfDuration(text: string): Length {
-  const duration = orUndefined(() => ICAL.Duration.fromString(text));
-  if (!duration) throw new Error('its length cannot be read');
-  const wallMinutes = (duration.weeks * 7 + duration.days) * MINUTES_PER_DAY;
-  const total = Math.trunc(duration.toSeconds() / 60);
-  return { wallMinutes, realMinutes: total - wallMinutes };
-}
-
 // Past these, an event's days could run beyond the dates that can be stored.
 const LONGEST_MINUTES = 100 * 366 * MINUTES_PER_DAY;
 const BELIEVABLE_STARTS = toSpan({ startAt: '1100-01-01T00:00', endAt: '9000-01-01T00:00' });
 
-export function readTiming(event: Component, findZone: ZoneFinder, device: Zone): Timing {
-  const [start, end] = ['dtstart', 'dtend'].map((name) => {
-    const property = propertyNamed(event, name);
-    return property && stampsOf(property, findZone)[0];
-  });
-  if (!start) throw new Error('it has no start');
-  if (!holds(BELIEVABLE_STARTS, start.minute)) throw new Error('its date is too far off');
-  const duration = textOf(event, 'duration');
-  const length = end ? lengthUntil(start, end, device) : lengthOfDuration(duration || 'PT0S');
+/** How long an event is: partly on the wall clock, partly in real time. */
+interface Length {
+  wallMinutes: number;
+  realMinutes: number;
+}
 
-  const total = length.wallMinutes + length.realMinutes;
+export interface Timing extends Length {
+  start: Stamp;
+}
+
+export const minutesOf = ({ wallMinutes, realMinutes }: Length): number =>
+  wallMinutes + realMinutes;
+
+export const isOverADay = (length: Length): boolean => minutesOf(length) > MINUTES_PER_DAY;
+
+export function lengthUntil(start: Stamp, end: Stamp, device: string): Length {
+  if (start.zone && end.zone && start.zone !== end.zone) {
+    return { wallMinutes: 0, realMinutes: minuteIn(end, UTC) - minuteIn(start, UTC) };
+  }
+  const endMinute = start.isDate ? end.day * MINUTES_PER_DAY : minuteIn(end, start.zone ?? device);
+  // An all-day event that ends at a time of day takes that day in.
+  const lastDay = start.isDate && end.zone !== UTC ? minuteOfDay(end.minute) : 0;
+  return { wallMinutes: endMinute + lastDay - start.minute, realMinutes: 0 };
+}
+
+export function lengthOfDuration(text: string): Length {
+  const duration = parseDuration(text);
+  if (!duration) throw new Error('its length cannot be read');
+  const wallMinutes = duration.days * MINUTES_PER_DAY;
+  return { wallMinutes, realMinutes: Math.trunc(duration.seconds / 60) - wallMinutes };
+}
+
+/** Throws, in the user's words, for times that no event can have. */
+export function timingOf(start: Stamp, length: Length): Timing {
+  const total = minutesOf(length);
+  if (!holds(BELIEVABLE_STARTS, start.minute)) throw new Error('its date is too far off');
   if (total < 0) throw new Error('it ends before it starts');
   if (total > LONGEST_MINUTES) throw new Error('it lasts more than 100 years');
   if (start.isDate) {
@@ -60,21 +61,32 @@ export function readTiming(event: Component, findZone: ZoneFinder, device: Zone)
     : { start, ...length };
 }
 
-export const isOverADay = ({ wallMinutes, realMinutes }: Timing): boolean =>
-  wallMinutes + realMinutes > MINUTES_PER_DAY;
+/** From midnight to midnight, which in UTC is any time of day, give or take a clock change. */
+function runsWholeDays(start: Stamp, minutes: number): boolean {
+  const isWholeDays =
+    minutes > MINUTES_PER_HOUR &&
+    modulo(minutes + MINUTES_PER_HOUR, MINUTES_PER_DAY) <= 2 * MINUTES_PER_HOUR;
+  return minuteOfDay(start.minute) === 0
+    ? isWholeDays || minutes === 0
+    : isWholeDays && start.zone === UTC;
+}
 
-/** The event on the device's clock, if it started at `minute` on its own. Days end at 23:59. */
-export function localSpan(timing: Timing, device: Zone, minute = timing.start.minute): Span {
-  const { start, wallMinutes, realMinutes } = timing;
-  const length = wallMinutes + realMinutes;
-  if (!start.zone)
-    return { startMinute: minute, endMinute: minute + length - Number(start.isDate) };
+interface TimeLines {
+  start: Line;
+  end: Line | undefined;
+  duration: Line | undefined;
+  isFlaggedAllDay: boolean;
+}
 
-  const startMinute = device.wallMinuteAt(start.zone.instantOf(minute));
-  const endMs = start.zone.instantOf(minute + wallMinutes) + realMinutes * MS_PER_MINUTE;
-  const endMinute = device.wallMinuteAt(endMs);
-  // A clock change can put the end first, or stretch a day past the 24 hours that an event may last.
-  if (endMinute <= startMinute) return { startMinute, endMinute: startMinute + Math.ceil(length) };
-  const latest = isOverADay(timing) ? endMinute : startMinute + MINUTES_PER_DAY;
-  return { startMinute, endMinute: Math.min(endMinute, latest) };
+export function readTiming(lines: TimeLines, clocks: Clocks, warn: Warn): Timing {
+  const start = stampOf(lines.start, clocks, warn);
+  const length = lines.end
+    ? lengthUntil(start, stampOf(lines.end, clocks, warn), clocks.device)
+    : lengthOfDuration(lines.duration?.value ?? 'PT0S');
+  const claimsAllDay = lines.isFlaggedAllDay || lines.start.type === 'date';
+  if (start.isDate || !claimsAllDay || !runsWholeDays(start, minutesOf(length))) {
+    return timingOf(start, length);
+  }
+  const wallMinutes = Math.round(minutesOf(length) / MINUTES_PER_DAY) * MINUTES_PER_DAY;
+  return timingOf(dateStamp(start.day), { wallMinutes, realMinutes: 0 });
 }

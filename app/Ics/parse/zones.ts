@@ -1,125 +1,117 @@
-import ICAL from 'ical.js';
 import { findIana } from 'windows-iana';
 
-import {
-  dayOf,
-  daySpan,
-  type Minute,
-  MINUTES_PER_DAY,
-  MS_PER_MINUTE,
-  toMinute,
-} from '../../Planner/time/days';
-import { realMinuteOf } from '../../Planner/time/realTime';
-import { instantOf, isKnownZone, wallMinuteAt } from '../../Planner/time/zones';
-import { type Component, parseComponent, propertiesNamed, textOf } from './jcal';
-import { orUndefined } from './jcal';
+import { type Minute, MINUTES_PER_DAY } from '../../Planner/time/days';
+import { formatOffset, nameOfRules } from '../../Planner/time/zoneRules';
+import { ianaNames, isKnownZone, offsetsOf } from '../../Planner/time/zones';
+import type { Work } from '../turns';
+import { type Block, childrenOfKind, lineNamed } from './blocks';
+import { parseText } from './ical';
+import { type Clocks, UTC } from './stamps';
+import { parseOffset, readZoneDefinition } from './zoneDefinition';
 
-export interface Zone {
-  name: string;
-  instantOf: (wallMinute: number) => number;
-  wallMinuteAt: (instantMs: number) => number;
-}
+/** `(UTC-05:00) Eastern Time (US & Canada)`, `GMT+2` and `+0530` all begin with an offset. */
+const OFFSET_AND_PLACES = /^\(?(?:UTC|GMT)?\s*([+-]\d[\d:.]*)?\s*\)?\s*(.*)$/i;
+/** How many of a file's zones are tried as the one that it was written in. */
+const MOST_HOME_ZONES = 4;
+const HALF_A_YEAR = 183 * MINUTES_PER_DAY;
 
-/** Looks an offset up once for each day, except on the days that the clocks change. */
-function byDay(offsetAt: (minute: Minute) => number): (minute: Minute) => number {
-  const offsets = new Map<number, number | null>();
-  return (minute) => {
-    const day = dayOf(minute);
-    let offset = offsets.get(day);
-    if (offset === undefined) {
-      const { startMinute, endMinute } = daySpan(day);
-      offset = offsetAt(startMinute);
-      if (offset !== offsetAt(endMinute)) offset = null;
-      offsets.set(day, offset);
-    }
-    return offset ?? offsetAt(minute);
-  };
-}
+const windowsZone = (name: string): string | undefined => findIana(name, '001').find(isKnownZone);
 
-/** A zone from its offset in minutes at a wall-clock minute, and at a minute of UTC. */
-function zoneOf(
-  name: string,
-  atWall: (minute: Minute) => number,
-  atUtc: (minute: Minute) => number,
-): Zone {
-  const [wallOffset, utcOffset] = [byDay(atWall), byDay(atUtc)];
-  return {
-    name,
-    instantOf: (minute) => (minute - wallOffset(minute)) * MS_PER_MINUTE,
-    wallMinuteAt: (instantMs) => {
-      const minute = realMinuteOf(instantMs);
-      return minute + utcOffset(minute);
-    },
-  };
-}
+let zonesByCity: Map<string, string> | undefined;
 
-export const ianaZone = (name: string): Zone =>
-  zoneOf(
-    name,
-    (minute) => minute - realMinuteOf(instantOf(minute, name)),
-    (minute) => wallMinuteAt(minute * MS_PER_MINUTE, name) - minute,
+/** The zones of the regions or cities in one of Outlook's display names. */
+function zonesOfPlaces(places: string): string[] {
+  zonesByCity ??= new Map(
+    ianaNames().map((name) => [name.replace(/.*\//, '').replaceAll('_', ' ').toLowerCase(), name]),
   );
-
-export const UTC = ianaZone('UTC');
-
-// ical.js works out every clock change up to the year that it is asked about.
-const LAST_YEAR_WORKED_OUT = 2100;
-
-function definedZone(name: string, definition: Component): Zone | undefined {
-  const rules = definition[2].flatMap((observance) => propertiesNamed(observance, 'rrule'));
-  const isYearly = rules.every((rule) => (rule[3] as { freq?: string }).freq === 'YEARLY');
-  if (definition[2].length === 0 || !isYearly) return undefined;
-
-  const zone = new ICAL.Timezone(new ICAL.Component(definition));
-  const [earliest] = definition[2]
-    .map((observance) => ({
-      from: textOf(observance, 'dtstart') ?? '',
-      offset: textOf(observance, 'tzoffsetfrom') ?? '+00:00',
-    }))
-    .sort((a, b) => (a.from < b.from ? -1 : 1));
-  const atWall = (minute: Minute): number => {
-    // Before the first change that it knows of, ical.js takes the zone for UTC.
-    if (earliest && minute < toMinute(earliest.from))
-      return ICAL.UtcOffset.fromString(earliest.offset).toSeconds() / 60;
-    const date = new Date(minute * MS_PER_MINUTE);
-    date.setUTCFullYear(Math.min(date.getUTCFullYear(), LAST_YEAR_WORKED_OUT));
-    return Math.round(zone.utcOffset(ICAL.Time.fromJSDate(date, true)) / 60);
-  };
-  // ical.js is asked by the wall clock, so try the offset from before any change, then from after.
-  const atUtc = (minute: Minute): number => {
-    const earlier = atWall(minute - MINUTES_PER_DAY);
-    return atWall(minute + earlier) === earlier ? earlier : atWall(minute + MINUTES_PER_DAY);
-  };
-  return zoneOf(name, atWall, atUtc);
+  const region = places.replace(/\s*\(.*/, '').replace(/( Standard| Daylight)? Time$/, '');
+  const country = /\(Mexico\)$/.test(places) ? ' (Mexico)' : '';
+  return [
+    windowsZone(`${region} Standard Time${country}`),
+    ...places.split(/[,;:/]/).map((place) => zonesByCity?.get(place.trim().toLowerCase())),
+  ].filter((zone) => zone !== undefined);
 }
 
-export type ZoneFinder = (tzid: string) => Zone;
-
-/** Reads a TZID as an IANA name, then a Windows name, then by the file's own definition. */
-export function zoneFinder(zoneBlocks: string[]): ZoneFinder {
-  const definitions = new Map<string | undefined, Component>();
-  for (const block of zoneBlocks) {
-    const definition = orUndefined(() => parseComponent(block));
-    if (definition) definitions.set(textOf(definition, 'tzid')?.trim(), definition);
+function zoneOfDisplayName(tzid: string, now: Minute): string | undefined {
+  const [, written = '', places = ''] = OFFSET_AND_PLACES.exec(tzid) ?? [];
+  const offset = parseOffset(written) ?? (/^\((UTC|GMT)\)/.test(tzid) ? 0 : undefined);
+  if (/^(Coordinated Universal Time.*)?$/.test(places)) {
+    return offset === undefined ? undefined : formatOffset(offset);
   }
+  const zones = zonesOfPlaces(places);
+  // The name gives the standard offset, which holds either now or in half a year.
+  const hasOffset = (zone: string): boolean =>
+    Math.min(offsetsOf(zone)(now), offsetsOf(zone)(now + HALF_A_YEAR)) === offset;
+  return zones.find(hasOffset) ?? zones[0];
+}
 
-  function resolve(tzid: string): Zone | undefined {
-    const definition = definitions.get(tzid);
-    // IANA's "EST" and "MST" have no summer time, which is seldom what a file that defines them means.
-    const isAbbreviation = definition && /^[EM]ST$/.test(tzid);
-    const named = [tzid, ...findIana(tzid, '001')].find(isKnownZone);
-    if (named && !isAbbreviation) return ianaZone(named);
-    const defined = definition && definedZone(tzid, definition);
-    // Some exporters put a path before the IANA name: "/example.org/2019/Europe/Berlin".
-    const tails = [-3, -2].map((from) => tzid.split('/').slice(from).join('/'));
-    return defined ?? tails.filter(isKnownZone).map(ianaZone)[0];
+function resolve(tzid: string, definition: Block | undefined, now: Minute): string | undefined {
+  const named = isKnownZone(tzid) ? tzid : windowsZone(tzid);
+  // IANA's "GMT" and "EST" have no summer time, which is seldom what a file that defines them means.
+  if (named && !(definition && /^[A-Z]{1,5}([+-].*)?$/.test(tzid))) return named;
+  // Some exporters put a path before the IANA name: "/example.org/2019/Europe/Berlin".
+  const tailOf = (parts: number): string => tzid.split('/').slice(-parts).join('/');
+  const rules = definition && readZoneDefinition(definition);
+  return (
+    [3, 2].map(tailOf).find((tail) => tail.includes('/') && isKnownZone(tail)) ??
+    (rules && nameOfRules(rules)) ??
+    named ??
+    zoneOfDisplayName(tzid, now) ??
+    [tailOf(1)].find(isKnownZone)
+  );
+}
+
+/** The offset that a display name begins with, for when its places are not known. */
+function offsetOnly(tzid: string): string | undefined {
+  const offset = parseOffset(OFFSET_AND_PLACES.exec(tzid)?.[1] ?? '');
+  return offset === undefined ? undefined : formatOffset(offset);
+}
+
+const plainName = (tzid: string): string => parseText(tzid).replaceAll('"', '').trim();
+
+/** By TZID, the zones that the calendars define. */
+export function* zoneDefinitions(calendars: Block[]): Work<Map<string, Block>> {
+  const definitions = new Map<string, Block>();
+  for (const calendar of calendars) {
+    for (const definition of childrenOfKind(calendar, 'VTIMEZONE')) {
+      definitions.set(plainName(lineNamed(definition, 'tzid')?.value ?? ''), definition);
+      yield;
+    }
   }
+  return definitions;
+}
 
-  const zones = new Map<string, Zone | undefined>();
-  return (tzid) => {
-    if (!zones.has(tzid)) zones.set(tzid, resolve(tzid.trim()));
-    const zone = zones.get(tzid);
-    if (!zone) throw new Error(`its time zone, “${tzid}”, is not known`);
-    return zone;
+/** A TZID is an IANA or Windows name, then the file's own, then a display name or an offset. */
+export function clocksOf(
+  calendar: Block,
+  definitionOf: (tzid: string) => Block | undefined,
+  device: string,
+  now: Minute,
+): Clocks {
+  const found = new Map<string, string | undefined>();
+  const find = (written: string): string | undefined => {
+    if (!found.has(written)) {
+      const tzid = plainName(written);
+      found.set(written, resolve(tzid, definitionOf(tzid), now));
+    }
+    return found.get(written);
+  };
+  const homeNames = [
+    lineNamed(calendar, 'x-wr-timezone'),
+    ...childrenOfKind(calendar, 'VTIMEZONE')
+      .slice(0, MOST_HOME_ZONES)
+      .map((definition) => lineNamed(definition, 'tzid')),
+  ];
+  const homes = homeNames.flatMap((line) => (line && find(line.value)) || []);
+
+  return {
+    device,
+    homes: homes.filter((zone) => zone !== UTC),
+    zoneNamed: (tzid, warn) => {
+      const zone = find(tzid) ?? offsetOnly(tzid);
+      if (!zone) throw new Error(`its time zone, “${tzid}”, is not known`);
+      if (!find(tzid)) warn(`its time zone is read as UTC${zone}, with no summer time`);
+      return zone;
+    },
   };
 }

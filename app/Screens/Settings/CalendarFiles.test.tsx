@@ -1,10 +1,12 @@
+import * as turns from '@Ics/turns';
 import { keepLocalCopy, pick as pickFile } from '@react-native-documents/picker';
+import { storage } from '@Services/storage';
 import { commit } from '@Store/planStore';
 import { vcalendar, vevent } from '@test/calendars';
 import { pick } from '@test/editor';
 import { anEvent, aPlan } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import BlobUtil from 'react-native-blob-util';
 
@@ -38,6 +40,13 @@ test('a picked file is previewed, stored on Confirm, and its copy is removed', a
   expect(titles()).toEqual(['Gym', 'Café']);
 });
 
+test('a phone reads the character sets that its own decoder lacks', async () => {
+  const summary = 'SUMMARY;ENCODING=QUOTED-PRINTABLE;CHARSET=ISO-8859-1:Gr=FCn';
+  await importFile(Buffer.from(vcalendar(vevent(`${summary} | DTSTART:20270107`))));
+  await press('Confirm');
+  expect(titles()).toEqual(['Gym', 'Grün']);
+});
+
 test('a change made since the preview is not erased', async () => {
   await importFile(Buffer.from(FILE));
   act(() => void commit((plan) => ({ ...plan, events: [{ ...GYM, title: 'Swim' }] })));
@@ -67,13 +76,68 @@ test('a range is shared as a file named for today, once it holds an event', asyn
   await settle();
   await pick('From', '2027-01-07');
   await press('Export');
+  await settle();
   expect(screen.getByTestId('message')).toHaveTextContent(/no events to export/);
 
   await press('Export a date range');
   await settle();
   await press('Export');
+  await settle();
   expect(shareAsync.mock.calls).toEqual([
     ['file:///app%20cache/planner-exports/planner-2027-01-06.ics', { mimeType: 'text/calendar' }],
   ]);
   expect(String([...files.values()])).toContain('SUMMARY:Gym');
 });
+
+test('the switch is off at first, and brings in all the dates of a simplified repeat', async () => {
+  const lines =
+    'UID:a | SUMMARY:Club | DTSTART:20270105T100000 | RRULE:FREQ=MONTHLY;BYDAY=1TU;COUNT=3';
+  await importFile(Buffer.from(vcalendar(vevent(lines))));
+  expect(screen.getByText('1 new, 0 updated, 1 simplified, 0 skipped')).toBeOnTheScreen();
+  fireEvent(screen.getByLabelText('Bring in all their dates'), 'valueChange', true);
+  await settle();
+  await press('Confirm');
+  expect(titles()).toEqual(['Gym', 'Club', 'Club', 'Club']);
+});
+
+test('a cancellation says what it removed', async () => {
+  await importFile(Buffer.from(vcalendar('METHOD:CANCEL', vevent('UID:Gym'))));
+  await press('Confirm');
+  expect(screen.getByTestId('message')).toHaveTextContent(/Removed “Gym”/);
+  expect(titles()).toEqual([]);
+});
+
+test('a failed write gives its real cause', async () => {
+  await importFile(Buffer.from(FILE));
+  const write = jest.spyOn(storage, 'set').mockImplementation(() => {
+    throw new Error('The file is read-only.');
+  });
+  await press('Confirm');
+  write.mockRestore();
+  expect(screen.getByTestId('message')).toHaveTextContent(/Nothing was imported.*read-only/);
+  expect(titles()).toEqual(['Gym']);
+});
+
+test.each([[() => importFile(Buffer.from(FILE))], [() => press(/^Export \.ics/)]])(
+  'work that takes over a second shows its progress, and can be cancelled (%#)',
+  async (start) => {
+    const { inTurns } = turns;
+    let pause;
+    jest.spyOn(turns, 'inTurns').mockImplementationOnce(async (work, { onProgress }) => {
+      await new Promise((resume) => (pause = { onProgress, resume }));
+      return inTurns(work);
+    });
+    await start();
+    await settle();
+    act(() => jest.advanceTimersByTime(1000));
+    expect(screen.queryByRole('progressbar', { name: 'Progress' })).toBeNull();
+    act(() => pause.onProgress(0.5));
+    expect(screen.getByRole('progressbar', { name: 'Progress' })).toBeOnTheScreen();
+
+    await press('Cancel');
+    await act(async () => pause.resume());
+    await settle();
+    expect([screen.queryByText('Confirm'), shareAsync.mock.calls]).toEqual([null, []]);
+    expect(screen.queryByTestId('message')).toBeNull();
+  },
+);

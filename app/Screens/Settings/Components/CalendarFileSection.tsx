@@ -3,39 +3,75 @@ import { IconRow } from '@Components/IconRow';
 import { Section } from '@Components/Section';
 import { type ReactNode, useState } from 'react';
 
-import { shareCalendar } from '../hooks/shareCalendar';
+import { useExport } from '../hooks/useExport';
 import { useImport } from '../hooks/useImport';
+import type { Job } from '../hooks/useJob';
 import { ExportRangeSheet } from './ExportRangeSheet';
 import { ImportPreview } from './ImportPreview';
+import { JobProgress } from './JobProgress';
+
+function Working({
+  label,
+  job,
+  onCancel,
+}: {
+  label: string;
+  job: Job;
+  onCancel: () => void;
+}): ReactNode {
+  return (
+    <>
+      <Button isBusy kind="secondary" label={label} onPress={onCancel} />
+      {job.isSlow && <JobProgress share={job.share} />}
+      {job.isSlow && <Button kind="link" label="Cancel" onPress={onCancel} />}
+    </>
+  );
+}
 
 export function CalendarFileSection(): ReactNode {
-  const { isReading, preview, start, confirm, cancel } = useImport();
+  const importing = useImport();
+  const exporting = useExport();
   const [isChoosingRange, setChoosingRange] = useState(false);
   return (
     <Section title="Calendar files">
-      {isReading ? (
-        <Button isBusy kind="secondary" label="Reading the calendar…" onPress={start} />
+      {importing.job && !importing.preview ? (
+        <Working label="Reading the calendar…" job={importing.job} onCancel={importing.cancel} />
       ) : (
         <IconRow
           icon="download-outline"
           title="Import .ics"
           subtitle="From Google, Outlook, Apple or a backup"
-          onPress={start}
+          onPress={importing.start}
         />
       )}
-      <IconRow
-        icon="share-outline"
-        title="Export .ics"
-        subtitle="All your events, to share or back up"
-        onPress={() => shareCalendar()}
-      />
+      {exporting.job ? (
+        <Working label="Writing the calendar…" job={exporting.job} onCancel={exporting.cancel} />
+      ) : (
+        <IconRow
+          icon="share-outline"
+          title="Export .ics"
+          subtitle="All your events, to share or back up"
+          onPress={() => exporting.start()}
+        />
+      )}
       <IconRow
         icon="calendar-outline"
         title="Export a date range"
         onPress={() => setChoosingRange(true)}
       />
-      {preview && <ImportPreview result={preview} onConfirm={confirm} onCancel={cancel} />}
-      {isChoosingRange && <ExportRangeSheet onClose={() => setChoosingRange(false)} />}
+      {importing.preview && (
+        <ImportPreview
+          result={importing.preview}
+          allDates={importing.allDates}
+          job={importing.job}
+          onAllDates={importing.chooseAllDates}
+          onConfirm={importing.confirm}
+          onCancel={importing.cancel}
+        />
+      )}
+      {isChoosingRange && (
+        <ExportRangeSheet onExport={exporting.start} onClose={() => setChoosingRange(false)} />
+      )}
     </Section>
   );
 }

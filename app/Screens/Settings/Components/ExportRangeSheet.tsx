@@ -1,13 +1,17 @@
 import { Button } from '@Components/Button';
 import { PickerField } from '@Components/PickerField';
 import { Sheet } from '@Components/Sheet';
+import type { DateRange } from '@Ics/export/exportCalendar';
 import { toDayId } from '@Planner/time/days';
 import { useToday } from '@Store/clockStore';
 import { type ReactNode, useState } from 'react';
 
-import { shareCalendar } from '../hooks/shareCalendar';
+interface Props {
+  onExport: (range: DateRange) => void;
+  onClose: () => void;
+}
 
-export function ExportRangeSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function ExportRangeSheet({ onExport, onClose }: Props): ReactNode {
   const today = useToday();
   const [first, setFirst] = useState(today);
   const [last, setLast] = useState(today + 6);
@@ -16,7 +20,7 @@ export function ExportRangeSheet({ onClose }: { onClose: () => void }): ReactNod
   const share = (): void => {
     if (error) return;
     onClose();
-    shareCalendar({ from: toDayId(first), to: toDayId(last + 1) });
+    onExport({ from: toDayId(first), to: toDayId(last + 1) });
   };
   return (
     <Sheet title="Export a date range" onDismiss={onClose}>

@@ -1,27 +1,33 @@
-import { importCalendar, type ImportResult } from '@Ics/importCalendar';
+import type { ImportResult } from '@Ics/importCalendar';
+import type { Pacing } from '@Ics/turns';
 import type { Plan } from '@Planner/plan';
 import { formatCount } from '@Planner/text/format';
-import { pickCalendar } from '@Services/calendarFiles';
+import { type Ics, pickCalendar } from '@Services/calendarFiles';
 import { deviceContext } from '@Services/deviceContext';
-import { showFailure } from '@Services/messages';
+import { messageOf, showFailure, showNotice } from '@Services/messages';
 import { changePlan } from '@Store/actions/planActions';
 import { reloadPlan, usePlanStore } from '@Store/planStore';
 import { useState } from 'react';
 
-const TOO_LARGE =
+import { type Job, useJob } from './useJob';
+
+const NO_ROOM =
   'This calendar is too large for the storage that is left, so nothing was imported. Try a shorter date range.';
 
 interface Preview {
   text: string;
-  /** The plan that `result` was worked out from. */
+  /** The plan and the choice that `result` was worked out from. */
   basis: Plan;
+  allDates: boolean;
   result: ImportResult;
 }
 
 interface Import {
-  isReading: boolean;
+  job: Job | null;
   preview: ImportResult | undefined;
+  allDates: boolean;
   start: () => void;
+  chooseAllDates: (allDates: boolean) => void;
   confirm: () => void;
   cancel: () => void;
 }
@@ -31,45 +37,74 @@ function currentPlan(): Plan {
   return usePlanStore.getState().plan;
 }
 
+function outcomeOf({ added, updated, unchanged, removed }: ImportResult): string {
+  const imported = added + updated - unchanged;
+  const gone = removed.length === 1 ? `“${removed[0]}”` : formatCount(removed.length, 'event');
+  if (removed.length === 0) {
+    return imported > 0 ? `Imported ${formatCount(imported, 'event')}` : 'Already up to date';
+  }
+  return imported > 0
+    ? `Imported ${formatCount(imported, 'event')}, removed ${gone}`
+    : `Removed ${gone}`;
+}
+
+function showWriteFailure(error: unknown): void {
+  const cause = messageOf((error instanceof Error && error.cause) || error);
+  showFailure(/quota|no space|\bfull\b/i.test(cause) ? NO_ROOM : `Nothing was imported. ${cause}`);
+}
+
 /** Pick, preview, confirm. Nothing is stored before the last step. */
 export function useImport(): Import {
-  const [isReading, setReading] = useState(false);
+  const { job, run, cancel } = useJob();
   const [preview, setPreview] = useState<Preview | null>(null);
+  const [chosen, setChosen] = useState(false);
 
-  async function prepare(readText: () => Promise<string>): Promise<void> {
-    setReading(true);
-    try {
-      const text = await readText();
-      const basis = currentPlan();
-      setPreview({ text, basis, result: await importCalendar(text, basis, deviceContext()) });
-    } finally {
-      setReading(false);
-    }
+  async function prepare(ics: Ics, text: string, allDates: boolean, pacing: Pacing): Promise<void> {
+    const basis = currentPlan();
+    const result = await ics.importCalendar(text, basis, deviceContext(), { ...pacing, allDates });
+    if (!pacing.signal?.aborted) setPreview({ text, basis, allDates, result });
+  }
+
+  async function pick(): Promise<void> {
+    const picked = await pickCalendar();
+    if (!picked) return;
+    setChosen(false);
+    await run(async (ics, pacing) => {
+      const bytes = await picked.readBytes(ics.MAX_FILE_BYTES);
+      if (!bytes) throw new Error(ics.TOO_LARGE);
+      const text = await ics.decodeCalendar(bytes, {
+        ...pacing,
+        onProgress: () => pacing.onProgress?.(0),
+      });
+      await prepare(ics, text, false, pacing);
+    });
+  }
+
+  function chooseAllDates(allDates: boolean): void {
+    setChosen(allDates);
+    if (preview) void run((ics, pacing) => prepare(ics, preview.text, allDates, pacing));
   }
 
   function confirm(): void {
     if (!preview) return;
-    const { text, basis, result } = preview;
-    setPreview(null);
+    const { basis, allDates, result } = preview;
     // Storing a result from an older plan would erase what was planned since.
-    if (currentPlan() !== basis) return void prepare(async () => text).catch(showFailure);
-    changePlan(
-      `Imported ${formatCount(result.added + result.updated, 'event')}`,
-      () => result.plan,
-      {
-        onFailure: () => showFailure(TOO_LARGE),
-      },
-    );
+    if (currentPlan() !== basis || allDates !== chosen) return chooseAllDates(chosen);
+    setPreview(null);
+    if (result.plan === basis) showNotice(outcomeOf(result));
+    else changePlan(outcomeOf(result), () => result.plan, { onFailure: showWriteFailure });
   }
 
   return {
-    isReading,
+    job,
     preview: preview?.result,
-    start: () =>
-      void pickCalendar()
-        .then((picked) => picked && prepare(picked.readText))
-        .catch(showFailure),
+    allDates: chosen,
+    start: () => void pick().catch(showFailure),
+    chooseAllDates,
     confirm,
-    cancel: () => setPreview(null),
+    cancel: () => {
+      cancel();
+      setPreview(null);
+    },
   };
 }
