@@ -19,7 +19,7 @@ export async function type(label, text) {
 
 export async function flip(label) {
   const control = screen.getByRole('switch', { name: label });
-  fireEvent(control, 'valueChange', !control.props.value);
+  fireEvent(control, 'valueChange', !(control.props.value ?? control.props.on));
   await settle();
 }
 
@@ -46,7 +46,10 @@ export async function saveAs(scope) {
 export const expectValue = (label, text) =>
   expect(screen.getByRole('button', { name: label })).toHaveAccessibilityValue({ text });
 
-export const failNextWrite = () =>
-  jest.spyOn(storage, 'set').mockImplementationOnce(() => {
+/** Refuses every way in which the next change tries to store itself. */
+export function failNextWrite() {
+  const set = jest.spyOn(storage, 'set').mockImplementation(() => {
+    void Promise.resolve().then(() => set.mockRestore());
     throw new Error('No space left');
   });
+}

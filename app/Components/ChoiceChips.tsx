@@ -1,11 +1,8 @@
-import { inkOn } from '@Constants/Ink';
-import { RADIUS, SPACE } from '@Constants/Theme';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { SPACE } from '@Constants/Theme';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Chip } from './Chip';
 
 export interface Choice<Value> {
   value: Value;
@@ -20,53 +17,31 @@ interface Props<Value> {
   choices: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Fits many short labels in one row. */
+  isSnug?: boolean;
 }
 
 /** One choice among a few, as pills that wrap. */
-export function ChoiceChips<Value>({ label, choices, value, onChange }: Props<Value>): ReactNode {
-  const styles = useStyles();
-  const theme = useTheme();
+export function ChoiceChips<Value>(props: Props<Value>): ReactNode {
+  const { label, choices, value, onChange, isSnug } = props;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
-      {choices.map((choice) => {
-        const isChosen = choice.value === value;
-        const fill = choice.color ?? theme.accent;
-        return (
-          <Touchable
-            key={String(choice.value)}
-            role="radio"
-            aria-checked={isChosen}
-            aria-label={choice.label}
-            onPress={() => onChange(choice.value)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, isChosen && { backgroundColor: fill }]}>
-              {choice.color && (
-                <View style={[styles.dot, { backgroundColor: isChosen ? inkOn(fill) : fill }]} />
-              )}
-              <Text variant="label" style={[styles.label, isChosen && { color: inkOn(fill) }]}>
-                {choice.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+    <View role="radiogroup" aria-label={label} style={[styles.group, !isSnug && styles.spaced]}>
+      {choices.map((choice) => (
+        <Chip
+          key={String(choice.value)}
+          role="radio"
+          label={choice.label}
+          color={choice.color}
+          isChosen={choice.value === value}
+          isSnug={isSnug}
+          onPress={() => onChange(choice.value)}
+        />
+      ))}
     </View>
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
-  target: { maxWidth: '100%', paddingVertical: SPACE.xs },
-  chip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm + 1,
-    borderRadius: RADIUS.pill,
-    backgroundColor: theme.card,
-  },
-  dot: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.pill },
-  label: { flexShrink: 1 },
-}));
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
+  spaced: { columnGap: SPACE.sm },
+});

@@ -17,9 +17,10 @@ const PALETTE = Object.entries<string>(EVENT_COLORS);
 
 export function ColorSwatches({ value, onChange }: Props): ReactNode {
   // A colour from a calendar file stays on offer after another is tried.
-  const [original] = useState(value);
-  const isInPalette = PALETTE.some(([, color]) => isSameColor(color, original));
-  const swatches = isInPalette ? PALETTE : [...PALETTE, ['Original colour', original] as const];
+  const [original, setOriginal] = useState<string | null>(null);
+  const isInPalette = PALETTE.some(([, color]) => isSameColor(color, value));
+  if (!isInPalette && value !== original) setOriginal(value);
+  const swatches = original ? [...PALETTE, ['Original colour', original] as const] : PALETTE;
   return (
     <Field label="Colour">
       <View role="radiogroup" aria-label="Colour" style={styles.group}>

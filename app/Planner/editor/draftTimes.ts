@@ -3,8 +3,10 @@ import {
   dayOf,
   daySpan,
   durationOf,
+  type Minute,
   minuteOfDay,
   MINUTES_PER_DAY,
+  MINUTES_PER_HALF,
   shiftSpan,
   type Span,
 } from '../time/days';
@@ -20,10 +22,24 @@ export const hasValidDuration = (span: Span): boolean =>
   durationOf(span) > 0 && durationOf(span) <= MINUTES_PER_DAY;
 
 /** Keeps the duration, unless that is the mistake which the new start is meant to mend. */
-export function withStartTime(span: Span, time: number): Span {
-  const moved = shiftSpan(span, time - minuteOfDay(span.startMinute));
+export function withStart(span: Span, startMinute: Minute): Span {
+  const moved = shiftSpan(span, startMinute - span.startMinute);
   return hasValidDuration(span) ? moved : { ...moved, endMinute: span.endMinute };
 }
+
+export const withStartTime = (span: Span, time: number): Span =>
+  withStart(span, dayOf(span.startMinute) * MINUTES_PER_DAY + time);
+
+/** The time on the evening or the morning of a night that began at `nightStart`, whichever is nearer. */
+export function timeInNight(nightStart: Minute, time: number): Minute {
+  const onEve = dayOf(nightStart) * MINUTES_PER_DAY + time;
+  return nightStart - onEve > MINUTES_PER_HALF ? onEve + MINUTES_PER_DAY : onEve;
+}
+
+export const withLength = ({ startMinute }: Span, minutes: number): Span => ({
+  startMinute,
+  endMinute: startMinute + minutes,
+});
 
 export const withEndTime = (span: Span, time: number): Span => ({
   startMinute: span.startMinute,

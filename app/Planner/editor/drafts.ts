@@ -1,25 +1,20 @@
-import { categoryOf, isSameColor } from '../categories';
-import { locate } from '../edit/series';
-import { remainingRepeat, wholeRepeatOf } from '../edit/wholeSeries';
+import { categoryOf } from '../categories';
 import {
-  type Category,
-  draftSchema,
-  type EventDraft,
-  type Occurrence,
-  type OccurrenceRef,
-  type Plan,
-  type Recurrence,
-  type Reminder,
-} from '../plan';
+  editedEndingProblems,
+  remainingRepeat,
+  type WholeRepeat,
+  wholeRepeatOf,
+} from '../edit/wholeSeries';
+import type { EventDraft, Occurrence, Plan, Recurrence, Reminder } from '../plan';
 import { differences } from '../repeat/exceptions';
-import { firstDayOf, isSameRecurrence } from '../repeat/ruleDays';
-import { addDays, type Span, toDay, toDayId, toTimes, type WallClock } from '../time/days';
+import { isSameRecurrence } from '../repeat/ruleDays';
+import { type Day, dayOf, type Span, toDay, toTimes } from '../time/days';
 import { type DraftProblems, draftProblems } from '../validation';
 
-/** The occurrence that a draft edits, and when its series starts. */
+/** The occurrence that a draft edits, and its series as the user sees it. */
 export interface EditTarget {
   occurrence: Occurrence;
-  seriesStartAt: WallClock;
+  whole: WholeRepeat | null;
 }
 
 /** A new event starts in the category of the last one that the user added, or else in the first. */
@@ -31,48 +26,16 @@ export function blankDraft(plan: Plan, span: Span, reminder: Reminder | null): E
   return { ...texts, ...toTimes(span), categoryId, color, recurrence: null, reminder };
 }
 
-export const draftOf = (occurrence: Occurrence): EventDraft => draftSchema.parse(occurrence);
-
-/** The draft's repeat, with an "until" that it has passed brought up to its first day. */
-export function repeatReachingStart({ startAt, recurrence }: EventDraft): Recurrence | null {
-  if (recurrence?.endType !== 'until' || recurrence.until === null) return recurrence;
-  const firstDay = firstDayOf(toDay(startAt), recurrence);
-  return { ...recurrence, until: toDayId(Math.max(toDay(recurrence.until), firstDay)) };
+export function draftOf(occurrence: Occurrence, recurrence: Recurrence | null): EventDraft {
+  const { title, startAt, endAt, categoryId, color, location, notes, reminder } = occurrence;
+  return { title, startAt, endAt, categoryId, color, location, notes, reminder, recurrence };
 }
 
 /** A copy that starts at this occurrence and ends when its series does. */
-export function duplicateOf(plan: Plan, ref: OccurrenceRef): EventDraft {
-  const { occurrence } = locate(plan, ref);
-  const whole = wholeRepeatOf(plan, ref);
-  const recurrence = whole && remainingRepeat(whole);
-  const copy = { ...draftOf(occurrence), recurrence };
-  return { ...copy, recurrence: repeatReachingStart(copy) };
+export function duplicateOf(plan: Plan, occurrence: Occurrence): EventDraft {
+  const whole = wholeRepeatOf(plan, occurrence);
+  return draftOf(occurrence, whole && remainingRepeat(whole));
 }
-
-/** A draft that wore its category's colour takes the new category's; a colour of its own stays. */
-export function withCategory(
-  { categoryId, color }: EventDraft,
-  categories: Category[],
-  newId: string | null,
-): Pick<EventDraft, 'categoryId' | 'color'> {
-  const hasOwnColor = !isSameColor(color, categoryOf(categories, categoryId).color);
-  return { categoryId: newId, color: hasOwnColor ? color : categoryOf(categories, newId).color };
-}
-
-const SUGGESTED_COUNT = 10;
-const SUGGESTED_DAYS = 28;
-
-/** The repeat with another kind of ending, filled in with a value to adjust. */
-export const withEnding = (
-  { freq }: Recurrence,
-  endType: Recurrence['endType'],
-  startAt: WallClock,
-): Recurrence => ({
-  freq,
-  endType,
-  until: endType === 'until' ? addDays(startAt, SUGGESTED_DAYS) : null,
-  count: endType === 'count' ? SUGGESTED_COUNT : null,
-});
 
 /** Only what the user changed, so that a save leaves the rest as the plan has it by then. */
 export const changesBetween = (before: EventDraft, after: EventDraft): Partial<EventDraft> => ({
@@ -80,17 +43,19 @@ export const changesBetween = (before: EventDraft, after: EventDraft): Partial<E
   ...(!isSameRecurrence(before.recurrence, after.recurrence) && { recurrence: after.recurrence }),
 });
 
-/** Whether the draft's repeat starts from the draft's own day, rather than carrying on a series. */
-export function startsRepeatAnew(draft: EventDraft, target: EditTarget | null): boolean {
-  if (!target?.occurrence.recurrence) return true;
-  const { recurrence, startAt } = target.occurrence;
-  if (isSameRecurrence(recurrence, draft.recurrence)) return false;
-  return recurrence.freq !== draft.recurrence?.freq || toDay(startAt) !== toDay(draft.startAt);
+/** The day that the draft's repeat goes by: its own, or its usual one while a moved event stays put. */
+export function patternDayOf({ startAt }: EventDraft, target: EditTarget | null): Day {
+  const day = toDay(startAt);
+  return target?.whole && day === dayOf(target.occurrence.startMinute)
+    ? target.whole.usualDay
+    : day;
 }
 
-/** A series that carries on has its ending checked against its own first day. */
+/** A series that is under way has its ending checked against the open occurrence. */
 export function editorProblems(draft: EventDraft, target: EditTarget | null): DraftProblems {
-  const problems = draftProblems(draft);
-  if (!target || startsRepeatAnew(draft, target)) return problems;
-  return { ...problems, until: draftProblems({ ...draft, startAt: target.seriesStartAt }).until };
+  if (!target?.whole) return draftProblems(draft);
+  return {
+    ...draftProblems({ ...draft, recurrence: null }),
+    ...editedEndingProblems(target.whole, target.occurrence, draft),
+  };
 }

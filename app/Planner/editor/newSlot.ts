@@ -4,10 +4,12 @@ import {
   type Day,
   dayOf,
   durationOf,
+  isAllDay,
   type Minute,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   overlaps,
+  shiftSpan,
   type Span,
   toDayId,
 } from '../time/days';
@@ -32,13 +34,31 @@ export const suggestedSlot = (day: Day, nowMinute: Minute): Span =>
       : day * MINUTES_PER_DAY + MORNING_START,
   );
 
+/** What is taken on the span's day and the next, by start. */
+const takenAround = (plan: Plan, { startMinute }: Span): Span[] =>
+  occurrencesBetween(plan, toDayId(dayOf(startMinute)), toDayId(dayOf(startMinute) + 2)).filter(
+    countsAsTaken,
+  );
+
+/** The span moved on to the first place where it is clear of `taken`, which are by start. */
+export const clearOf = (taken: readonly Span[], span: Span): Span =>
+  taken.reduce(
+    (slot, other) =>
+      overlaps(other, slot) ? shiftSpan(slot, other.endMinute - slot.startMinute) : slot,
+    span,
+  );
+
 /** The first free half hour from the suggested one on, or that one if a day and night have none. */
 export function firstFreeSlot(plan: Plan, day: Day, nowMinute: Minute): Span {
   const suggested = suggestedSlot(day, nowMinute);
-  const firstDay = dayOf(suggested.startMinute);
-  let slot = suggested;
-  for (const other of occurrencesBetween(plan, toDayId(firstDay), toDayId(firstDay + 2))) {
-    if (countsAsTaken(other) && overlaps(other, slot)) slot = newSlotAt(other.endMinute);
-  }
+  const slot = clearOf(takenAround(plan, suggested), suggested);
   return slot.endMinute <= suggested.startMinute + MINUTES_PER_DAY ? slot : suggested;
+}
+
+/** The slot that starts where `saved` ends, shrunk to fit its gap. An all-day event has no such end. */
+export function slotAfter(plan: Plan, saved: Span, nowMinute: Minute): Span {
+  if (isAllDay(saved)) return firstFreeSlot(plan, dayOf(saved.startMinute), nowMinute);
+  const slot = newSlotAt(saved.endMinute);
+  const next = takenAround(plan, slot).find(({ startMinute }) => startMinute > slot.startMinute);
+  return { ...slot, endMinute: Math.min(slot.endMinute, next?.startMinute ?? Infinity) };
 }

@@ -199,3 +199,51 @@ test('an event that is gone cannot be edited', async () => {
   await press('Go back');
   expect(isOpen()).toBe(false);
 });
+
+test('a Monday, Wednesday and Friday class is one series', async () => {
+  await openNew();
+  await type('Title', 'Chemistry');
+  await press('Weekly', 'radio');
+  expect(screen.getByRole('checkbox', { name: 'Wednesday' })).toBeChecked();
+  await press('Friday', 'checkbox');
+  await press('Monday', 'checkbox');
+  await press('On a date', 'radio');
+  expect(screen.getByText('Every Mon, Wed and Fri, until Mon 29 Mar')).toBeOnTheScreen();
+
+  await press('Wednesday', 'checkbox');
+  expect(screen.getByText(/so this begins on Fri 8 Jan/)).toBeOnTheScreen();
+  await press('Save');
+  expect(storedPlan().events).toMatchObject([
+    { startAt: '2027-01-08T10:30', recurrence: { freq: 'weekly', days: [1, 5] } },
+  ]);
+});
+
+test("a copy's repeat is shown with Save, and stops on a day outside it", async () => {
+  await openRun(repeat('weekdays'), '2027-01-08', 'duplicate');
+  expect(screen.getByTestId('copy-note')).toHaveTextContent(/repeats: Every weekday/);
+  await pick('Date', '2027-01-09');
+  expect(screen.getByTestId('copy-note')).toHaveTextContent(/Saturday .* does not repeat/);
+  await press('Save');
+  expect(storedPlan().events[1]).toMatchObject({ startAt: '2027-01-09T07:00', recurrence: null });
+});
+
+test('a last day before the open occurrence is refused beside that field', async () => {
+  await openRun(repeat('daily', { until: '2027-01-20' }), '2027-01-08');
+  await pick('Last day', '2027-01-06');
+  await press('Save');
+  expect(screen.getByText('The last day cannot be before this event.')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^All/ })).toBeNull();
+});
+
+test.each([
+  ['2027-01-06', '2027-01-06T00:30'],
+  ['2027-01-05', '2027-01-05T00:30'],
+])('a night shift opened on %s takes 00:30 as %s', async (date, startAt) => {
+  const shift = anEvent('Shift', '2027-01-05T23:00', '2027-01-06T07:00');
+  await renderApp({ plan: aPlan([shift]), now: `${date}T12:00Z` });
+  const occurrence = { eventId: 'Shift', originalStart: shift.startAt };
+  await openScreen('Editor', { mode: 'edit', occurrence });
+  await pick('Start', '00:30');
+  await press('Save');
+  expect(storedPlan().events).toMatchObject([{ startAt }]);
+});

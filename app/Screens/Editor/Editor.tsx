@@ -1,8 +1,7 @@
 import { MissingEvent } from '@Components/MissingEvent';
 import { Screen } from '@Components/Screen';
 import type { StackScreenProps } from '@Routes/params';
-import { suspendNotice } from '@Services/messages';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { EventForm } from './Components/EventForm';
 import { startSession } from './session';
@@ -13,9 +12,6 @@ export function Editor({ navigation, route }: StackScreenProps<'Editor'>): React
   // Read once: what is being typed must not follow the plan.
   const [session] = useState(() => startSession(route.params));
   const close = (): void => navigation.goBack();
-
-  // The last change's message would float over the form, yet a mistaken tap must not cost its Undo.
-  useEffect(() => suspendNotice(), []);
 
   return (
     <Screen testID="editor-screen" title={TITLES[route.params.mode]} onBack={close} isModal>

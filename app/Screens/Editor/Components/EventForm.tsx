@@ -1,55 +1,74 @@
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
-import { ColorSwatches } from '@Components/ColorSwatches';
 import { FormLayout } from '@Components/FormLayout';
-import { ReminderField } from '@Components/Reminders/ReminderField';
 import { TextField } from '@Components/TextField';
 import { SPACE } from '@Constants/Theme';
 import { ThemeContext } from '@Hooks/useTheme';
-import { toSpan, toTimes } from '@Planner/time/days';
-import type { ReactNode } from 'react';
-import { StyleSheet, type TextInputProps, View } from 'react-native';
+import { typeTitle } from '@Planner/editor/draftState';
+import { type ReactNode, useDeferredValue, useRef } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
+import { useChain } from '../hooks/useChain';
 import { useDraftForm } from '../hooks/useDraftForm';
 import { useFieldScroll } from '../hooks/useFieldScroll';
 import { useSaving } from '../hooks/useSaving';
 import { useTintedTheme } from '../hooks/useTintedTheme';
 import type { EditorSession } from '../session';
-import { CategoryField } from './CategoryField';
-import { RepeatFields } from './RepeatFields';
+import { LowerFields } from './LowerFields';
+import { SaveNotes } from './SaveNotes';
 import { TimeFields } from './TimeFields';
+import { TitleChips } from './TitleChips';
 
 export function EventForm({ session }: { session: EditorSession }): ReactNode {
   const { mode, target } = session;
-  const { draft, change, errorOf, submit } = useDraftForm(session);
-  const { save, remove, failure } = useSaving(session, draft);
+  const form = useDraftForm(session);
+  const { state, initial, change, errors } = form;
+  const saving = useSaving(target, initial, state.draft);
+  const chain = useChain(form);
   const { scrollRef, contentRef, anchor, revealFirst } = useFieldScroll();
-  const theme = useTintedTheme(draft.color);
+  const titleRef = useRef<TextInput>(null);
+  const theme = useTintedTheme(state.draft.color);
+  // The first frame holds only what is in sight above the keyboard.
+  const isWhole = useDeferredValue(true, false);
 
-  const textField = (
-    field: 'title' | 'location' | 'notes',
-    label: string,
-    props: TextInputProps,
-  ): ReactNode => (
-    <View ref={anchor(field)} collapsable={false}>
-      <TextField
-        label={label}
-        value={draft[field]}
-        onChangeText={(text) => change({ [field]: text })}
-        error={errorOf(field)}
-        {...props}
-      />
-    </View>
-  );
+  function isValid(): boolean {
+    const invalid = form.check();
+    if (invalid.length > 0) revealFirst(invalid);
+    return invalid.length === 0;
+  }
+
+  function save(): void {
+    if (chain.isUntouched) saving.close();
+    else if (isValid()) saving.save();
+  }
+
+  function saveAndAddNext(): void {
+    if (chain.isEcho() || !isValid() || !saving.add()) return;
+    chain.moveOn();
+    revealFirst(['title']);
+    // Whoever typed this title will type the next; whoever tapped it wants the buttons to stay put.
+    if (!state.taken) titleRef.current?.focus();
+  }
 
   const footer = (
     <>
-      {failure !== null && <Banner tone="error" message={failure} />}
-      <Button
-        label="Save"
-        onPress={() => void submit(save, revealFirst)}
-        style={{ backgroundColor: theme.accent }}
-      />
+      <SaveNotes mode={mode} form={form} chain={chain} />
+      {saving.failure !== null && <Banner tone="error" message={saving.failure} />}
+      <View style={styles.buttons}>
+        {mode === 'new' && (
+          <Button
+            kind="secondary"
+            label="Save and add next"
+            onPress={saveAndAddNext}
+            style={styles.addNext}
+          />
+        )}
+        <Button
+          label="Save"
+          onPress={save}
+          style={[styles.save, { backgroundColor: theme.accent }]}
+        />
+      </View>
     </>
   );
 
@@ -57,43 +76,31 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
     <ThemeContext value={theme}>
       <FormLayout scrollRef={scrollRef} footer={footer}>
         <View ref={contentRef} collapsable={false} style={styles.fields}>
-          {textField('title', 'Title', {
-            placeholder: 'What is the plan?',
-            autoFocus: mode === 'new',
-            returnKeyType: 'done',
-          })}
+          <View ref={anchor('title')} collapsable={false}>
+            <TextField
+              ref={titleRef}
+              label="Title"
+              placeholder="What is the plan?"
+              autoFocus={mode === 'new'}
+              returnKeyType="done"
+              submitBehavior="submit"
+              value={state.draft.title}
+              error={errors.title}
+              onChangeText={(title) => change(typeTitle(title))}
+              onSubmitEditing={save}
+            />
+            {mode === 'new' && <TitleChips state={state} onChange={change} />}
+          </View>
           <View ref={anchor('endAt')} collapsable={false}>
-            <TimeFields
-              span={toSpan(draft)}
-              error={errorOf('endAt')}
-              onChange={(span) => change(toTimes(span))}
-            />
+            <TimeFields state={state} target={target} error={errors.endAt} onChange={change} />
           </View>
-          <CategoryField draft={draft} onChange={change} />
-          <ColorSwatches value={draft.color} onChange={(color) => change({ color })} />
-          <View ref={anchor('recurrence')} collapsable={false}>
-            <RepeatFields
-              draft={draft}
-              target={target}
-              error={errorOf('recurrence')}
-              onChange={(recurrence) => change({ recurrence })}
-            />
-          </View>
-          <View ref={anchor('reminder')} collapsable={false}>
-            <ReminderField
-              value={draft.reminder}
-              error={errorOf('reminder')}
-              onChange={(reminder) => change({ reminder })}
-            />
-          </View>
-          {textField('location', 'Location', { returnKeyType: 'done' })}
-          {textField('notes', 'Notes', { multiline: true, style: styles.notes })}
-          {target && (
+          {isWhole && <LowerFields form={form} target={target} anchor={anchor} />}
+          {isWhole && target && (
             <Button
               kind="destructive"
               icon="trash-outline"
               label="Delete"
-              onPress={() => void remove(target.occurrence)}
+              onPress={() => saving.remove(target.occurrence)}
             />
           )}
         </View>
@@ -104,6 +111,7 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
 
 const styles = StyleSheet.create({
   fields: { gap: SPACE.lg },
-  // Long notes scroll inside their field, so that it and its error fit above the keyboard.
-  notes: { maxHeight: SPACE.xxl * 6 },
+  buttons: { flexDirection: 'row', gap: SPACE.sm },
+  addNext: { flex: 4, paddingHorizontal: SPACE.sm },
+  save: { flex: 3 },
 });

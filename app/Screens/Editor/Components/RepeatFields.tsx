@@ -1,15 +1,22 @@
 import { type Choice, ChoiceChips } from '@Components/ChoiceChips';
 import { Field } from '@Components/Field';
+import { IconRow } from '@Components/IconRow';
 import { PickerField } from '@Components/PickerField';
 import { TextField } from '@Components/TextField';
 import { SPACE } from '@Constants/Theme';
-import { type EditTarget, withEnding } from '@Planner/editor/drafts';
-import type { EventDraft, Frequency, Recurrence } from '@Planner/plan';
-import { toDay, toDayId } from '@Planner/time/days';
-import type { ReactNode } from 'react';
+import type { WholeRepeat } from '@Planner/edit/wholeSeries';
+import { summariseRepeat } from '@Planner/editor/draftNotes';
+import { withEnding, withWeekdayToggled } from '@Planner/editor/draftRepeat';
+import { chooseFrequency, setRepeat } from '@Planner/editor/draftState';
+import type { Frequency, Recurrence } from '@Planner/plan';
+import { chosenDays, takesChosenDays } from '@Planner/repeat/cadence';
+import { type Day, toDay, toDayId } from '@Planner/time/days';
+import { useToday } from '@Store/clockStore';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RepeatSummary } from './RepeatSummary';
+import type { ChangeDraft } from '../hooks/useDraftForm';
+import { DayChips } from './DayChips';
 
 const REPEATS: Choice<Frequency | null>[] = [
   { value: null, label: 'None' },
@@ -27,18 +34,28 @@ const ENDINGS: Choice<Recurrence['endType']>[] = [
   { value: 'count', label: 'After a count' },
 ];
 
-const ENDLESS = { endType: 'never', until: null, count: null } as const;
 const COUNT_DIGITS = 5;
 
 interface Props {
-  draft: EventDraft;
-  target: EditTarget | null;
+  recurrence: Recurrence | null;
+  day: Day;
+  patternDay: Day;
+  /** The series that is being edited. */
+  whole: WholeRepeat | null;
   error?: string;
-  onChange: (recurrence: Recurrence | null) => void;
+  onChange: ChangeDraft;
 }
 
-export function RepeatFields({ draft, target, error, onChange }: Props): ReactNode {
-  const { recurrence, startAt } = draft;
+export const RepeatFields = memo(function RepeatFields(props: Props): ReactNode {
+  const { recurrence, day, patternDay, whole, error, onChange } = props;
+  const today = useToday();
+
+  function chooseEnding(endType: Recurrence['endType']): void {
+    if (!recurrence || endType === recurrence.endType) return;
+    const ended = withEnding(recurrence, endType, Math.max(day, patternDay), whole?.position);
+    onChange(setRepeat(ended, { isLastDaySuggested: endType === 'until' }));
+  }
+
   return (
     <View style={styles.fields}>
       <Field label="Repeat">
@@ -46,19 +63,24 @@ export function RepeatFields({ draft, target, error, onChange }: Props): ReactNo
           label="Repeat"
           choices={REPEATS}
           value={recurrence?.freq ?? null}
-          onChange={(freq) => onChange(freq && { ...(recurrence ?? ENDLESS), freq })}
+          onChange={(freq) => onChange(chooseFrequency(freq))}
         />
       </Field>
+      {recurrence && takesChosenDays(recurrence.freq) && (
+        <DayChips
+          days={chosenDays(recurrence, patternDay)}
+          onToggle={(weekday) =>
+            onChange(setRepeat(withWeekdayToggled(recurrence, weekday, patternDay)))
+          }
+        />
+      )}
       {recurrence && (
         <Field label="Repeat ends">
           <ChoiceChips
             label="Repeat ends"
             choices={ENDINGS}
             value={recurrence.endType}
-            onChange={(endType) => {
-              if (endType !== recurrence.endType)
-                onChange(withEnding(recurrence, endType, startAt));
-            }}
+            onChange={chooseEnding}
           />
         </Field>
       )}
@@ -66,9 +88,9 @@ export function RepeatFields({ draft, target, error, onChange }: Props): ReactNo
         <PickerField
           label="Last day"
           mode="date"
-          value={toDay(recurrence.until ?? startAt)}
+          value={recurrence.until === null ? day : toDay(recurrence.until)}
           error={error}
-          onChange={(day) => onChange({ ...recurrence, until: toDayId(day) })}
+          onChange={(last) => onChange(setRepeat({ ...recurrence, until: toDayId(last) }))}
         />
       )}
       {recurrence?.endType === 'count' && (
@@ -81,13 +103,16 @@ export function RepeatFields({ draft, target, error, onChange }: Props): ReactNo
           value={String(recurrence.count ?? '')}
           error={error}
           onChangeText={(text) => {
-            if (/^\d*$/.test(text)) onChange({ ...recurrence, count: text ? Number(text) : null });
+            const count = text ? Number(text) : null;
+            if (/^\d*$/.test(text)) onChange(setRepeat({ ...recurrence, count }));
           }}
         />
       )}
-      {error === undefined && <RepeatSummary draft={draft} target={target} />}
+      {recurrence && error === undefined && (
+        <IconRow icon="repeat" {...summariseRepeat(recurrence, patternDay, whole, today)} />
+      )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ fields: { gap: SPACE.md } });

@@ -11,7 +11,7 @@ interface Props {
   onChange: (value: boolean) => void;
 }
 
-/** The system's switch, with its whole row as the target. */
+/** The system's switch, with its label as part of the target. */
 export function SwitchRow({ label, value, onChange }: Props): ReactNode {
   const theme = useTheme();
   return (

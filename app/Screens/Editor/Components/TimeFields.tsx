@@ -1,72 +1,79 @@
 import { Banner } from '@Components/Banner';
+import { ChoiceChips } from '@Components/ChoiceChips';
 import { PickerField } from '@Components/PickerField';
-import { Text } from '@Components/Text';
 import { SPACE } from '@Constants/Theme';
+import type { EditTarget } from '@Planner/editor/drafts';
 import {
-  allDayOn,
-  endsNextDay,
-  hasValidDuration,
-  withDay,
-  withEndOnNextDay,
-  withEndTime,
-  withStartTime,
-} from '@Planner/editor/draftTimes';
-import { suggestedSlot } from '@Planner/editor/newSlot';
+  type DraftState,
+  pickDay,
+  pickEnd,
+  pickStart,
+  switchAllDay,
+} from '@Planner/editor/draftState';
+import { endsNextDay, withEndOnNextDay, withEndTime, withLength } from '@Planner/editor/draftTimes';
 import { formatDuration } from '@Planner/text/format';
-import { dayOf, durationOf, isAllDay, minuteOfDay, type Span } from '@Planner/time/days';
-import { useClock } from '@Store/clockStore';
-import { type ReactNode, useState } from 'react';
+import { dayOf, durationOf, minuteOfDay, toSpan } from '@Planner/time/days';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { ChangeDraft } from '../hooks/useDraftForm';
+import { Surroundings } from './Surroundings';
 import { SwitchRow } from './SwitchRow';
 
+const LENGTHS = [15, 30, 45, 60, 90, 120].map((value) => ({ value, label: formatDuration(value) }));
+
 interface Props {
-  span: Span;
+  state: DraftState;
+  target: EditTarget | null;
   error?: string;
-  onChange: (span: Span) => void;
+  onChange: ChangeDraft;
 }
 
-export function TimeFields({ span, error, onChange }: Props): ReactNode {
-  const day = dayOf(span.startMinute);
-  // While "All day" is on, the times to go back to.
-  const [shelved, setShelved] = useState(() =>
-    isAllDay(span) ? suggestedSlot(day, useClock.getState().minute) : null,
-  );
-  const toggleAllDay = (): void => {
-    onChange(shelved ? withDay(shelved, day) : allDayOn(day));
-    setShelved(shelved ? null : span);
-  };
+export function TimeFields({ state, target, error, onChange }: Props): ReactNode {
+  const span = toSpan(state.draft);
+  const length = durationOf(span);
+  const hasTimes = state.shelved === null;
   const isOvernight = endsNextDay(span);
-  const toggleOvernight = (): void => onChange(withEndOnNextDay(span, !isOvernight));
+  const toggleOvernight = (): void =>
+    onChange(pickEnd((current) => withEndOnNextDay(current, !isOvernight)));
 
   return (
-    <View style={styles.fields}>
+    <View>
       <PickerField
         label="Date"
         mode="date"
-        value={day}
-        onChange={(picked) => onChange(withDay(span, picked))}
+        value={dayOf(span.startMinute)}
+        onChange={(day) => onChange(pickDay(day))}
       />
-      {!shelved && (
-        <View style={styles.times}>
-          <View style={styles.time}>
-            <PickerField
-              label="Start"
-              mode="time"
-              value={minuteOfDay(span.startMinute)}
-              onChange={(time) => onChange(withStartTime(span, time))}
-            />
+      {hasTimes && (
+        <>
+          <View style={styles.times}>
+            <View style={styles.half}>
+              <PickerField
+                label="Start"
+                mode="time"
+                value={minuteOfDay(span.startMinute)}
+                onChange={(time) => onChange(pickStart(time))}
+              />
+            </View>
+            <View style={styles.half}>
+              <PickerField
+                label="End"
+                mode="time"
+                value={minuteOfDay(span.endMinute)}
+                isInvalid={error !== undefined}
+                onChange={(time) => onChange(pickEnd((current) => withEndTime(current, time)))}
+              />
+            </View>
           </View>
-          <View style={styles.time}>
-            <PickerField
-              label="End"
-              mode="time"
-              value={minuteOfDay(span.endMinute)}
-              isInvalid={error !== undefined}
-              onChange={(time) => onChange(withEndTime(span, time))}
-            />
-          </View>
-        </View>
+          <ChoiceChips
+            label="Length"
+            isSnug
+            choices={LENGTHS}
+            value={length}
+            onChange={(minutes) => onChange(pickEnd((current) => withLength(current, minutes)))}
+          />
+        </>
       )}
       {error !== undefined && (
         <Banner
@@ -78,23 +85,39 @@ export function TimeFields({ span, error, onChange }: Props): ReactNode {
           }}
         />
       )}
-      {!shelved && hasValidDuration(span) && (
-        <Text variant="detail" tone="muted">
-          Lasts {formatDuration(durationOf(span))}
-        </Text>
+      {hasTimes && error === undefined && (
+        <Surroundings
+          state={state}
+          own={target?.occurrence}
+          lead={
+            LENGTHS.some(({ value }) => value === length)
+              ? undefined
+              : `Lasts ${formatDuration(length)}`
+          }
+          onChange={onChange}
+        />
       )}
-      <View>
-        {!shelved && (
+      <View style={styles.switches}>
+        <SwitchRow
+          label="All day"
+          value={!hasTimes}
+          onChange={(isOn) => onChange(switchAllDay(isOn))}
+        />
+        {hasTimes && (
           <SwitchRow label="Ends next day" value={isOvernight} onChange={toggleOvernight} />
         )}
-        <SwitchRow label="All day" value={shelved !== null} onChange={toggleAllDay} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACE.sm },
-  times: { flexDirection: 'row', gap: SPACE.sm, paddingTop: SPACE.sm },
-  time: { flex: 1 },
+  times: { flexDirection: 'row', gap: SPACE.sm, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
+  half: { flex: 1 },
+  switches: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginBottom: -SPACE.sm,
+  },
 });

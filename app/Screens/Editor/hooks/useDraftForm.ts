@@ -1,60 +1,51 @@
-import { editorProblems, type EditTarget, repeatReachingStart } from '@Planner/editor/drafts';
+import { editorProblems } from '@Planner/editor/drafts';
+import type { DraftChange, DraftState } from '@Planner/editor/draftState';
 import type { EventDraft } from '@Planner/plan';
-import { type Resolver, useForm, useWatch } from 'react-hook-form';
+import { useCallback, useState } from 'react';
 
 import type { EditorSession } from '../session';
 
 export type DraftField = keyof EventDraft;
-export type ChangeDraft = (changes: Partial<EventDraft>) => void;
+export type ChangeDraft = (change: DraftChange) => void;
 
-interface DraftForm {
-  draft: EventDraft;
+export interface DraftForm {
+  state: DraftState;
+  /** The draft as it was before the user changed anything. */
+  initial: EventDraft;
   change: ChangeDraft;
-  errorOf: (field: DraftField) => string | undefined;
-  submit: (
-    onValid: (draft: EventDraft) => Promise<void>,
-    onInvalid: (fields: DraftField[]) => void,
-  ) => Promise<void>;
+  errors: Partial<Record<DraftField, string>>;
+  /** Shows every error, and returns the fields that have one. */
+  check: () => DraftField[];
+  /** Starts on another draft. */
+  restart: (state: DraftState, initial?: EventDraft) => void;
 }
 
-const resolver: Resolver<EventDraft, EditTarget | null> = (draft, target) => {
-  const { until, count, ...problems } = editorProblems(draft, target ?? null);
-  const errors = Object.entries({ ...problems, recurrence: until ?? count })
-    .filter(([, message]) => message)
-    .map(([field, message]) => [field, { type: 'validate', message }]);
-  return errors.length > 0
-    ? { values: {}, errors: Object.fromEntries(errors) }
-    : { values: draft, errors: {} };
-};
-
-/** The draft and its errors. A field's error shows once it is changed, or on Save. */
-export function useDraftForm({ mode, initial, target }: EditorSession): DraftForm {
-  const { control, getValues, setValue, trigger, handleSubmit, formState } = useForm({
-    defaultValues: initial,
-    resolver,
-    context: target,
-    shouldFocusError: false,
+/** The draft and its errors. A new event is asked for its title only once Save is pressed. */
+export function useDraftForm(session: EditorSession): DraftForm {
+  const [{ state, initial, needsTitle }, setForm] = useState({
+    state: session.initial,
+    initial: session.initial.draft,
+    needsTitle: session.mode !== 'new',
   });
-  const draft = useWatch({ control, compute: (values) => values });
-  const { errors } = formState;
+  const change = useCallback<ChangeDraft>(
+    (apply) => setForm((form) => ({ ...form, state: apply(form.state) })),
+    [],
+  );
 
-  const change: ChangeDraft = (changes) => {
-    // A copy of a series' last occurrence must be free to move to a later day.
-    const carriesUntil = mode === 'duplicate' && changes.startAt !== undefined;
-    const all = carriesUntil
-      ? { ...changes, recurrence: repeatReachingStart({ ...getValues(), ...changes }) }
-      : changes;
-    const fields = Object.keys(all) as DraftField[];
-    for (const field of fields) setValue(field, all[field] ?? null);
-    // The repeat's ending depends on the date too.
-    void trigger([...fields, 'recurrence']);
-  };
-
+  const { until, count, ...others } = editorProblems(state.draft, session.target);
+  const problems = { ...others, recurrence: until ?? count };
+  const waitsForTitle = !needsTitle && state.draft.title.trim() === '';
   return {
-    draft,
+    state,
+    initial,
     change,
-    errorOf: (field) => errors[field]?.message,
-    submit: (onValid, onInvalid) =>
-      handleSubmit(onValid, (invalid) => onInvalid(Object.keys(invalid) as DraftField[]))(),
+    errors: waitsForTitle ? { ...problems, title: undefined } : problems,
+    check: () => {
+      const fields = Object.entries(problems).flatMap(([field, problem]) => (problem ? field : []));
+      if (fields.length > 0) setForm((form) => ({ ...form, needsTitle: true }));
+      return fields as DraftField[];
+    },
+    restart: (next, blank = next.draft) =>
+      setForm({ state: next, initial: blank, needsTitle: false }),
   };
 }

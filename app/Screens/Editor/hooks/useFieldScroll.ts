@@ -4,7 +4,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import type { DraftField } from './useDraftForm';
 
-interface FieldScroll {
+export interface FieldScroll {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   /** For the view that holds every field. */
   contentRef: RefObject<View | null>;

@@ -1,28 +1,38 @@
 import { changesAnything } from '@Planner/edit/edits';
-import { changesBetween } from '@Planner/editor/drafts';
+import { changesBetween, type EditTarget } from '@Planner/editor/drafts';
 import type { EventDraft, Occurrence } from '@Planner/plan';
 import { messageOf } from '@Services/messages';
 import { saveChanges, saveNewEvent } from '@Store/actions/draftActions';
 import { confirmAndDelete } from '@Store/actions/occurrenceActions';
 import { useRef, useState } from 'react';
 
-import type { EditorSession } from '../session';
 import { useLeaving } from './useLeaving';
 
 interface Saving {
-  save: (draft: EventDraft) => Promise<void>;
-  remove: (occurrence: Occurrence) => Promise<void>;
+  /** Saves and leaves. */
+  save: () => void;
+  /** Adds the draft and stays. Returns whether it was added. */
+  add: () => boolean;
+  remove: (occurrence: Occurrence) => void;
+  /** Leaves without saving or asking. */
+  close: () => void;
   /** Why the last attempt failed. Shown in the form, since on iOS a modal hides messages. */
   failure: string | null;
 }
 
-export function useSaving({ initial, target }: EditorSession, current: EventDraft): Saving {
-  const { leave, pointDetailsAt } = useLeaving(changesAnything(initial, current));
+export function useSaving(
+  target: EditTarget | null,
+  initial: EventDraft,
+  draft: EventDraft,
+): Saving {
+  const hasChanges = changesAnything(initial, draft);
+  const { leave, pointDetailsAt } = useLeaving(hasChanges);
   const [failure, setFailure] = useState<string | null>(null);
   const onFailure = (error: unknown): void => setFailure(messageOf(error));
   const isTaken = useRef(false);
+  const lastAdded = useRef<EventDraft | null>(null);
 
-  /** Ignores presses while `attempt` runs, and for good once it has succeeded. */
+  /** Ignores presses while `attempt` runs, and for good once it has left the editor. */
   const once = async (attempt: () => boolean | Promise<boolean>): Promise<void> => {
     if (isTaken.current) return;
     isTaken.current = true;
@@ -30,33 +40,37 @@ export function useSaving({ initial, target }: EditorSession, current: EventDraf
     isTaken.current = await attempt();
   };
 
-  // Each of these leaves the editor if it succeeds, and returns whether it did.
-  const add = (draft: EventDraft): boolean => {
+  const add = (): boolean => {
+    // Two presses can arrive before the form has moved on to its next draft.
+    if (lastAdded.current === draft) return false;
+    setFailure(null);
     const isAdded = saveNewEvent(draft, { onFailure });
-    // After a duplicate, the original's details would hide the copy.
-    if (isAdded) leave({ closesDetails: true });
+    if (isAdded) lastAdded.current = draft;
     return isAdded;
   };
-  const update = async (occurrence: Occurrence, draft: EventDraft): Promise<boolean> => {
-    const saved = changesAnything(initial, draft)
+
+  // After a duplicate, the original's details would hide the copy.
+  const leaveIf = (isDone: boolean, closesDetails = true): boolean => {
+    if (isDone) leave({ closesDetails });
+    return isDone;
+  };
+  const update = async (occurrence: Occurrence): Promise<boolean> => {
+    const saved = hasChanges
       ? await saveChanges(occurrence, changesBetween(initial, draft), {
           onFailure,
           onUndo: () => pointDetailsAt(occurrence),
         })
       : { edited: occurrence };
     if (saved?.edited) pointDetailsAt(saved.edited);
-    if (saved) leave({ closesDetails: !saved.edited });
-    return saved !== null;
-  };
-  const remove = async (occurrence: Occurrence): Promise<boolean> => {
-    const isDeleted = await confirmAndDelete(occurrence, { onFailure });
-    if (isDeleted) leave({ closesDetails: true });
-    return isDeleted;
+    return leaveIf(saved !== null, !saved?.edited);
   };
 
   return {
     failure,
-    save: (draft) => once(() => (target ? update(target.occurrence, draft) : add(draft))),
-    remove: (occurrence) => once(() => remove(occurrence)),
+    add: () => !isTaken.current && add(),
+    save: () => void once(() => (target ? update(target.occurrence) : leaveIf(add()))),
+    remove: (occurrence) =>
+      void once(async () => leaveIf(await confirmAndDelete(occurrence, { onFailure }))),
+    close: () => void once(() => leaveIf(true, false)),
   };
 }

@@ -1,0 +1,69 @@
+import { ReminderField } from '@Components/Reminders/ReminderField';
+import { TextField } from '@Components/TextField';
+import { SPACE } from '@Constants/Theme';
+import { type EditTarget, patternDayOf } from '@Planner/editor/drafts';
+import { withFields } from '@Planner/editor/draftState';
+import { toDay } from '@Planner/time/days';
+import type { ReactNode } from 'react';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
+
+import type { DraftForm } from '../hooks/useDraftForm';
+import type { FieldScroll } from '../hooks/useFieldScroll';
+import { CategoryFields } from './CategoryFields';
+import { RepeatFields } from './RepeatFields';
+
+interface Props {
+  form: DraftForm;
+  target: EditTarget | null;
+  anchor: FieldScroll['anchor'];
+}
+
+/** Everything below the times. */
+export function LowerFields({ form, target, anchor }: Props): ReactNode {
+  const { state, change, errors } = form;
+  const { draft } = state;
+
+  const textField = (
+    field: 'location' | 'notes',
+    label: string,
+    props: TextInputProps,
+  ): ReactNode => (
+    <View ref={anchor(field)} collapsable={false}>
+      <TextField
+        label={label}
+        value={draft[field]}
+        onChangeText={(text) => change(withFields({ [field]: text }))}
+        error={errors[field]}
+        {...props}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <CategoryFields categoryId={draft.categoryId} color={draft.color} onChange={change} />
+      <View ref={anchor('recurrence')} collapsable={false}>
+        <RepeatFields
+          recurrence={draft.recurrence}
+          day={toDay(draft.startAt)}
+          patternDay={patternDayOf(draft, target)}
+          whole={target?.whole ?? null}
+          error={errors.recurrence}
+          onChange={change}
+        />
+      </View>
+      <View ref={anchor('reminder')} collapsable={false}>
+        <ReminderField
+          value={draft.reminder}
+          error={errors.reminder}
+          onChange={(reminder) => change(withFields({ reminder }))}
+        />
+      </View>
+      {textField('location', 'Location', { returnKeyType: 'done' })}
+      {textField('notes', 'Notes', { multiline: true, style: styles.notes })}
+    </>
+  );
+}
+
+// Long notes scroll inside their field, so that it and its error fit above the keyboard.
+const styles = StyleSheet.create({ notes: { maxHeight: SPACE.xxl * 6 } });

@@ -1,0 +1,93 @@
+import { Chip } from '@Components/Chip';
+import { Text } from '@Components/Text';
+import { METRICS, SPACE } from '@Constants/Theme';
+import { type DraftState, takeHabit } from '@Planner/editor/draftState';
+import { type Habit, historyFor, suggestHabits } from '@Planner/editor/habits';
+import { formatDuration } from '@Planner/text/format';
+import { dayOf, durationOf, isAllDay, toMinute, toSpan } from '@Planner/time/days';
+import { useToday } from '@Store/clockStore';
+import { usePlan } from '@Store/planStore';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+
+import type { ChangeDraft } from '../hooks/useDraftForm';
+
+/** Leaves the next chip in sight beside a long title. */
+const WIDEST_CHIP = 230;
+
+const lengthOf = (habit: Habit): string =>
+  isAllDay(toSpan(habit)) ? 'All day' : formatDuration(durationOf(toSpan(habit)));
+
+interface Props {
+  state: DraftState;
+  onChange: ChangeDraft;
+}
+
+/** The user's own earlier titles. The row keeps its height, so that typing moves nothing below. */
+export function TitleChips({ state, onChange }: Props): ReactNode {
+  const { draft, typedTitle, hasOwnLength } = state;
+  const plan = usePlan();
+  const today = useToday();
+  const startMinute = toMinute(draft.startAt);
+  const day = dayOf(startMinute);
+  const history = useMemo(() => historyFor(plan, day, today), [plan, day, today]);
+  const habits = useMemo(
+    () => suggestHabits(plan, history, startMinute, typedTitle),
+    [plan, history, startMinute, typedTitle],
+  );
+
+  const row = useRef<ScrollView>(null);
+  const shown = useRef(habits);
+  useEffect(() => {
+    if (shown.current !== habits) row.current?.scrollTo({ x: 0, animated: false });
+    shown.current = habits;
+  }, [habits]);
+
+  function take(habit: Habit): void {
+    Keyboard.dismiss();
+    onChange(takeHabit(habit, plan.categories));
+  }
+
+  if (plan.events.length === 0) return null;
+  return (
+    <ScrollView
+      ref={row}
+      testID="title-chips"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {habits.map((habit) => (
+        <Chip
+          key={habit.title}
+          role="button"
+          label={habit.title}
+          detail={hasOwnLength ? '' : lengthOf(habit)}
+          name={hasOwnLength ? habit.title : `${habit.title}, ${lengthOf(habit)}`}
+          color={habit.color}
+          isChosen={state.taken !== null && habit.title === draft.title}
+          onPress={() => take(habit)}
+          style={styles.chip}
+        />
+      ))}
+      {habits.length === 0 && (
+        <Text variant="detail" tone="muted">
+          {typedTitle.trim() ? 'A new title. Next time it is one tap.' : 'Type to find a title.'}
+        </Text>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -METRICS.gutter, marginTop: SPACE.xs, marginBottom: -SPACE.sm },
+  chips: {
+    minHeight: METRICS.touch,
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: METRICS.gutter,
+  },
+  chip: { maxWidth: WIDEST_CHIP },
+});
