@@ -6,7 +6,7 @@ import { anyPlan, everyOccurrence, today } from '../../../test/weeks';
 import { nextPlannedDay } from '../repeat/nextPlannedDay';
 import { occurrenceKey } from '../repeat/occurrences';
 import { dayOf, toDay, toDayId, toMinute } from '../time/days';
-import { agendaFrom, continuationOn, rowIndexAt, withNextPage } from './agenda';
+import { agendaFrom, continuationOn, rowAtHour, rowAtNow, withNextPage } from './agenda';
 
 const TODAY = toDay('2027-01-06');
 const anyFrom = fc.integer({ min: TODAY - 5, max: TODAY + 60 });
@@ -51,7 +51,23 @@ test('an endless repeat loads page after page, keeping the rows that it had', ()
 test('an hour opens at its events, not at a long block far above', () => {
   const times = ['Shift 08:00 17:00', 'Early 09:00 09:30', 'A 13:30 14:30', 'B 14:10 15:00'];
   const { rows } = agendaFrom(aPlan(times.map((text) => today(...text.split(' ')))), TODAY);
-  expect(rows[rowIndexAt(rows, toMinute('2027-01-06T14:20'))].occurrence.title).toBe('A');
+  expect(rowAtHour(rows, toMinute('2027-01-06T14:20')).occurrence.title).toBe('A');
+});
+
+test.each([
+  ['07:00', undefined],
+  ['09:29', undefined],
+  ['09:30', 'A'],
+  ['14:20', 'A'],
+  ['14:30', 'B'],
+  ['23:00', 'B'],
+])('at %s, today opens at %s', (time, title) => {
+  const times = ['Shift 08:00 17:00', 'Early 09:00 09:30', 'A 13:30 14:30', 'B 14:10 15:00'];
+  const events = times.map((text) => today(...text.split(' ')));
+  for (const later of [[], [anEvent('Gym', '2027-01-08T18:00', '19:00')]]) {
+    const { rows } = agendaFrom(aPlan([...events, ...later]), TODAY);
+    expect(rowAtNow(rows, toMinute(`2027-01-06T${time}`))?.occurrence.title).toBe(title);
+  }
 });
 
 test('the next planned day is the one that a full expansion gives', () => {

@@ -76,18 +76,32 @@ export function withNextPage(pages: AgendaPages, atLeastTo = pages.to): AgendaPa
 export const agendaFrom = (plan: Plan, from: number, atLeastTo = from): AgendaPages =>
   withNextPage({ plan, from, to: from, rows: [], isComplete: false }, atLeastTo);
 
-/** The row that begins the hour of `minute`, taking in the events just above that run on into it. */
-export function rowIndexAt(rows: readonly AgendaRow[], minute: Minute): number {
+/** The first row that starts at `minute` or later, or the events just above it that run past then. */
+function rowIndexFrom(rows: readonly AgendaRow[], minute: Minute): number {
   const day = dayOf(minute);
-  const hourStart = minute - modulo(minute, MINUTES_PER_HOUR);
   const runsOn = (row: AgendaRow | undefined): boolean =>
-    row?.kind === 'event' && row.occurrence.endMinute > hourStart;
+    row?.kind === 'event' && row.occurrence.endMinute > minute;
   const firstLater = rows.findIndex(
-    (row) => row.day > day || (row.kind === 'event' && row.occurrence.startMinute >= hourStart),
+    (row) => row.day > day || (row.kind === 'event' && row.occurrence.startMinute >= minute),
   );
   let index = firstLater === -1 ? rows.length : firstLater;
   while (runsOn(rows[index - 1])) index--;
-  return Math.min(index, rows.length - 1);
+  return index;
+}
+
+/** The row that begins the hour of `minute`, taking in the events just above that run on into it. */
+export const rowAtHour = (rows: readonly AgendaRow[], minute: Minute): AgendaRow | undefined =>
+  rows[rowIndexFrom(rows, minute - modulo(minute, MINUTES_PER_HOUR))] ?? rows.at(-1);
+
+/**
+ * Where today's list opens: under the finished events, or at the last of them once the day is over.
+ * Undefined while none has finished.
+ */
+export function rowAtNow(rows: readonly AgendaRow[], now: Minute): AgendaRow | undefined {
+  const index = rowIndexFrom(rows, now);
+  const [above, row] = [rows[index - 1], rows[index]];
+  if (above?.kind !== 'event') return undefined;
+  return row?.kind === 'event' ? row : above;
 }
 
 /** How an overnight event is marked on each of its two days. */

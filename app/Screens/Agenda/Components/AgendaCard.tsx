@@ -10,18 +10,18 @@ interface Props {
   occurrence: Occurrence;
   day: Day;
   today: Day;
-  isFinished: boolean;
+  status: 'Finished' | 'Now' | undefined;
 }
 
 export const AgendaCard = memo(function AgendaCard(props: Props): ReactNode {
-  const { occurrence, day, today, isFinished } = props;
+  const { occurrence, day, today, status } = props;
   return (
     <OccurrenceCard
       testID="agenda-row"
       occurrence={occurrence}
-      when={`${isFinished ? 'finished, ' : ''}${formatLongDate(day, today)}`}
-      status={isFinished ? 'Finished' : undefined}
-      isDimmed={isFinished}
+      when={`${status ? `${status.toLowerCase()}, ` : ''}${formatLongDate(day, today)}`}
+      status={status}
+      isDimmed={status === 'Finished'}
       note={continuationOn(occurrence, day)}
       onPress={useOpenDetails(occurrence)}
     />

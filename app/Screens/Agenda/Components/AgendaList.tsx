@@ -4,7 +4,7 @@ import { useUpcoming } from '@Components/Upcoming/useUpcoming';
 import { SPACE } from '@Constants/Theme';
 import { useDayList } from '@Hooks/useDayList';
 import { useStoreWhile } from '@Hooks/useStoreWhile';
-import { rowIndexAt } from '@Planner/lists/agenda';
+import { rowAtHour, rowAtNow } from '@Planner/lists/agenda';
 import { formatLongDate } from '@Planner/text/format';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useClock } from '@Store/clockStore';
@@ -28,7 +28,7 @@ const STICKY_HEADERS = { useNativeDriver: !IS_BROWSER };
 
 interface Props {
   from: number;
-  /** A time on the first day to open at. */
+  /** A time on the first day to open at. Without one, today opens at now. */
   openAt: number | undefined;
   isLive: boolean;
 }
@@ -45,9 +45,9 @@ export function AgendaList({ from, openAt, isLive }: Props): ReactNode {
   const rows = useMemo((): Row[] => [PINNED, ...pages.rows], [pages.rows]);
   const dayListProps = useDayList(rows);
   const { placeProps, scrollToTop } = useListPlace(rows, () => {
-    if (openAt === undefined) return undefined;
-    const row = pages.rows[rowIndexAt(pages.rows, openAt)];
-    return { row, viewOffset: -DAY_HEADER_HEIGHT * fontScale };
+    const atNow = from === upcoming.today ? rowAtNow(pages.rows, now.minute) : undefined;
+    const row = openAt === undefined ? atNow : rowAtHour(pages.rows, openAt);
+    return row && { row, viewOffset: -DAY_HEADER_HEIGHT * fontScale };
   });
   const renderRow = useCallback(
     ({ item }: ListRenderItemInfo<Row>) =>

@@ -1,7 +1,7 @@
 import { DayHeader } from '@Components/DayHeader';
 import type { AgendaRow } from '@Planner/lists/agenda';
 import { formatDuration, formatLongDate, formatShortDate, nearDayName } from '@Planner/text/format';
-import { dayOf, isAllDay } from '@Planner/time/days';
+import { dayOf, holds, isAllDay } from '@Planner/time/days';
 import { type ClockReading, hasEnded } from '@Planner/time/realTime';
 import type { ReactNode } from 'react';
 
@@ -15,7 +15,9 @@ export function AgendaRowView({ row, now }: { row: AgendaRow; now: ClockReading 
     const isFinished = isAllDay(occurrence)
       ? day < today
       : day <= today && hasEnded(occurrence, now);
-    return <AgendaCard occurrence={occurrence} day={day} today={today} isFinished={isFinished} />;
+    const isRunning = day === today && !isAllDay(occurrence) && holds(occurrence, now.minute);
+    const status = isFinished ? 'Finished' : isRunning ? 'Now' : undefined;
+    return <AgendaCard occurrence={occurrence} day={day} today={today} status={status} />;
   }
   const nearName = nearDayName(day, today);
   return (

@@ -1,3 +1,4 @@
+import { ReminderBanner } from '@Components/Reminders/ReminderBanner';
 import { FirstFew } from '@Components/Upcoming/FirstFew';
 import type { UpcomingState } from '@Components/Upcoming/useUpcoming';
 import { SPACE } from '@Constants/Theme';
@@ -18,7 +19,7 @@ export function PinnedCards({ upcoming, isFolded }: Props): ReactNode {
   if (isFolded) return <View style={styles.folded} />;
   return (
     <View testID="upcoming" style={styles.cards}>
-      <FirstFew upcoming={upcoming} cardCount={CARD_COUNT} />
+      <FirstFew upcoming={upcoming} cardCount={CARD_COUNT} banner={<ReminderBanner />} />
     </View>
   );
 }
