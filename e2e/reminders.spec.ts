@@ -1,5 +1,6 @@
 import { anEvent, aPlan } from '../test/plans';
 import { remind } from '../test/reminders';
+import { crowdedWeek } from '../test/weeks';
 import {
   button,
   choose,
@@ -11,6 +12,7 @@ import {
   test,
 } from './support/app';
 import { editor, field, fillEditor, save } from './support/editor';
+import { holdPhone, PHONES } from './support/screens';
 
 const standup = anEvent('Standup', '2027-01-06T10:22', '10:50', remind(10));
 
@@ -111,4 +113,39 @@ test('after a long sleep, a stale reminder is dropped and a recent one is shown'
 
   await sleepUntil(page, '2027-01-06T12:55:00Z');
   await expect.poll(() => shownIn(page)).toEqual([['Lunch', '13:00–14:00']]);
+});
+
+for (const tab of ['Clock', 'Agenda']) {
+  test(`saved from the ${tab} of a small phone, a refused reminder is warned of in sight`, async ({
+    page,
+    context,
+  }) => {
+    await context.grantPermissions([]);
+    await holdPhone(page, PHONES[0]);
+    await openApp(page, { plan: crowdedWeek() });
+    await openTab(page, tab);
+    await addStandup(page);
+    await save(page);
+    const warning = page.getByTestId('message').getByText(/reminders won't fire/);
+    await expect(warning).toBeInViewport({ ratio: 1 });
+    expect(await warning.evaluate((node) => node.scrollHeight - node.clientHeight)).toBe(0);
+  });
+}
+
+test('the default reminder is saved once its number is whole and valid', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Settings');
+  await choose(page, 'Before');
+  const minutes = page.getByLabel('Minutes before');
+  for (const [typed, saved] of [
+    ['2880', '10'],
+    ['45', '45'],
+  ]) {
+    await minutes.clear();
+    await minutes.pressSequentially(typed);
+    await openTab(page, 'Clock');
+    await page.reload();
+    await openTab(page, 'Settings');
+    await expect(minutes).toHaveValue(saved);
+  }
 });

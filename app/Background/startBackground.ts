@@ -1,18 +1,16 @@
-import type { Plan } from '@Planner/plan';
-import { recordsChanged } from '@Planner/records/splices';
-import { remindersAhead } from '@Planner/reminders';
-import { dayOf, MINUTES_PER_HOUR } from '@Planner/time/days';
+import { MINUTES_PER_HOUR } from '@Planner/time/days';
 import type { ClockReading } from '@Planner/time/realTime';
 import { runDaily } from '@Services/dailyTask';
 import { homeWidget } from '@Services/homeWidget';
 import { notificationAccess } from '@Services/notificationAccess';
 import { useClock } from '@Store/clockStore';
 import { onCommit, usePlanStore } from '@Store/planStore';
-import { askForNotifications, refreshAccess, useReminders } from '@Store/reminderStore';
+import { refreshAccess, useReminders } from '@Store/reminderStore';
 import { useSettings } from '@Store/settingsStore';
 import debounce from 'lodash.debounce';
 import { AppState } from 'react-native';
 
+import { askForReminders } from './askForReminders';
 import { attempt } from './attempt';
 import { syncDevice } from './syncDevice';
 
@@ -20,17 +18,6 @@ import { syncDevice } from './syncDevice';
 const QUIET_MS = 1000;
 
 const hourOf = ({ minute }: ClockReading): number => Math.floor(minute / MINUTES_PER_HOUR);
-
-/** At once rather than debounced, since a browser prompts only in answer to a tap. */
-function askIfReminderWasAdded(before: Plan, plan: Plan): void {
-  if ((useReminders.getState().access?.permission ?? 'askable') !== 'askable') return;
-  const today = dayOf(useClock.getState().minute);
-  const events = recordsChanged(before.events, plan.events);
-  const exceptions = recordsChanged(before.exceptions, plan.exceptions);
-  const countIn = (side: 'added' | 'removed'): number =>
-    remindersAhead({ ...plan, events: events[side], exceptions: exceptions[side] }, today).length;
-  if (countIn('added') > countIn('removed')) askForNotifications();
-}
 
 /** Keeps reminders and the widget in step with the plan, until the returned function is called. */
 export function startBackground(): () => void {
@@ -57,7 +44,7 @@ export function startBackground(): () => void {
     () => appState.remove(),
     syncSoon.cancel,
     notificationAccess.onChange?.(onArrival),
-    onCommit(askIfReminderWasAdded),
+    onCommit((before, plan) => void attempt(() => askForReminders(before, plan))),
     usePlanStore.subscribe(onPlanChange),
     useSettings.subscribe((settings, before) => {
       if (settings.clockFormat !== before.clockFormat) syncSoon();

@@ -40,7 +40,7 @@ export function MessageBar({ notice, minHeight, onContentHeight }: Props): React
             <Text
               role="alert"
               variant="label"
-              numberOfLines={type === 'danger' ? undefined : 3}
+              numberOfLines={type === 'danger' || type === 'warning' ? undefined : 3}
               style={[styles.text, type === 'danger' && styles.failure]}
             >
               {withWholeTimes(message)}

@@ -6,7 +6,7 @@ import { remind } from '../../test/reminders';
 import { FREQUENCIES } from './plan';
 import { alertsToSchedule, remindersAhead } from './reminders';
 import { occurrenceKey, occurrencesBetween } from './repeat/occurrences';
-import { toDay, toMinute, toWallClock } from './time/days';
+import { toMinute, toWallClock } from './time/days';
 
 const schedule = (plan, now = '2027-01-06T10:10Z', more = {}) =>
   alertsToSchedule(plan, {
@@ -17,6 +17,13 @@ const schedule = (plan, now = '2027-01-06T10:10Z', more = {}) =>
     canSoundAlarms: true,
     ...more,
   });
+
+/** In winter, when London's clock is UTC. */
+const at = (time) => ({
+  minute: toMinute(time),
+  instantMs: Date.parse(`${time}Z`),
+  timeZone: 'Europe/London',
+});
 
 const fireTimes = ({ alerts }) =>
   alerts.map(({ fireAtMs }) => new Date(fireAtMs).toISOString().slice(0, 16));
@@ -162,7 +169,7 @@ test('the reminders ahead include distant ones, and leave out those that are ove
     anEvent('Next year', '2028-01-05T09:00', '10:00', remind(3)),
     daily('2020-01-01T07:00', '08:00', 4),
   ]);
-  const ahead = remindersAhead(plan, toDay('2027-01-06'));
+  const ahead = remindersAhead(plan, at('2027-01-06T10:10'));
   expect(ahead.map(({ offsetMinutes }) => offsetMinutes)).toEqual([3, 4]);
 });
 
@@ -173,6 +180,25 @@ test('an occurrence that was moved past the end of its series is still ahead', (
     [anEvent('Class', '2027-01-01T09:00', '10:00', { ...remind(5), recurrence })],
     [{ eventId: 'Class', originalStart: '2027-01-02T09:00', kind: 'modified', override }],
   );
-  expect(remindersAhead(plan, toDay('2027-01-06'))).toHaveLength(1);
-  expect(remindersAhead(plan, toDay('2027-01-09'))).toEqual([]);
+  expect(remindersAhead(plan, at('2027-01-06T10:10'))).toHaveLength(1);
+  expect(remindersAhead(plan, at('2027-01-09T10:10'))).toEqual([]);
+});
+
+test('a reminder is ahead until the minute that it fires, even on the eve of its event', () => {
+  const plan = aPlan([anEvent('Flight', '2027-01-07T06:00', '08:00', remind(600))]);
+  expect(remindersAhead(plan, at('2027-01-06T19:59'))).toHaveLength(1);
+  expect(remindersAhead(plan, at('2027-01-06T20:00'))).toEqual([]);
+});
+
+test('a series has no reminder ahead once the rest is skipped or has had its reminder removed', () => {
+  const recurrence = repeat('daily', { count: 3 });
+  const events = [anEvent('Class', '2027-01-06T09:00', '10:00', { ...remind(5), recurrence })];
+  const on = (day) => ({ eventId: 'Class', originalStart: `2027-01-0${day}T09:00` });
+  const skipped = { ...on(7), kind: 'deleted', override: null };
+  const silenced = { ...on(8), kind: 'modified', override: { reminder: null } };
+  const ahead = (...exceptions) =>
+    remindersAhead(aPlan(events, exceptions), at('2027-01-06T10:10'));
+  expect(ahead(skipped)).toHaveLength(1);
+  expect(ahead(silenced)).toHaveLength(1);
+  expect(ahead(skipped, silenced)).toEqual([]);
 });

@@ -1,12 +1,30 @@
 import { z } from 'zod';
 
-import { type Occurrence, type Plan, type Reminder, reminderSchema } from './plan';
-import { eventById, eventsNear, exceptionsNear } from './records/records';
-import { occurrenceKey, occurrencesOnDay, startInstantOf } from './repeat/occurrences';
+import {
+  type Occurrence,
+  type Plan,
+  type PlannerEvent,
+  type Reminder,
+  reminderSchema,
+} from './plan';
+import {
+  eventById,
+  eventsNear,
+  exceptionOn,
+  exceptionsNear,
+  exceptionsOf,
+} from './records/records';
+import {
+  findOccurrence,
+  occurrenceKey,
+  occurrencesOnDay,
+  shownOccurrence,
+  startInstantOf,
+} from './repeat/occurrences';
 import { nextRuleDay } from './repeat/ruleDays';
 import { type ClockFormat, formatRange, formatShortDate } from './text/format';
-import { type Day, dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toDay } from './time/days';
-import { ZONE_REACH_DAYS } from './time/realTime';
+import { type Day, dayOf, daySpan, MINUTES_PER_DAY, MS_PER_MINUTE, toDayId } from './time/days';
+import { type ClockReading, ZONE_REACH_DAYS } from './time/realTime';
 import { instantOf, wallMinuteAt } from './time/zones';
 
 export const REMINDER_DAYS = 14;
@@ -120,17 +138,45 @@ export function alertsToSchedule(plan: Plan, options: AlertOptions): AlertSchedu
   };
 }
 
-/** The reminder of each event and each edited occurrence that falls on `today` or later. */
-export function remindersAhead({ events, exceptions }: Plan, today: Day): Reminder[] {
-  const edited = exceptions.filter(
-    ({ override, originalStart }) => override && toDay(override.startAt ?? originalStart) >= today,
-  );
-  // An occurrence can be moved past the end of its series.
-  const withEdited = new Set(edited.map(({ eventId }) => eventId));
-  const ofEvents = events.filter(
-    (event) => event.reminder && (withEdited.has(event.id) || nextRuleDay(event, today) !== null),
-  );
-  return [...ofEvents, ...edited.map(({ override }) => override)].flatMap(
-    (details) => details?.reminder ?? [],
-  );
+/** Whether the occurrence has a reminder whose time is yet to come. */
+export const hasReminderAhead = (plan: Plan, occurrence: Occurrence, now: ClockReading): boolean =>
+  occurrence.reminder !== null &&
+  fireInstantOf(startInstantOf(plan, occurrence, now.timeZone), occurrence.reminder) >
+    now.instantMs;
+
+/** Whether the event's own reminder is yet to fire for an occurrence that has no exception. */
+function remindsByRule(plan: Plan, event: PlannerEvent, now: ClockReading): boolean {
+  const today = dayOf(now.minute);
+  let day = nextRuleDay(event, today - ZONE_REACH_DAYS);
+  for (; day !== null; day = nextRuleDay(event, day + 1)) {
+    if (exceptionOn(plan, event.id, day)) continue;
+    // A reminder comes a day early at most, so a far day needs no clock arithmetic.
+    const isFar = day > today + 1 + ZONE_REACH_DAYS;
+    if (isFar || hasReminderAhead(plan, shownOccurrence(plan, event, day), now)) return true;
+  }
+  return false;
+}
+
+/** The reminders of `events`, and of their edited occurrences, that are yet to fire, however far off. */
+export function remindersAhead(
+  plan: Plan,
+  now: ClockReading,
+  events: readonly PlannerEvent[] = plan.events,
+): Reminder[] {
+  const earliest = toDayId(dayOf(now.minute) - ZONE_REACH_DAYS);
+  const ofEdited = ({ id }: PlannerEvent): Reminder[] =>
+    exceptionsOf(plan, id)
+      .filter(
+        ({ override, originalStart }) =>
+          override && (override.startAt ?? originalStart) >= earliest,
+      )
+      .flatMap((exception) => findOccurrence(plan, exception) ?? [])
+      .flatMap((edited) => (hasReminderAhead(plan, edited, now) && edited.reminder) || []);
+  return events
+    .filter(({ recurrence, startAt }) => recurrence || startAt >= earliest)
+    .flatMap((event) =>
+      event.reminder && remindsByRule(plan, event, now)
+        ? [event.reminder, ...ofEdited(event)]
+        : ofEdited(event),
+    );
 }

@@ -24,6 +24,16 @@ function show(notice: Notice): void {
 export const showNotice = (message: string, actions: NoticeAction[] = []): void =>
   show({ message, actions });
 
+/** Shows the latest message again with a warning after it, and a remedy if it has no other offers. */
+export function addWarning(warning: string, remedy?: NoticeAction): void {
+  const { message, actions = [] } = latest?.notice ?? {};
+  show({
+    message: message ? `${message.replace(/\.$/, '')}. ${warning}` : warning,
+    type: 'warning',
+    actions: remedy && actions.length <= 1 ? [remedy, ...actions] : actions,
+  });
+}
+
 export const messageOf = (error: unknown): string =>
   error instanceof Error ? error.message : String(error);
 

@@ -1,7 +1,8 @@
 import type { Reminder } from '@Planner/plan';
 import { type NoticeAction, showFailure } from '@Services/messages';
 import { type Access, notificationAccess } from '@Services/notificationAccess';
-import { askForNotifications } from '@Store/reminderStore';
+
+import { askForNotifications } from './reminderStore';
 
 export interface Warning {
   message: string;
@@ -21,6 +22,10 @@ export const permissionAction = ({ permission }: Access): NoticeAction | undefin
   permission === 'askable'
     ? { label: 'Allow', onPress: askForNotifications }
     : NOTIFICATION_SETTINGS;
+
+/** Whether every reminder would fire as set, which spares looking for any. */
+export const isUnhindered = ({ permission, muted, hasExactAlarms }: Access): boolean =>
+  permission === 'granted' && muted.length === 0 && hasExactAlarms !== false;
 
 /** Why these reminders would not fire as they were set to, or null if they would. */
 export function accessWarning(access: Access, reminders: Reminder[]): Warning | null {

@@ -1,11 +1,11 @@
 import { SPACE } from '@Constants/Theme';
+import { accessWarning, BROWSER_NOTE } from '@Store/accessWarning';
 import { useReminders } from '@Store/reminderStore';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { Banner } from '../Banner';
 import { Text } from '../Text';
-import { accessWarning, BROWSER_NOTE } from './accessWarning';
 import { ReminderPicker, type ReminderPickerProps } from './ReminderPicker';
 
 /** An event's reminder, with whatever would keep it from firing. */

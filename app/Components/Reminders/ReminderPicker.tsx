@@ -33,20 +33,29 @@ export interface ReminderPickerProps {
   error?: string;
 }
 
-export function ReminderPicker({ label, value, onChange, error }: ReminderPickerProps): ReactNode {
+interface Props extends ReminderPickerProps {
+  /** Takes each keystroke in place of `onChange`, for a setting that must wait for the whole number. */
+  onType?: (reminder: Reminder) => void;
+  onTyped?: () => void;
+}
+
+export function ReminderPicker(props: Props): ReactNode {
+  const { label, value, onChange, onType = onChange, onTyped, error } = props;
   // Kept as typed, so that the field neither rewrites "05" nor vanishes on a "0".
   const [typed, setTyped] = useState<string | null>(null);
   const isTyped = typed !== null && toMinutes(typed) === value?.offsetMinutes;
   const timing: Timing = !value ? 'none' : value.offsetMinutes || isTyped ? 'before' : 'start';
 
-  const setMinutes = (offsetMinutes: number): void =>
-    onChange({ offsetMinutes, delivery: value?.delivery ?? 'notification' });
+  const withMinutes = (offsetMinutes: number): Reminder => ({
+    offsetMinutes,
+    delivery: value?.delivery ?? 'notification',
+  });
 
   function chooseTiming(chosen: Timing): void {
     if (chosen === timing) return;
     setTyped(null);
     if (chosen === 'none') onChange(null);
-    else setMinutes(chosen === 'start' ? 0 : USUAL_MINUTES);
+    else onChange(withMinutes(chosen === 'start' ? 0 : USUAL_MINUTES));
   }
 
   return (
@@ -62,8 +71,9 @@ export function ReminderPicker({ label, value, onChange, error }: ReminderPicker
           value={isTyped ? typed : String(value?.offsetMinutes)}
           onChangeText={(text) => {
             setTyped(text);
-            setMinutes(toMinutes(text));
+            onType(withMinutes(toMinutes(text)));
           }}
+          onBlur={onTyped}
           error={error}
         />
       )}

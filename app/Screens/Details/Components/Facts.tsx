@@ -1,4 +1,5 @@
 import { IconRow } from '@Components/IconRow';
+import { ReminderWarning } from '@Components/Reminders/ReminderWarning';
 import { Text } from '@Components/Text';
 import { RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles } from '@Hooks/useTheme';
@@ -37,6 +38,7 @@ export function Facts({ occurrence }: { occurrence: Occurrence }): ReactNode {
       />
       {repeat && <IconRow icon="repeat" title={repeat} />}
       {reminder && <IconRow icon="notifications-outline" title={describeReminder(reminder)} />}
+      {reminder && <ReminderWarning occurrence={occurrence} />}
       {location !== '' && <IconRow icon="location-outline" title={location} />}
       {notes !== '' && (
         <View style={styles.notes}>

@@ -1,15 +1,11 @@
 import { IconRow } from '@Components/IconRow';
-import {
-  ALARM_SETTINGS,
-  BROWSER_NOTE,
-  permissionAction,
-} from '@Components/Reminders/accessWarning';
 import { Text } from '@Components/Text';
 import { REMINDER_DAYS } from '@Planner/reminders';
 import { formatCount, formatShortDate, formatTime } from '@Planner/text/format';
 import { dayOf } from '@Planner/time/days';
 import { wallMinuteAt } from '@Planner/time/zones';
 import type { Access } from '@Services/notificationAccess';
+import { ALARM_SETTINGS, BROWSER_NOTE, permissionAction } from '@Store/accessWarning';
 import { useClock, useToday } from '@Store/clockStore';
 import { useReminders } from '@Store/reminderStore';
 import { useClockFormat } from '@Store/settingsStore';
