@@ -201,6 +201,11 @@ async function expectAllToAgree() {
   }
 
   await press('Agenda', 'tab');
+  // It opens at now, with the finished events above.
+  fireEvent.scroll(screen.getByTestId('agenda-list'), {
+    nativeEvent: { contentOffset: { x: 0, y: 0 } },
+  });
+  await settle();
   const date = formatLongDate(toDay(TODAY), toDay(TODAY));
   const rows = cardLabels(screen, 'agenda-row').filter((label) => label.includes(date));
   expect(
