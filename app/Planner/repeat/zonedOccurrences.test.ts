@@ -1,8 +1,8 @@
+import { moment } from '@test/fullZones';
 import { anEvent, aPlan, repeat } from '@test/plans';
 import { holdsFor } from '@test/properties';
 import { anySeries } from '@test/series';
 import fc from 'fast-check';
-import moment from 'moment-timezone';
 
 import { inZone } from '../plan';
 import { alertsToSchedule } from '../reminders';

@@ -11,6 +11,8 @@ import { dayInMonth, MONTHS_PER_YEAR, toMonthDate } from './months';
 
 /** Minutes east of UTC. */
 export type Offset = number;
+/** A zone's offset at each minute of UTC. */
+export type Offsets = (utcMinute: Minute) => Offset;
 
 /** A change of the clocks that comes once in each of a run of years. */
 export interface ClockChange {
@@ -62,8 +64,8 @@ function changesAround({ changes }: ZoneRules, year: number): { at: Minute; to: 
     .sort((a, b) => b.at - a.at);
 }
 
-/** The offset at a minute of UTC. Any year costs the same, however long ago the rules began. */
-export function offsetsBy(rules: ZoneRules): (utcMinute: Minute) => Offset {
+/** Any year costs the same, however long ago the rules began. */
+export function offsetsBy(rules: ZoneRules): Offsets {
   const byYear = new Map<number, ReturnType<typeof changesAround>>();
   return (utcMinute) => {
     const year = yearOf(utcMinute);

@@ -1,8 +1,10 @@
-import moment from 'moment-timezone';
+import { moment } from '@test/fullZones';
 
-import { toMinute } from './days';
+import { holds, toMinute } from './days';
+import { RECENT } from './recentZones';
+import { historyOf as historyInBrowser } from './zoneHistory.web';
 import { nameOfRules, rulesNamed, rulesSince } from './zoneRules';
-import { instantOf, isKnownZone, wallMinuteAt } from './zones';
+import { ianaNames, instantOf, isKnownZone, offsetsOf, wallMinuteAt } from './zones';
 
 const BRITISH = '+00:00;1996- 3/-7/6 01:00 +00:00 +01:00;1996- 10/-7/6 02:00 +01:00 +00:00';
 const AMERICAN = [
@@ -34,6 +36,29 @@ function differences(name, ianaName, firstYear) {
 test.each(['Europe/London', 'Australia/Lord_Howe', 'Pacific/Apia', 'Africa/Casablanca', 'Japan'])(
   'every clock change of %s, with its skipped and repeated times, is as moment has it',
   (name) => expect(differences(name, name, 1900)).toEqual([]),
+);
+
+test('every zone is right in the recent years, at their edges and beyond them', () => {
+  const edges = [RECENT.startMinute, RECENT.endMinute].flatMap((edge) => [edge - 1, edge]);
+  const far = ['1975-07-01T00:00', '2019-01-01T00:00', '2090-07-01T00:00'].map(toMinute);
+  expect(ianaNames()).toEqual(moment.tz.names());
+  const wrong = ianaNames().filter((name) => {
+    const zone = moment.tz.zone(name);
+    const changes = zone.untils.map((at) => at / 60_000).filter((at) => holds(RECENT, at));
+    return [...edges, ...far, ...changes.flatMap((at) => [at - 1, at])].some(
+      (minute) => offsetsOf(name.toLowerCase())(minute) + zone.utcOffset(minute * 60_000) !== 0,
+    );
+  });
+  expect(wrong).toEqual([]);
+});
+
+test.each([
+  ['Europe/London', '2090-01-01T00:00', 0],
+  ['Europe/London', '2090-07-01T00:00', 60],
+  ['America/St_Johns', '1995-01-01T00:00', -210],
+  ['Africa/Monrovia', '1960-01-01T00:00', -44.5],
+])('a browser has %s on %s at %d minutes from UTC', (name, time, offset) =>
+  expect(historyInBrowser(name)(toMinute(time))).toBe(offset),
 );
 
 test.each([

@@ -1,17 +1,20 @@
-import moment from 'moment-timezone';
-
-import { type Minute, MINUTES_PER_DAY, MS_PER_MINUTE } from './days';
-import { type Offset, offsetsBy, rulesNamed } from './zoneRules';
+import { holds, type Minute, MINUTES_PER_DAY, MS_PER_MINUTE } from './days';
+import { RECENT, tz } from './recentZones';
+import { historyOf } from './zoneHistory';
+import { type Offsets, offsetsBy, rulesNamed } from './zoneRules';
 
 // A zone is named as IANA names it, or by its own rules (`zoneRules.ts`).
-
-type Offsets = (utcMinute: Minute) => Offset;
 
 function offsetsNamed(timeZone: string): Offsets | null {
   const rules = rulesNamed(timeZone);
   if (rules) return offsetsBy(rules);
-  const zone = moment.tz.zone(timeZone);
-  return zone && ((utcMinute) => 0 - zone.utcOffset(utcMinute * MS_PER_MINUTE));
+  const zone = tz.zone(timeZone);
+  if (!zone) return null;
+  let history: Offsets | undefined;
+  return (utcMinute) =>
+    holds(RECENT, utcMinute)
+      ? 0 - zone.utcOffset(utcMinute * MS_PER_MINUTE)
+      : (history ??= historyOf(zone.name))(utcMinute);
 }
 
 const zones = new Map<string, Offsets | null>();
@@ -24,9 +27,8 @@ function lookUp(timeZone: string): Offsets | null {
 
 export const isKnownZone = (timeZone: string): boolean => lookUp(timeZone) !== null;
 
-export const ianaNames = (): string[] => moment.tz.names();
+export const ianaNames = (): string[] => tz.names();
 
-/** A zone's offset at each minute of UTC. */
 export function offsetsOf(timeZone: string): Offsets {
   const offsets = lookUp(timeZone);
   if (!offsets) throw new Error(`The time zone "${timeZone}" is not known.`);
