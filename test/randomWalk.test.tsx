@@ -152,7 +152,7 @@ const STEPS = {
     const step = lastChange();
     if (!(await pressIfOffered('Undo last change', 'undo'))) return;
     expect(records(storedPlan())).toEqual(records(step.before));
-    if (pick % 2) await STEPS.redo();
+    if (pick % 3 > 0) await STEPS.redo();
   },
   async redo() {
     const step = usePlanStore.getState().redoSteps.at(-1);
@@ -234,7 +234,7 @@ async function expectAllToAgree() {
 
 test('after each step of a random walk, the dial, Upcoming, the Agenda, the reminders and the widget agree', async () => {
   const anyStep = fc.record({
-    kind: fc.constantFrom('create', 'create', 'dropOnAnother', ...Object.keys(STEPS)),
+    kind: fc.constantFrom('create', 'create', 'dropOnAnother', 'undo', ...Object.keys(STEPS)),
     pick: fc.nat(999),
     minutes: fc.integer({ min: -160, max: 160 }).map((steps) => steps * 5),
     freq: fc.constantFrom(null, 'daily', ...FREQUENCIES),
