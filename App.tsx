@@ -1,17 +1,17 @@
+import { AfterFirstFrame } from '@Components/AfterFirstFrame';
 import { BehindSheets } from '@Components/BehindSheets';
 import { MessageHost } from '@Components/MessageHost';
 import { PromptHost } from '@Components/PromptHost';
 import { SystemChrome } from '@Components/SystemChrome';
 import { TapGuard } from '@Components/TapGuard';
-import { FONT_FILES } from '@Constants/Fonts';
 import { METRICS } from '@Constants/Theme';
 import { PortalProvider } from '@gorhom/portal';
 import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
 import { Routes } from '@Routes/Routes';
 import { followOtherTabs } from '@Store/actions/otherTabs';
 import { startClock } from '@Store/clockStore';
+import { prepareFonts, useFonts } from '@Store/fontStore';
 import { followClock } from '@Store/viewStore';
-import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,16 +20,18 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 void SplashScreen.preventAutoHideAsync();
+// Before anything else, so that the files arrive while the plan is being read.
+void prepareFonts();
 
 export function App(): ReactNode {
   const theme = useChosenTheme();
-  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const hasFonts = useFonts(({ areReady }) => areReady);
 
   useEffect(() => followClock(), []);
   useEffect(() => startClock(), []);
   useEffect(() => followOtherTabs(), []);
 
-  if (!fontsLoaded && !fontError) return null;
+  if (!hasFonts) return null;
   return (
     <ThemeContext value={theme}>
       <GestureHandlerRootView style={[styles.window, { backgroundColor: theme.background }]}>
@@ -41,7 +43,9 @@ export function App(): ReactNode {
                 <PortalProvider>
                   <BehindSheets>
                     <Routes onReady={SplashScreen.hide} />
-                    <MessageHost />
+                    <AfterFirstFrame>
+                      <MessageHost />
+                    </AfterFirstFrame>
                   </BehindSheets>
                   <PromptHost />
                 </PortalProvider>

@@ -9,6 +9,9 @@ const ACCENT = '#405DF0';
 const font = (weight: string): `./${string}` =>
   `./node_modules/@expo-google-fonts/space-grotesk/${weight}/SpaceGrotesk_${weight}.ttf`;
 
+const ICONS =
+  './node_modules/@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf';
+
 const widget: WithAndroidWidgetsParams = {
   fonts: [font('500Medium'), font('600SemiBold')],
   widgets: [
@@ -68,6 +71,11 @@ const config: ExpoConfig = {
         color: ACCENT,
         sounds: [`./assets/${identity.alarmSound}`],
       },
+    ],
+    // Built in, these need no loading at launch. iOS would know the text's by other names.
+    [
+      'expo-font',
+      { fonts: [ICONS], android: { fonts: ['400Regular', '500Medium', '600SemiBold'].map(font) } },
     ],
     'expo-background-task',
     ['react-native-android-widget', widget],

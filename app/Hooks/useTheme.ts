@@ -14,13 +14,14 @@ export function useChosenTheme(): Theme {
 
 export const useTheme = (): Theme => useContext(ThemeContext);
 
-/** A hook for styles that depend on the theme. They are built once for each theme. */
+/** A hook for styles that depend on the theme. They are built once for each, on first use. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
-  const dark = StyleSheet.create(build(THEMES.dark));
-  const light = StyleSheet.create(build(THEMES.light));
+  const built: { dark?: Styles; light?: Styles } = {};
+  const stylesOf = (name: 'dark' | 'light'): Styles =>
+    (built[name] ??= StyleSheet.create(build(THEMES[name])));
   return function useStyles() {
-    return useTheme().isDark ? dark : light;
+    return stylesOf(useTheme().isDark ? 'dark' : 'light');
   };
 }

@@ -9,10 +9,11 @@ import { Setup } from '@Screens/Setup/Setup';
 import { Upcoming } from '@Screens/Upcoming/Upcoming';
 import { useSettings } from '@Store/settingsStore';
 import { raiseShield } from '@Store/tapStore';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 
 import { ExternalLinks } from './ExternalLinks';
 import type { StackParams } from './params';
+import { preloadScreens } from './preload';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -24,6 +25,7 @@ export function Routes({ onReady }: { onReady: () => void }): ReactNode {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background } };
   }, [isDark, background]);
+  useEffect(() => preloadScreens(), []);
 
   return (
     <NavigationContainer
@@ -37,16 +39,24 @@ export function Routes({ onReady }: { onReady: () => void }): ReactNode {
       >
         {isOnboarded ? (
           <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Details" component={Details} />
-            <Stack.Screen name="Upcoming" component={Upcoming} />
-            <Stack.Screen name="Categories" component={Categories} />
-            <Stack.Screen name="Editor" component={Editor} options={{ presentation: 'modal' }} />
+            <Stack.Screen name="Tabs" getComponent={() => Tabs} />
+            <Stack.Screen name="Details" getComponent={() => Details} />
+            <Stack.Screen name="Upcoming" getComponent={() => Upcoming} />
+            <Stack.Screen name="Categories" getComponent={() => Categories} />
+            <Stack.Screen
+              name="Editor"
+              getComponent={() => Editor}
+              options={{ presentation: 'modal' }}
+            />
           </>
         ) : (
-          <Stack.Screen name="Setup" component={Setup} />
+          <Stack.Screen name="Setup" getComponent={() => Setup} />
         )}
-        <Stack.Screen name="Account" component={Account} navigationKey={String(isOnboarded)} />
+        <Stack.Screen
+          name="Account"
+          getComponent={() => Account}
+          navigationKey={String(isOnboarded)}
+        />
       </Stack.Navigator>
       {isOnboarded && <ExternalLinks />}
     </NavigationContainer>

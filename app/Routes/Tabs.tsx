@@ -17,9 +17,9 @@ export function Tabs(): ReactNode {
       screenOptions={{ headerShown: false }}
       screenListeners={{ focus: raiseShield }}
     >
-      <Tab.Screen name="Clock" component={Clock} />
-      <Tab.Screen name="Agenda" component={Agenda} />
-      <Tab.Screen name="Settings" component={Settings} />
+      <Tab.Screen name="Clock" getComponent={() => Clock} />
+      <Tab.Screen name="Agenda" getComponent={() => Agenda} />
+      <Tab.Screen name="Settings" getComponent={() => Settings} />
     </Tab.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+import { AfterFirstFrame } from '@Components/AfterFirstFrame';
 import { Screen } from '@Components/Screen';
 import { useToday } from '@Store/clockStore';
 import { useView } from '@Store/viewStore';
@@ -19,7 +20,9 @@ export function Clock(): ReactNode {
         <StorageBannerPlace />
         <DayPlanner />
         <LetGoArea>
-          <Lists />
+          <AfterFirstFrame>
+            <Lists />
+          </AfterFirstFrame>
         </LetGoArea>
       </ClockScroll>
     </Screen>
