@@ -170,3 +170,8 @@ test('iOS may run the daily task, and asks for neither push nor anything else', 
   assert.deepEqual(all(info, /NS\w+UsageDescription/g), ['NSLocalNetworkUsageDescription']);
   assert.match(read('ios/Podfile'), /setup_permissions\(\[\s*'Notifications',\s*\]\)/);
 });
+
+test('the icon font is built in, since nothing loads it', () => {
+  assert.ok(existsSync(path.join(scratch, MAIN, 'assets/fonts/Ionicons.ttf')));
+  assert.match(read(IOS, 'Info.plist'), /UIAppFonts<\/key>\s*<array>\s*<string>Ionicons.ttf</);
+});
