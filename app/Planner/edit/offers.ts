@@ -81,10 +81,11 @@ function swapOffer(plan: Plan, { occurrence, from, to }: Arrival, other: Occurre
 
 /** What fits after a drop that runs into other events. Each offer changes single occurrences. */
 export function offersFor(plan: Plan, arrival: Arrival, now: Minute): Offer[] {
-  const [only, ...more] = hitBy(arrival, neighboursOf(plan, arrival));
+  const neighbours = neighboursOf(plan, arrival);
+  const [only, ...more] = hitBy(arrival, neighbours);
   if (!only) return [];
   return [
-    ...pushOffer(pushesFor(plan, arrival, now)),
+    ...pushOffer(pushesFor(arrival, neighbours, now)),
     ...(more.length === 0
       ? [...shortenOffer(arrival, only), ...swapOffer(plan, arrival, only)]
       : []),

@@ -99,9 +99,12 @@ const middleOf = (span: Span): number => (span.startMinute + span.endMinute) / 2
  * its middle lies, and every gap takes up some of the delay. Nothing that has ended moves, and the
  * earlier side stays as it is if it has no room before `now`.
  */
-export function pushesFor(plan: Plan, arrival: Arrival, now: Minute): Push[] {
+export function pushesFor(
+  arrival: Arrival,
+  neighbours: readonly Occurrence[],
+  now: Minute,
+): Push[] {
   const { to } = arrival;
-  const neighbours = neighboursOf(plan, arrival);
   const hit = hitBy(arrival, neighbours).filter(({ endMinute }) => endMinute > now);
   const laterHit = hit.filter((other) => middleOf(other) >= middleOf(to));
   const earlierHit = hit.filter((other) => !laterHit.includes(other));

@@ -22,6 +22,7 @@ import {
   toSpan,
   toTimes,
   toWallClock,
+  type WallClock,
 } from '../time/days';
 import { spanInZone, ZONE_REACH_DAYS } from '../time/realTime';
 import { instantOf } from '../time/zones';
@@ -177,6 +178,7 @@ export function occurrencesBetween(plan: Plan, from: DayId, to: DayId): Occurren
   const [first, last] = [toDay(from), toDay(to) - 1];
   // No event is longer than a day, so only the eve can reach into the range from outside.
   const eve = toDayId(first - 1);
+  const startsNear = (startAt: WallClock): boolean => startAt >= eve && startAt < to;
   const [earliest, latest] = [first - 1 - ZONE_REACH_DAYS, last + ZONE_REACH_DAYS];
   const exceptions = byEventAndRuleDay(exceptionsNear(plan, earliest, latest));
   const onDeviceClock: PlannerEvent[] = [];
@@ -189,14 +191,18 @@ export function occurrencesBetween(plan: Plan, from: DayId, to: DayId): Occurren
       for (; day <= latest; day = ruleDayFrom(rule, day + 1)) {
         if (!own?.has(day)) displaced.push(shownOccurrence(plan, event, day));
       }
-    } else if (event.recurrence || (event.startAt >= eve && event.startAt < to)) {
+    } else if (event.recurrence || startsNear(event.startAt)) {
       onDeviceClock.push(event);
     }
   }
   exceptions.forEach((own, eventId) => {
     own.forEach((exception, ruleDay) => {
       const event = exception.kind === 'modified' && eventById(plan, eventId);
-      if (event && hasRuleDay(event, ruleDay)) {
+      if (!event) return;
+      const canReach =
+        zoneOfTimes(event, exception) ||
+        startsNear(exception.override?.startAt ?? exception.originalStart);
+      if (canReach && hasRuleDay(event, ruleDay)) {
         displaced.push(shownOccurrence(plan, event, ruleDay, exception));
       }
     });
