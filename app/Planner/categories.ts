@@ -1,6 +1,13 @@
-import { type Category, type EventDetails, LIMITS, type Plan } from './plan';
-import { modificationsFor, ruleDayOf } from './repeat/exceptions';
-import { occurrenceOn } from './repeat/occurrences';
+import {
+  type Category,
+  type EventDetails,
+  LIMITS,
+  type Plan,
+  type PlannerEvent,
+  seriesIdOf,
+} from './plan';
+import { eventById } from './records/records';
+import { fieldDifferences } from './repeat/exceptions';
 
 export const EVENT_COLORS = {
   Indigo: '#7C93FF',
@@ -56,20 +63,27 @@ function recategorise(
   plan: Plan,
   from: Category,
   to: Pick<EventDetails, 'categoryId' | 'color'>,
-): Omit<Plan, 'categories'> {
+): Plan {
   const moved = <Details extends EventDetails>(details: Details): Details => {
     if (details.categoryId !== from.id) return details;
     const color = isSameColor(details.color, from.color) ? to.color : details.color;
     return { ...details, categoryId: to.categoryId, color };
   };
-  const eventsById = new Map(plan.events.map((event) => [event.id, event]));
   return {
+    ...plan,
     events: plan.events.map(moved),
     exceptions: plan.exceptions.flatMap((exception) => {
-      const event = eventsById.get(exception.eventId);
-      if (!event || exception.kind === 'deleted') return exception;
-      const occurrence = occurrenceOn(event, ruleDayOf(exception), exception.override);
-      return modificationsFor(moved(event), ruleDayOf(exception), moved(occurrence));
+      const event = eventById(plan, exception.eventId);
+      if (!event || !exception.override) return exception;
+      const details = { ...event, ...exception.override };
+      if (event.categoryId !== from.id && details.categoryId !== from.id) return exception;
+      const { startAt, endAt } = exception.override;
+      const override = {
+        ...fieldDifferences(moved(event), moved(details)),
+        ...(startAt && { startAt }),
+        ...(endAt && { endAt }),
+      };
+      return Object.keys(override).length > 0 ? { ...exception, override } : [];
     }),
   };
 }
@@ -99,12 +113,21 @@ export function deleteCategory(plan: Plan, id: string): Plan {
   };
 }
 
-/** A series counts once, and so does an occurrence that was given a category of its own. */
-export function countEventsByCategory({ events, exceptions }: Plan): Map<string | null, number> {
-  const counts = new Map<string | null, number>();
-  for (const details of [...events, ...exceptions.map(({ override }) => override)]) {
-    const id = details?.categoryId;
-    if (id !== undefined) counts.set(id, (counts.get(id) ?? 0) + 1);
+/**
+ * A series counts once in each category that any of it is in, however it is split and however many
+ * of its occurrences were given that category.
+ */
+export function countEventsByCategory(plan: Plan): Map<string | null, number> {
+  const members = new Map<string | null, Set<string>>();
+  const note = (categoryId: string | null, event: PlannerEvent): void => {
+    const name = event.recurrence ? `series ${seriesIdOf(event)}` : event.id;
+    members.set(categoryId, (members.get(categoryId) ?? new Set<string>()).add(name));
+  };
+  for (const event of plan.events) note(event.categoryId, event);
+  for (const { eventId, override } of plan.exceptions) {
+    if (override?.categoryId === undefined) continue;
+    const event = eventById(plan, eventId);
+    if (event) note(override.categoryId, event);
   }
-  return counts;
+  return new Map([...members].map(([categoryId, names]) => [categoryId, names.size]));
 }
