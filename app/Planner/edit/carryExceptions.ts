@@ -14,7 +14,7 @@ import {
   toSpan,
   toTimes,
 } from '../time/days';
-import type { SeriesEdit } from './classify';
+import { isPlaced, type SeriesEdit } from './classify';
 import type { Rewrite } from './rewrite';
 import type { Part } from './series';
 
@@ -60,15 +60,6 @@ function usualSpan(plan: Plan, frame: Frame, ruleDay: Day, zone: string | undefi
 export const isSameTimeOfDay = (a: Span, b: Span): boolean =>
   minuteOfDay(a.startMinute) === minuteOfDay(b.startMinute) && durationOf(a) === durationOf(b);
 
-/** One that was only moved to another day takes the series' new time. A time of its own stays. */
-function carriedSpan(own: Span, usualBefore: Span, usualAfter: Span): Span {
-  if (isSameTimeOfDay(own, usualBefore)) {
-    return shiftSpan(usualAfter, own.startMinute - usualBefore.startMinute);
-  }
-  const days = dayOf(usualAfter.startMinute) - dayOf(usualBefore.startMinute);
-  return shiftSpan(own, days * MINUTES_PER_DAY);
-}
-
 /** An edited occurrence that is looking for a rule day. Its spans are on its exception's clock. */
 interface Guest {
   home: Host;
@@ -79,7 +70,13 @@ interface Guest {
   span: Span | null;
 }
 
-function guestOf(plan: Plan, old: Frame, home: Host, exception: SeriesException): Guest {
+function guestOf(
+  plan: Plan,
+  old: Frame,
+  home: Host,
+  exception: SeriesException,
+  slide: number,
+): Guest {
   const { override, timeZone } = exception;
   const oldRuleDay = ruleDayOf(exception);
   const ruleDay = home.rewrite.moveDay(oldRuleDay);
@@ -90,7 +87,13 @@ function guestOf(plan: Plan, old: Frame, home: Host, exception: SeriesException)
   const oldSpan =
     startAt && endAt ? toSpan({ startAt, endAt }) : occurrenceOn(old.event, oldRuleDay, override);
   const usualBefore = usualSpan(plan, old, oldRuleDay, timeZone);
-  const span = carriedSpan(oldSpan, usualBefore, usualSpan(plan, home, ruleDay, timeZone));
+  // One that was only moved to another day takes the series' new time. A time of its own stays.
+  const span = isSameTimeOfDay(oldSpan, usualBefore)
+    ? shiftSpan(
+        usualSpan(plan, home, ruleDay, timeZone),
+        oldSpan.startMinute - usualBefore.startMinute,
+      )
+    : shiftSpan(oldSpan, (ruleDay - slide - oldRuleDay) * MINUTES_PER_DAY);
   return { home, exception, oldRuleDay, ruleDay, oldSpan, span };
 }
 
@@ -167,19 +170,18 @@ export function carryExceptions(
 
   const guests: Guest[] = [];
   for (const home of hosts) {
-    const { event, exceptions } = home.rewrite.before;
+    const { event, exceptions, isReached } = home.rewrite.before;
     const old = frameOf(event);
     for (const exception of exceptions) {
       if (exception.kind === 'deleted') continue;
-      const guest = guestOf(plan, old, home, exception);
+      const guest = guestOf(plan, old, home, exception, isReached ? edit.slide : 0);
       if (exception !== open) {
         if (isRuleDay(old.rule, guest.oldRuleDay)) guests.push(guest);
         continue;
       }
-      const isPlaced = edit.changesDay || edit.changesStart || edit.changesLength;
       const ruleDay =
         edit.days?.kind === 'repeat' && edit.changesDay ? edit.days.day : guest.ruleDay;
-      guests.unshift({ ...guest, ruleDay, span: isPlaced ? edit.span : guest.span });
+      guests.unshift({ ...guest, ruleDay, span: isPlaced(edit) ? edit.span : guest.span });
     }
   }
 

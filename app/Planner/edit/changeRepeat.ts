@@ -26,7 +26,7 @@ export function changeRepeat(rewrites: Rewrite[], repeat: NewRepeat, scope: Scop
   const cadence = cadenceOf(repeat.pattern, repeat.anchor);
   const spared = rewrites.filter(({ before }) => !before.isReached);
   const reached = inOrder(rewrites.filter(({ before }) => before.isReached));
-  const starts = reached.map(firstDayOf);
+  const starts = reached.map((rewrite) => rewrite.moveDay(firstDayOf(rewrite)));
   const from = scope === 'all' ? Math.min(...starts) + repeat.movedDays : repeat.day;
   const start = repeat.movedDays === 0 ? from : Math.min(from, repeat.day);
   // A day that stays with a spared part is not to appear twice.
@@ -36,7 +36,7 @@ export function changeRepeat(rewrites: Rewrite[], repeat: NewRepeat, scope: Scop
     .sort((a, b) => a - b);
 
   const changed = reached.map((rewrite, index) => {
-    const first = cadence.onOrAfter(index === 0 ? start : Math.max(start, firstDayOf(rewrite)));
+    const first = cadence.onOrAfter(index === 0 ? start : Math.max(start, starts[index] ?? start));
     const recurrence = { ...repeat.pattern, ...endingOf.never };
     const endless = startingOn({ ...rewrite.event, recurrence }, first);
     const beyond = starts[index + 1];
@@ -63,7 +63,11 @@ function countWithSurplus({ event, surplus }: Rewrite, wanted: number): number {
 
 function endAfterCount(earlier: Rewrite[], final: Rewrite, count: number): Rewrite[] {
   let left = count;
-  return [...earlier, final].map((rewrite) => {
+  // Parts that the edit spares have first call on the count, wherever the others were moved to.
+  const byClaim = [...earlier].sort(
+    (a, b) => Number(a.before.isReached) - Number(b.before.isReached),
+  );
+  return [...byClaim, final].map((rewrite) => {
     const own = rewrite === final ? left : Math.min(left, countDays(rewrite));
     left -= own;
     if (left > 0) return rewrite;

@@ -1,4 +1,4 @@
-import type { EventDetails, EventDraft, Occurrence, Plan, Recurrence } from '../plan';
+import type { EventDetails, EventDraft, Plan, Recurrence } from '../plan';
 import {
   cadenceOf,
   chosenDays,
@@ -35,8 +35,6 @@ export interface DayShift {
   pattern: Pattern;
   from: Day;
   to: Day;
-  /** Days that every rule day also moves, when a new time crosses midnight in the series' zone. */
-  slide: number;
   /** The day on which the user sees `to`. */
   shownTo: Day;
 }
@@ -60,13 +58,27 @@ export interface SeriesEdit {
   /** The time of day and the length spread separately, each only if it was changed. */
   changesStart: boolean;
   changesLength: boolean;
+  /** Days that every rule day moves unseen, when a new time crosses midnight in the series' zone. */
+  slide: number;
   days: DayShift | NewRepeat | { kind: 'stop' } | null;
   /** The whole series' ending, if it is new or has a new pattern to end. */
   ending: Ending | null;
 }
 
+export const changesTime = (edit: SeriesEdit): boolean => edit.changesStart || edit.changesLength;
+
+/** Whether the user said where the open occurrence is to be. */
+export const isPlaced = (edit: SeriesEdit): boolean => edit.changesDay || changesTime(edit);
+
+/** Whether it changes more than which days the series has. */
+export const changesLook = (edit: SeriesEdit): boolean =>
+  changesTime(edit) || Object.keys(edit.fields).length > 0;
+
 export const changesRepeat = ({ days, ending }: SeriesEdit): boolean =>
   ending !== null || days?.kind === 'stop';
+
+export const isEmpty = (edit: SeriesEdit): boolean =>
+  !edit.changesDay && !changesLook(edit) && !changesRepeat(edit);
 
 /**
  * Where the series' day goes when an occurrence is put on `day`. One that was moved away earlier
@@ -95,47 +107,45 @@ function keepsPattern(was: Pattern, is: Pattern, from: Day, to: Day): boolean {
 const patternOf = ({ freq, days }: Recurrence): Pattern =>
   takesChosenDays(freq) && days?.length ? { freq, days } : { freq };
 
-/** The occurrence's new details, checked. Its repeat is checked apart, against its series. */
-export const editedDetails = (occurrence: Occurrence, changes: Partial<EventDraft>): EventDraft =>
-  checkedDraft({ ...occurrence, ...changes, recurrence: null });
-
 export function classifyEdit(
   plan: Plan,
   { event, occurrence, ruleDay }: Located,
   { recurrence: was, usualDay }: WholeRepeat,
   changes: Partial<EventDraft>,
 ): SeriesEdit {
-  const details = editedDetails(occurrence, changes);
+  // The repeat is checked apart, against its series.
+  const details = checkedDraft({ ...occurrence, ...changes, recurrence: null });
   // An occurrence carries its own part's ending, which is no change when it is handed back.
   const isUntouched = changes.recurrence === occurrence.recurrence;
   const { recurrence: is = was } = isUntouched ? {} : changes;
   const span = toSpan(details);
   const [shownDay, day] = [dayOf(occurrence.startMinute), dayOf(span.startMinute)];
+  const changesStart = minuteOfDay(span.startMinute) !== minuteOfDay(occurrence.startMinute);
+  const ownSpan = spanOnClock(plan, span, undefined, event.timeZone);
+  const zoneDays = changesStart ? dayOf(ownSpan.startMinute) - day : ruleDay - usualDay;
   const edit = {
     fields: fieldDifferences(occurrence, details),
     span,
     changesDay: day !== shownDay,
-    changesStart: minuteOfDay(span.startMinute) !== minuteOfDay(occurrence.startMinute),
+    changesStart,
     changesLength: durationOf(span) !== durationOf(occurrence),
+    slide: zoneDays - (ruleDay - usualDay),
   };
   if (!is) return { ...edit, days: { kind: 'stop' }, ending: null };
 
-  const ownSpan = spanOnClock(plan, span, undefined, event.timeZone);
-  const zoneDays = edit.changesStart ? dayOf(ownSpan.startMinute) - day : ruleDay - usualDay;
   const wanted = shiftRecurrence(checkedRecurrence(is), zoneDays);
   const ending = { endType: wanted.endType, until: wanted.until, count: wanted.count };
   const target = shiftTarget(was, usualDay, shownDay, day);
 
   if (keepsPattern(was, is, usualDay, target)) {
     const to = ruleDay + target - usualDay;
-    const slide = zoneDays - (ruleDay - usualDay);
     const pattern = event.recurrence ?? was;
     return {
       ...edit,
       days:
-        to === ruleDay && slide === 0
+        to === ruleDay && edit.slide === 0
           ? null
-          : { kind: 'shift', pattern, from: ruleDay, to, slide, shownTo: target },
+          : { kind: 'shift', pattern, from: ruleDay, to, shownTo: target },
       ending: isSameEnding(was, is) ? null : ending,
     };
   }
@@ -156,7 +166,7 @@ export function classifyEdit(
       pattern: patternOf(wanted),
       anchor: edit.changesDay ? newDay : usualAnchor,
       day: newDay,
-      movedDays: newDay - (shownDay + ruleDay - usualDay),
+      movedDays: day + waitDays - shownDay,
     },
     ending,
   };

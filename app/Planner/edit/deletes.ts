@@ -4,6 +4,7 @@ import { lastRuleDay, ruleDayFrom, ruleDaysIn, ruleOf } from '../repeat/ruleDays
 import type { Day, Minute } from '../time/days';
 import { runsOf } from './reach';
 import {
+  checkScope,
   endedBefore,
   hasOccurrences,
   locate,
@@ -64,6 +65,7 @@ export function deleteOccurrence(
   scope: Scope,
   context: Context,
 ): Plan {
+  checkScope(scope);
   const plan = inZone(given, context.timeZone);
   const { event, occurrence, ruleDay } = locate(plan, ref);
   if (scope === 'this' && !event.recurrence) {

@@ -23,7 +23,7 @@ import {
 import { ENDS_TOO_EARLY } from '../validation';
 import { type Carried, carryExceptions } from './carryExceptions';
 import { changeRepeat, endSeries, stopRepeat } from './changeRepeat';
-import type { DayShift, SeriesEdit } from './classify';
+import { changesLook, isPlaced, type SeriesEdit } from './classify';
 import { type Piece, splitAt, withoutDays } from './reach';
 import { countDays, type Rewrite, ScopeRefusal } from './rewrite';
 import { hasOccurrences, type Located, type Part, withExceptions } from './series';
@@ -42,8 +42,6 @@ export interface EditedSeries {
   open: SeriesException;
 }
 
-export const changesTime = (edit: SeriesEdit): boolean => edit.changesStart || edit.changesLength;
-
 /**
  * The open occurrence's exception with the edit laid over it, even if that leaves it empty. Times
  * that are given by hand are on the wall clock.
@@ -54,12 +52,11 @@ export function openException(
   edit: SeriesEdit,
 ): SeriesException {
   const old = exceptionOn(plan, event.id, ruleDay);
-  const isPlaced = edit.changesDay || changesTime(edit);
   return {
     ...deletionOf(event, ruleDay),
     kind: 'modified',
-    override: { ...old?.override, ...edit.fields, ...(isPlaced && toTimes(edit.span)) },
-    ...(!isPlaced && old?.timeZone && { timeZone: old.timeZone }),
+    override: { ...old?.override, ...edit.fields, ...(isPlaced(edit) && toTimes(edit.span)) },
+    ...(!isPlaced(edit) && old?.timeZone && { timeZone: old.timeZone }),
   };
 }
 
@@ -74,20 +71,25 @@ function withDetails(plan: Plan, event: PlannerEvent, edit: SeriesEdit): Planner
 }
 
 /** A shift keeps the series' count, as long as that still takes in the open occurrence. */
-function endingAfterShift(rewrites: Rewrite[], { to, slide }: DayShift): Ending | null {
+function endingAfterShift(rewrites: Rewrite[], openDay: Day): Ending | null {
   const { endType, count } = wholeEnding(rewrites.map(({ before }) => before.event));
   const countTo = (day: Day): number =>
     rewrites.reduce((sum, rewrite) => sum + countDays(rewrite, day), 0);
   if (endType !== 'count' || count === null || count === countTo(Infinity)) return null;
-  return endingOf.count(Math.max(count, countTo(to + slide + 1)));
+  return endingOf.count(Math.max(count, countTo(openDay + 1)));
 }
 
-function rewriteDays(rewrites: Rewrite[], { days, ending }: SeriesEdit, scope: Scope): Rewrite[] {
+function rewriteDays(
+  rewrites: Rewrite[],
+  { days, ending, slide }: SeriesEdit,
+  scope: Scope,
+): Rewrite[] {
   if (days?.kind === 'stop') return stopRepeat(rewrites);
   let changed = rewrites;
   if (days?.kind === 'repeat') changed = changeRepeat(rewrites, days, scope);
-  if (days?.kind === 'shift') changed = shiftDays(rewrites, days);
-  const newEnding = ending ?? (days?.kind === 'shift' ? endingAfterShift(changed, days) : null);
+  if (days?.kind === 'shift') changed = shiftDays(rewrites, { ...days, slide });
+  const newEnding =
+    ending ?? (days?.kind === 'shift' ? endingAfterShift(changed, days.to + slide) : null);
   return newEnding ? endSeries(changed, newEnding) : changed;
 }
 
@@ -123,7 +125,7 @@ export function editSeries(
   const { event, occurrence, ruleDay } = located;
   const before = partsOf(plan, event).map((part) => withExceptions(plan, part));
   // An ending belongs to the whole series, so a change to that alone splits nothing.
-  const spreads = edit.days !== null || changesTime(edit) || Object.keys(edit.fields).length > 0;
+  const spreads = edit.days !== null || changesLook(edit);
   let open = openException(plan, located, edit);
 
   const pieces = before.flatMap((part) => {
@@ -142,7 +144,7 @@ export function editSeries(
   const started = pieces.map((piece): Rewrite => ({
     before: piece,
     event: piece.isReached ? withDetails(plan, piece.event, edit) : piece.event,
-    moveDay: (day) => day,
+    moveDay: (day) => (piece.isReached ? day + edit.slide : day),
     surplus: [],
   }));
   const rewrites = rewriteDays(started, edit, scope).map((rewrite) => ({

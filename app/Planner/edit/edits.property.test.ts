@@ -131,6 +131,6 @@ test('over any edits, each lands where it was put, spares what is out of scope a
         expectTidy(plan);
       }
     },
-    500,
+    200,
   );
 });

@@ -26,6 +26,7 @@ import { wholeRepeatOf } from './wholeSeries';
 
 const TODAY = toDay('2027-01-06');
 const LAST_DATE_IN_EVERY_MONTH = 28;
+const RUNS = Number(process.env.RUNS ?? 250);
 
 const often = (arbitrary) => fc.option(arbitrary, { freq: 2 });
 const anyPattern = fc.record({
@@ -261,7 +262,7 @@ test('a long history of edits equals a plain list of dated events', () => {
         made[kind]++;
         if (plan.events.filter(({ recurrence }) => recurrence).length > 2) made.afterSplits++;
       }),
-    Number(process.env.RUNS ?? 250),
+    RUNS,
   );
   expect(Math.min(...Object.values(made))).toBeGreaterThan(15);
   expect(made.afterSplits).toBeGreaterThan(500);
@@ -286,6 +287,6 @@ test('each prompt’s words are what then happens', () => {
           expectTrueWords(detail, old.model, open, wanted, scope, model, changesRepeat);
         }
       }),
-    Number(process.env.RUNS ?? 250),
+    RUNS,
   );
 });

@@ -1,6 +1,8 @@
-import type { Context, OccurrenceRef, Plan } from '../plan';
+import { type Context, inZone, type OccurrenceRef, type Plan } from '../plan';
+import { occurrenceKey } from '../repeat/occurrences';
 import { type Span, toTimes } from '../time/days';
-import { editOccurrence } from './edits';
+import { editAlone } from './editAlone';
+import { applyChanges } from './series';
 
 /** An occurrence and the times that it is to have. */
 export interface Move {
@@ -8,9 +10,14 @@ export interface Move {
   to: Span;
 }
 
-/** Each move changes its own occurrence only. */
-export const applyMoves = (plan: Plan, moves: readonly Move[], context: Context): Plan =>
-  moves.reduce(
-    (moved, { occurrence, to }) => editOccurrence(moved, occurrence, toTimes(to), 'this', context),
+/** Each move changes its own occurrence only. Of two for one occurrence, the later holds. */
+export function applyMoves(given: Plan, moves: readonly Move[], context: Context): Plan {
+  const plan = inZone(given, context.timeZone);
+  const latest = new Map(moves.map((move) => [occurrenceKey(move.occurrence), move]));
+  return applyChanges(
     plan,
+    [...latest.values()].map(({ occurrence, to }) =>
+      editAlone(plan, occurrence, toTimes(to), context),
+    ),
   );
+}

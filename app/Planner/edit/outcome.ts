@@ -5,8 +5,8 @@ import { countRuleDays, isRuleDay, lastRuleDay, ruleDaysIn, ruleOf } from '../re
 import { type Day, dayOf, type Minute, type Span, toSpan } from '../time/days';
 import { ZONE_REACH_DAYS } from '../time/realTime';
 import { type Carried, isSameTimeOfDay } from './carryExceptions';
-import { changesRepeat, type SeriesEdit } from './classify';
-import { changesTime, type EditedSeries } from './editSeries';
+import { changesRepeat, changesTime, type SeriesEdit } from './classify';
+import type { EditedSeries } from './editSeries';
 import type { Rewrite } from './rewrite';
 import type { Located, Part } from './series';
 

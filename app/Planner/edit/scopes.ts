@@ -8,7 +8,7 @@ import {
   type Scope,
 } from '../plan';
 import { changesRepeat, classifyEdit, type SeriesEdit } from './classify';
-import { REPEAT_IS_SHARED } from './edits';
+import { REPEAT_IS_SHARED } from './editAlone';
 import { editSeries } from './editSeries';
 import { type Outcome, outcomeOf, type Tally, tallyFrom } from './outcome';
 import { ScopeRefusal } from './rewrite';
@@ -41,9 +41,10 @@ export function scopesFor(
   const { occurrence } = located;
   const whole = wholeRepeatOf(plan, ref);
   const edit = whole && classifyEdit(plan, located, whole, changes);
-  const offer: EditOffer = { occurrence, edit, scopes: ['this'], outcomes: {}, reason: null };
-  if (!edit) return offer;
-  if (changesRepeat(edit)) Object.assign(offer, { scopes: [], reason: REPEAT_IS_SHARED });
+  if (!edit) return { occurrence, edit, scopes: ['this'], outcomes: {}, reason: null };
+  const offer: EditOffer = changesRepeat(edit)
+    ? { occurrence, edit, scopes: [], outcomes: {}, reason: REPEAT_IS_SHARED }
+    : { occurrence, edit, scopes: ['this'], outcomes: {}, reason: null };
 
   for (const scope of SERIES_SCOPES) {
     try {

@@ -4,9 +4,10 @@ import type {
   Plan,
   PlannerEvent,
   Recurrence,
+  Scope,
   SeriesException,
 } from '../plan';
-import { eventById, exceptionsOf, replaceRecords } from '../records/records';
+import { eventById, exceptionsOf, type Records, replaceRecords } from '../records/records';
 import { ruleDayOf } from '../repeat/exceptions';
 import { findOccurrence, occurrenceOn } from '../repeat/occurrences';
 import { type Ending, endingOf, ruleDayFrom, ruleOf } from '../repeat/ruleDays';
@@ -29,6 +30,10 @@ export interface Located {
   event: PlannerEvent;
   occurrence: Occurrence;
   ruleDay: Day;
+}
+
+export function checkScope(scope: Scope): void {
+  if (!['this', 'following', 'all'].includes(scope)) throw new Error(`"${scope}" is not a scope.`);
 }
 
 /** Looks the occurrence up afresh, since the caller's copy may be older than the plan. */
@@ -59,6 +64,27 @@ const recordsOf = (parts: Part[]): Pick<Plan, 'events' | 'exceptions'> => ({
 
 export const replaceParts = (plan: Plan, before: Part[], after: Part[]): Plan =>
   replaceRecords(plan, recordsOf(before), recordsOf(after));
+
+/** Records of a plan, and those that take their place. */
+export interface Change {
+  before: Records;
+  after: Records;
+}
+
+const joined = (records: Records[]): Records => ({
+  events: records.flatMap(({ events = [] }) => events),
+  exceptions: records.flatMap(({ exceptions = [] }) => exceptions),
+});
+
+/** Makes changes to separate records, with one copy of the plan. The same plan, if none is made. */
+export function applyChanges(plan: Plan, changes: Change[]): Plan {
+  const next = replaceRecords(
+    plan,
+    joined(changes.map(({ before }) => before)),
+    joined(changes.map(({ after }) => after)),
+  );
+  return next.events === plan.events && next.exceptions === plan.exceptions ? plan : next;
+}
 
 export const startingOn = (event: PlannerEvent, day: Day): PlannerEvent => ({
   ...event,

@@ -10,12 +10,13 @@ import {
 import { endingOf, lastRuleDay, ruleDaysIn, ruleOf } from '../repeat/ruleDays';
 import { clamp, type Day, modulo } from '../time/days';
 import { dayInMonth, isLeapDay, MONTHS_PER_YEAR, toMonthDate } from '../time/months';
-import type { DayShift } from './classify';
+import type { DayShift, SeriesEdit } from './classify';
 import { type Rewrite, ScopeRefusal } from './rewrite';
 import { type RepeatingEvent, startingOn, withEnding } from './series';
 
 const LAST_DATE_IN_EVERY_MONTH = 28;
 
+type Shift = DayShift & Pick<SeriesEdit, 'slide'>;
 type Shifted = Omit<Rewrite, 'before'>;
 
 const refusal = (reason: string): ScopeRefusal =>
@@ -30,7 +31,7 @@ function endingOn(event: PlannerEvent, last: Day, wanted: Day, limit: Day): Plan
 }
 
 /** A new date is a value that every part of the same kind takes; months move by the same number. */
-function shiftByDate(event: RepeatingEvent, shift: DayShift): Shifted {
+function shiftByDate(event: RepeatingEvent, shift: Shift): Shifted {
   const { freq } = event.recurrence;
   const rule = ruleOf(event);
   const { first } = rule.cadence;
@@ -62,7 +63,7 @@ function daysMoved(
   { freq }: RepeatingEvent['recurrence'],
   weekdays: number[],
   weekday: number,
-  shift: DayShift,
+  shift: Shift,
 ): number {
   const { pattern, from, to } = shift;
   if (from === to) return 0;
@@ -75,7 +76,7 @@ function daysMoved(
   return weekday === weekdayNumber(from) && !weekdays.includes(weekdayNumber(to)) ? to - from : 0;
 }
 
-function shiftByWeekday(event: RepeatingEvent, shift: DayShift): Shifted {
+function shiftByWeekday(event: RepeatingEvent, shift: Shift): Shifted {
   const rule = ruleOf(event);
   const { first } = rule.cadence;
   const weekdays = chosenDays(event.recurrence, first);
@@ -89,7 +90,7 @@ function shiftByWeekday(event: RepeatingEvent, shift: DayShift): Shifted {
   const weeksMoved = [...moves].map(([one, days]) => Math.floor((one - 1 + days) / DAYS_PER_WEEK));
   const { freq } = event.recurrence;
   if (freq === 'biweekly' && new Set(weeksMoved.map((weeks) => modulo(weeks, 2))).size > 1) {
-    throw refusal('This series skips that week');
+    throw new ScopeRefusal('The series skips that week, so only this event can move there.');
   }
 
   const namesDays = freq === 'weekdays' || (takesChosenDays(freq) && event.recurrence.days?.length);
@@ -145,7 +146,7 @@ function checkOpenPart({ pattern, from, to }: DayShift): void {
 }
 
 /** Moves the reached parts' days after the open occurrence, losing none of them. */
-export function shiftDays(rewrites: Rewrite[], shift: DayShift): Rewrite[] {
+export function shiftDays(rewrites: Rewrite[], shift: Shift): Rewrite[] {
   checkOpenPart(shift);
   return rewrites.map((rewrite) => {
     const { recurrence } = rewrite.event;

@@ -1,9 +1,14 @@
-import { changesRepeat, type DayShift, type SeriesEdit } from '../edit/classify';
-import { changesTime } from '../edit/editSeries';
+import {
+  changesLook,
+  changesRepeat,
+  changesTime,
+  type DayShift,
+  type SeriesEdit,
+} from '../edit/classify';
 import type { Outcome, OwnValue, Tally } from '../edit/outcome';
 import type { DeleteOffer, EditOffer } from '../edit/scopes';
 import type { Scope } from '../plan';
-import { DAYS_PER_WEEK, takesChosenDays } from '../repeat/cadence';
+import { chosenDays, DAYS_PER_WEEK, takesChosenDays } from '../repeat/cadence';
 import { type Day, dayOf } from '../time/days';
 import {
   type ClockFormat,
@@ -42,14 +47,30 @@ const SHORTEST_MONTH_DAYS = 28;
 const joined = (phrases: string[]): string =>
   phrases.length === 1 ? phrases.join() : phrases.map((phrase) => `${phrase}.`).join(' ');
 
-function describeTally({ count, lastDay }: Tally, scope: Scope, from: Day, today: Day): string {
+function describeTally(
+  { count, lastDay }: Tally,
+  scope: Scope,
+  from: Day,
+  today: Day,
+  endless = 'Every event',
+): string {
   if (count === Infinity) {
-    return scope === 'all' ? 'Every event' : `Every event from ${formatShortDate(from, today)}`;
+    return scope === 'all' ? endless : `${endless} from ${formatShortDate(from, today)}`;
   }
   if (count === 0) return 'The series ends before this event';
   const events = formatCount(count, 'event');
   if (count === 1) return `${events}, on ${formatShortDate(lastDay, today)}`;
   return scope === 'all' ? events : `${events}, to ${formatShortDate(lastDay, today)}`;
+}
+
+/** Moving one of several chosen days leaves the events on the others as they are. */
+function describeEndless(edit: SeriesEdit): string | undefined {
+  const { days } = edit;
+  if (days?.kind !== 'shift' || changesLook(edit) || !takesChosenDays(days.pattern.freq)) {
+    return undefined;
+  }
+  const weekday = formatWeekday(days.shownTo - days.to + days.from);
+  return chosenDays(days.pattern, days.from).length > 1 ? `Every ${weekday}’s event` : undefined;
 }
 
 function describeShift({ pattern, from, to, shownTo: seen }: DayShift): string[] {
@@ -83,14 +104,16 @@ function describeOutcome(
   outcome: Outcome,
   edit: SeriesEdit,
   scope: Scope,
+  from: Day,
   today: Day,
   format: ClockFormat,
 ): string {
   const { events, keepOwn, otherTimes, leftSingle } = outcome;
-  const day = dayOf(edit.span.startMinute);
   const ranges = otherTimes.map((span) => formatRange(span, format));
   return joined([
-    edit.days?.kind === 'stop' ? 'This event stays' : describeTally(events, scope, day, today),
+    edit.days?.kind === 'stop'
+      ? 'This event stays'
+      : describeTally(events, scope, from, today, describeEndless(edit)),
     ...(edit.days?.kind === 'shift' ? describeShift(edit.days) : []),
     ...(ranges.length > 0 ? [`Others become ${ranges.join(' or ')}`] : []),
     ...[...keepOwn].map(
@@ -121,11 +144,12 @@ export function editQuestion(
   format: ClockFormat,
 ): ScopeQuestion | null {
   if (!edit) return null;
+  const day = dayOf(occurrence.startMinute);
   const options = scopes.map((scope) => {
     const outcome = scope === 'this' ? undefined : outcomes[scope];
     const detail = outcome
-      ? describeOutcome(outcome, edit, scope, today, format)
-      : formatShortDate(dayOf(occurrence.startMinute), today);
+      ? describeOutcome(outcome, edit, scope, day, today, format)
+      : formatShortDate(day, today);
     return { label: SCOPE_LABELS[scope], detail, value: scope };
   });
   return { title: describeEdit(occurrence.title, edit, today, format), message: reason, options };

@@ -4,6 +4,7 @@ import type { EventDraft, Occurrence, Scope } from '@Planner/plan';
 import { findOccurrence } from '@Planner/repeat/occurrences';
 import { deleteQuestion, editQuestion } from '@Planner/text/scopeText';
 import { toDay } from '@Planner/time/days';
+import { draftProblems } from '@Planner/validation';
 import { deviceContext } from '@Services/deviceContext';
 
 import { usePlanStore } from '../planStore';
@@ -20,7 +21,10 @@ export async function askEditScope(
   changes: Partial<EventDraft>,
 ): Promise<Scope | null> {
   const { plan } = usePlanStore.getState();
-  if (!findOccurrence(plan, occurrence)?.recurrence) return 'this';
+  const current = findOccurrence(plan, occurrence);
+  if (!current?.recurrence) return 'this';
+  const problems = draftProblems({ ...current, ...changes, recurrence: null });
+  if (Object.keys(problems).length > 0) return 'this';
   const context = deviceContext();
   const offer = scopesFor(plan, occurrence, changes, context);
   const question = editQuestion(offer, toDay(context.now), useSettings.getState().clockFormat);
