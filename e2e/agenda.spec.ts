@@ -49,6 +49,16 @@ for (const phone of PHONES) {
   });
 }
 
+test("a tap on the folded line brings back Upcoming's cards, and they stay", async ({ page }) => {
+  await openAgenda(page, '13:20');
+  await expectFirst(page, 'Budget');
+  await page.getByRole('button', { name: /^Upcoming: Budget/ }).tap();
+  await page.clock.fastForward('01:00');
+  await page.waitForTimeout(500);
+  const cards = page.getByTestId('agenda-screen').getByTestId('upcoming-card');
+  await expect(cards.first()).toBeInViewport({ ratio: 1 });
+});
+
 test('before anything has finished, it opens on the cards of Upcoming', async ({ page }) => {
   await openAgenda(page, '08:40');
   const cards = page.getByTestId('agenda-screen').getByTestId('upcoming-card');

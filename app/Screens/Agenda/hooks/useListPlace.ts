@@ -41,6 +41,7 @@ export function useListPlace(rows: readonly Row[], firstPlace: () => Place | und
   const initialScrollIndex = useMemo(() => place?.row && indexOf(rows, place.row), [rows, place]);
   return {
     placeProps: { ref, initialScrollIndex, initialScrollIndexParams: place },
-    scrollToTop: () => list.current?.scrollToTop(),
+    // By offset, it would be thrown back down as the rows above are measured for the first time.
+    scrollToTop: () => void list.current?.scrollToIndex({ index: 0 }),
   };
 }
