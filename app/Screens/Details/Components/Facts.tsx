@@ -31,6 +31,7 @@ export function Facts({ occurrence }: { occurrence: Occurrence }): ReactNode {
 
   return (
     <View style={styles.facts}>
+      {reminder && <ReminderWarning occurrence={occurrence} />}
       <IconRow
         icon="calendar-outline"
         title={formatLongDate(dayOf(startMinute), today)}
@@ -38,7 +39,6 @@ export function Facts({ occurrence }: { occurrence: Occurrence }): ReactNode {
       />
       {repeat && <IconRow icon="repeat" title={repeat} />}
       {reminder && <IconRow icon="notifications-outline" title={describeReminder(reminder)} />}
-      {reminder && <ReminderWarning occurrence={occurrence} />}
       {location !== '' && <IconRow icon="location-outline" title={location} />}
       {notes !== '' && (
         <View style={styles.notes}>
