@@ -130,6 +130,19 @@ test('repeated taps in one place delay one event, and are one Undo', async ({ pa
   expect(await storedPlan(page)).toEqual(plan);
 });
 
+test('on the whole list a message lies at the foot, and back on the Clock it clears the tabs', async ({
+  page,
+}) => {
+  await openApp(page, { plan: PLAN });
+  await seeAll(page);
+  await button(whole(page), 'End now, Meeting').tap();
+  const bottom = () =>
+    page.getByTestId('message').evaluate((node) => node.getBoundingClientRect().bottom);
+  await expect.poll(bottom).toBeGreaterThan(page.viewportSize().height - 12);
+  await button(page, 'Back').tap();
+  await expect.poll(bottom).toBeLessThan((await page.getByRole('tablist').boundingBox()).y);
+});
+
 test('quick taps on an ended event all extend it', async ({ page }) => {
   // On this phone the row lies where the message usually goes.
   await holdPhone(page, PHONES[2]);

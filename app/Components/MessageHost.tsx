@@ -28,9 +28,9 @@ function PlacedMessage({ message }: MessageComponentProps): ReactNode {
   const [measured, setMeasured] = useState({ usual, height: usual });
   const height = measured.usual === usual ? measured.height : usual;
   const { edge, distance, minHeight } = useMessageRoom(
-    useShallow(({ room, finger }) => {
+    useShallow(({ room, hasFootBar, finger }) => {
       const fingerY = finger && finger.step === lastChange() ? finger.y : null;
-      return messagePlace({ height, floorY, room, fingerY });
+      return messagePlace({ height, floorY, room, hasFootBar, fingerY });
     }),
   );
 

@@ -4,8 +4,14 @@ const FLOOR = 600;
 const TABS_TOP = FLOOR - 64;
 
 /** The message's top and bottom, down a window with no safe areas. */
-function extent(height, room, fingerY = null) {
-  const { edge, distance, minHeight } = messagePlace({ height, floorY: FLOOR, room, fingerY });
+function extent(height, room, fingerY = null, hasFootBar = true) {
+  const { edge, distance, minHeight } = messagePlace({
+    height,
+    floorY: FLOOR,
+    room,
+    hasFootBar,
+    fingerY,
+  });
   const drawn = Math.max(height, minHeight);
   return edge === 'top'
     ? [distance, distance + drawn]
@@ -15,6 +21,11 @@ function extent(height, room, fingerY = null) {
 test('a message sits above the tab bar where there is room', () => {
   expect(extent(48, null)).toEqual([TABS_TOP - 56, TABS_TOP - 8]);
   expect(extent(100, { below: 110, above: 122 })).toEqual([TABS_TOP - 108, TABS_TOP - 8]);
+});
+
+test('with no tab bar it sits at the foot, unless the finger is there', () => {
+  expect(extent(48, null, null, false)).toEqual([FLOOR - 56, FLOOR - 8]);
+  expect(extent(48, null, FLOOR - 30, false)[1]).toBeLessThan(FLOOR - 30 - 22);
 });
 
 test('otherwise a short one takes the week strip, and a tall one the whole header', () => {

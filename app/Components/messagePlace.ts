@@ -11,6 +11,7 @@ interface Situation {
   /** Where the safe area ends, down the window. */
   floorY: number;
   room: MessageRoom | null;
+  hasFootBar: boolean;
   fingerY: number | null;
 }
 
@@ -22,10 +23,11 @@ export interface MessagePlace {
 }
 
 /**
- * Above the tab bar where there is room, and otherwise over the header. On a page that is scrolled
+ * Above the tab bar, if any, where there is room, and otherwise over the header. On a page that is scrolled
  * too far for the one and not far enough for the other, it covers the tab bar itself.
  */
-export function messagePlace({ height, floorY, room, fingerY }: Situation): MessagePlace {
+export function messagePlace(situation: Situation): MessagePlace {
+  const { height, floorY, room, hasFootBar, fingerY } = situation;
   const atFoot = (distance: number): MessagePlace | undefined => {
     const reach = distance + height + AIR;
     const fits = !room || reach <= TAB_BAR_HEIGHT + room.below;
@@ -41,6 +43,8 @@ export function messagePlace({ height, floorY, room, fingerY }: Situation): Mess
   const atHead: MessagePlace = { edge: 'top', distance: Math.max(0, above - minHeight), minHeight };
 
   return (
-    atFoot(TAB_BAR_HEIGHT + SPACE.sm) ?? (height <= above ? atHead : (atFoot(SPACE.xs) ?? atHead))
+    (hasFootBar ? undefined : atFoot(SPACE.sm)) ??
+    atFoot(TAB_BAR_HEIGHT + SPACE.sm) ??
+    (height <= above ? atHead : (atFoot(SPACE.xs) ?? atHead))
   );
 }

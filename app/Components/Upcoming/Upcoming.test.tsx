@@ -150,8 +150,36 @@ test.each([
 test('starting the next event now offers to shorten the running one', async () => {
   await renderApp({ plan: PLAN, now: '2027-01-06T10:40Z' });
   await perform('Review', 'startNow');
+  expect(screen.getByTestId('message')).toHaveTextContent(/UndoShorten Meeting$/);
   await press('Shorten Meeting');
   expect(timesToday()).toEqual(['10:00–10:40', '10:40–11:40']);
+});
+
+test('a move to tomorrow offers to make room there, but no swap back to today', async () => {
+  await renderApp({ plan: aPlan([PLAN.events[1], anEvent('Demo', '2027-01-07T11:30', '12:30')]) });
+  await perform('Review', 'tomorrow');
+  expect(screen.getByTestId('message')).toHaveTextContent(/UndoPush 1 eventShorten Demo$/);
+});
+
+test('an event that repeats tomorrow anyway is not offered a move there', async () => {
+  const daily = (count) => ({ recurrence: repeat('daily', { count }) });
+  await renderApp({
+    plan: aPlan([
+      today('Run', '11:00', '12:00', daily(2)),
+      today('Swim', '13:00', '14:00', daily(1)),
+    ]),
+  });
+  const names = (title) => card(title).props.accessibilityActions.map(({ name }) => name);
+  expect(names('Run')).not.toContain('tomorrow');
+  expect(names('Swim')).toContain('tomorrow');
+});
+
+test('of two events that have just ended, the later is the first to extend', async () => {
+  const plan = aPlan([today('Call', '09:30', '10:00'), today('Chat', '10:00', '10:05')]);
+  await renderApp({ plan });
+  expect(
+    screen.getAllByRole('button', { name: /^Extend/ }).map(({ props }) => props.accessibilityLabel),
+  ).toEqual(['Extend 15 min, Chat', 'Extend 15 min, Call']);
 });
 
 test('rows keep their places between delays from the menu, and then sort themselves', async () => {

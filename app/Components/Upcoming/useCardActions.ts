@@ -1,4 +1,10 @@
-import { DELAY_MINUTES, isDelay, type QuickMove, quickMovesAt } from '@Planner/edit/quickMoves';
+import {
+  DELAY_MINUTES,
+  isDelay,
+  type QuickMove,
+  quickMovesAt,
+  repeatsNextDay,
+} from '@Planner/edit/quickMoves';
 import type { Occurrence } from '@Planner/plan';
 import { occurrenceKey } from '@Planner/repeat/occurrences';
 import { clamp } from '@Planner/time/days';
@@ -47,7 +53,10 @@ export function useCardActions(
   mayClash = false,
 ): CardAction[] {
   const navigation = useNavigation();
-  const moves = useClock(useShallow(({ minute }) => quickMovesAt(occurrence, minute)));
+  const isThereTomorrow = usePlanStore(({ plan }) => repeatsNextDay(plan, occurrence));
+  const moves = useClock(useShallow(({ minute }) => quickMovesAt(occurrence, minute))).filter(
+    (name) => name !== 'tomorrow' || !isThereTomorrow,
+  );
   const pushLabel = usePushLabel(occurrence, mayClash);
   const { eventId, originalStart, startMinute, endMinute } = occurrence;
 

@@ -1,3 +1,5 @@
+import type { Occurrence, Plan } from '../plan';
+import { findOccurrence } from '../repeat/occurrences';
 import {
   dayOf,
   isAllDay,
@@ -6,6 +8,8 @@ import {
   MINUTES_PER_HOUR,
   shiftSpan,
   type Span,
+  toMinute,
+  toWallClock,
 } from '../time/days';
 
 export const DELAY_MINUTES = 15;
@@ -57,3 +61,14 @@ export function quickMovesAt(span: Span, now: Minute): QuickMove[] {
   };
   return QUICK_MOVES.filter((move) => suits[move]);
 }
+
+/** Moving such an occurrence to tomorrow would only double its series there. */
+export const repeatsNextDay = (
+  plan: Plan,
+  { eventId, originalStart, recurrence }: Occurrence,
+): boolean =>
+  recurrence !== null &&
+  findOccurrence(plan, {
+    eventId,
+    originalStart: toWallClock(toMinute(originalStart) + MINUTES_PER_DAY),
+  }) !== null;

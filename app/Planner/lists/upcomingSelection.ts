@@ -27,9 +27,10 @@ export function previewOf(rows: readonly UpcomingRow[], cardCount: number): Upco
     head.filter(({ kind }) => kind === wanted);
   // The gap before the next event would come after it here, so it is left to the whole list.
   const gaps = ofKind('gap').filter((gap) => !next || rows.indexOf(gap) > rows.indexOf(next));
-  const slim = [...ofKind('ended').reverse(), ...ofKind('allDay'), ...gaps];
+  const justEnded = ofKind('ended').reverse();
+  const slim = [...justEnded, ...ofKind('allDay'), ...gaps];
   const chosen = new Set([...moreCards, ...slim.slice(0, PREVIEW_SLIM_ROWS)]);
-  const byUrgency = new Set([...running, ...ofKind('ended'), ...head]);
+  const byUrgency = new Set([...running, ...justEnded, ...head]);
   return [...lead, ...[...byUrgency].filter((row) => chosen.has(row))];
 }
 

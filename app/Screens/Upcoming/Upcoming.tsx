@@ -2,7 +2,9 @@ import { Screen } from '@Components/Screen';
 import { ROW_ENTERS } from '@Components/Upcoming/motion';
 import { useUpcoming } from '@Components/Upcoming/useUpcoming';
 import { inCategory } from '@Planner/lists/upcomingSelection';
+import { useFocusEffect } from '@react-navigation/native';
 import type { StackScreenProps } from '@Routes/params';
+import { freeTheFoot } from '@Store/messageRoomStore';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -11,6 +13,7 @@ import { CategoryFilter, type Filter } from './Components/CategoryFilter';
 import { WholeList } from './Components/WholeList';
 
 export function Upcoming({ navigation }: StackScreenProps<'Upcoming'>): ReactNode {
+  useFocusEffect(freeTheFoot);
   const upcoming = useUpcoming();
   const { occurrences } = upcoming;
   const [chosen, choose] = useState<{ filter: Filter } | null>(null);

@@ -80,7 +80,10 @@ export const moveQuickly = (ref: OccurrenceRef, move: QuickMove): void =>
     const pushes = isOfDelays ? pushesAfterDelay(plan, { occurrence, from, to }, now) : [];
     const offers = isOfDelays
       ? pushOffer(pushes).map(({ label }) => ({ label, onPress: () => pushOthers(occurrence) }))
-      : offersForDrop({ occurrence, to, scope: 'this' }).actions;
+      : // A swap would take the event away from the time that was just asked for.
+        offersForDrop({ occurrence, to, scope: 'this' }).actions.filter(
+          ({ kind }) => kind !== 'swap',
+        );
     const hit = isOfDelays
       ? pushes[0]?.occurrence
       : hitBy({ occurrence, from, to }, neighboursOf(plan, { occurrence, to }))[0];
