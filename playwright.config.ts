@@ -2,6 +2,12 @@ import { defineConfig } from '@playwright/test';
 
 import { PHONE, WEB_PORT } from './e2e/support/phone';
 
+export const serving = (folder: string, port: number) => ({
+  command: `serve "${folder}" --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${port}`,
+  env: { NO_UPDATE_CHECK: '1' },
+  url: `http://127.0.0.1:${port}`,
+});
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -11,9 +17,5 @@ export default defineConfig({
   expect: { timeout: 10_000 },
   reporter: 'list',
   use: PHONE,
-  webServer: {
-    command: `serve dist --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${WEB_PORT}`,
-    env: { NO_UPDATE_CHECK: '1' },
-    url: PHONE.baseURL,
-  },
+  webServer: serving('dist', WEB_PORT),
 });
