@@ -1,5 +1,6 @@
 import { MINUTES_PER_HOUR } from '@Planner/time/days';
 import type { ClockReading } from '@Planner/time/realTime';
+import { calendarCode } from '@Services/calendarCode';
 import { runDaily } from '@Services/dailyTask';
 import { homeWidget } from '@Services/homeWidget';
 import { notificationAccess } from '@Services/notificationAccess';
@@ -43,6 +44,7 @@ export function startBackground(): () => void {
   const stops = [
     () => appState.remove(),
     syncSoon.cancel,
+    calendarCode.downloadSoon?.(),
     notificationAccess.onChange?.(onArrival),
     onCommit((before, plan) => void attempt(() => askForReminders(before, plan))),
     usePlanStore.subscribe(onPlanChange),

@@ -1,4 +1,3 @@
-import type * as calendarCode from '@Ics/index';
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { shareAsync } from 'expo-sharing';
 import BlobUtil from 'react-native-blob-util';
@@ -14,9 +13,6 @@ interface TextFile {
   text: string;
 }
 
-export type Ics = typeof calendarCode;
-/** The calendar-file code and its libraries, which a launch does without. */
-export type LoadIcs = () => Promise<Ics>;
 /** Resolves with null if the user cancels. */
 export type PickCalendar = () => Promise<PickedCalendar | null>;
 /** One after another. A cancelled share resolves like a finished one. */
@@ -27,9 +23,6 @@ const { fs } = BlobUtil;
 const EXPORTS_FOLDER = 'planner-exports';
 const PICKED_NAME = 'planner-import.ics';
 const BYTES_BETWEEN_PAUSES = 250_000;
-
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- An import would run at launch.
-export const loadIcs: LoadIcs = async () => require('@Ics/index') as Ics;
 
 // blob-util's text mode differs by platform, so the file is read as bytes.
 async function readBytes(path: string): Promise<Uint8Array> {

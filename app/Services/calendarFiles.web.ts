@@ -1,13 +1,6 @@
-import type { ClearCachedFiles, LoadIcs, PickCalendar, ShareTextFile } from './calendarFiles';
+import type { ClearCachedFiles, PickCalendar, ShareTextFile } from './calendarFiles';
 
 const downloadUrls: string[] = [];
-
-export const loadIcs: LoadIcs = () =>
-  import('@Ics/index').catch((cause: unknown) => {
-    throw new Error('Couldn’t load calendar files. Check your connection and try again.', {
-      cause,
-    });
-  });
 
 const readPicked = async (file: File, mostBytes: number): Promise<Uint8Array | null> =>
   file.size > mostBytes ? null : new Uint8Array(await file.arrayBuffer());

@@ -10,15 +10,13 @@ import { ExportRangeSheet } from './ExportRangeSheet';
 import { ImportPreview } from './ImportPreview';
 import { JobProgress } from './JobProgress';
 
-function Working({
-  label,
-  job,
-  onCancel,
-}: {
+interface WorkingProps {
   label: string;
   job: Job;
   onCancel: () => void;
-}): ReactNode {
+}
+
+function Working({ label, job, onCancel }: WorkingProps): ReactNode {
   return (
     <>
       <Button isBusy kind="secondary" label={label} onPress={onCancel} />

@@ -1,5 +1,5 @@
 import type { Pacing } from '@Ics/turns';
-import { type Ics, loadIcs } from '@Services/calendarFiles';
+import { calendarCode, type Ics } from '@Services/calendarCode';
 import { showFailure } from '@Services/messages';
 import { useEffect, useRef, useState } from 'react';
 
@@ -38,7 +38,7 @@ export function useJob(): Jobs {
     };
     setJob({ isSlow: false, share: 0 });
     try {
-      await work(await loadIcs(), { signal, onProgress });
+      await work(await calendarCode.load(), { signal, onProgress });
     } catch (error) {
       if (!signal.aborted) showFailure(error);
     }
