@@ -17,7 +17,7 @@ export const MOST_DATES = 1000;
 const MONTHS_AHEAD = 24;
 /** How much time the library is asked about between two chances to pause, at an interval of 1. */
 const STEP_MINUTES = { SECONDLY: 5, MINUTELY: 360, HOURLY: 7 * MINUTES_PER_DAY };
-const LONG_STEP_MINUTES = 92 * MINUTES_PER_DAY;
+const LONG_STEP_DAYS = 92;
 /** Enough for two years by the minute, or for centuries by the day. */
 const MOST_STEPS = 3200;
 
@@ -30,10 +30,10 @@ export function datesWindow(now: WallClock): Span {
   };
 }
 
-function stepOf({ freq, interval }: FileRule): number {
-  const [, minutes = LONG_STEP_MINUTES] =
-    Object.entries(STEP_MINUTES).find(([name]) => name === freq) ?? [];
-  return Math.min(minutes * interval, LONG_STEP_MINUTES);
+function stepOf({ freq, interval, timesOfDay }: FileRule): number {
+  const byDays = Math.max(Math.floor(LONG_STEP_DAYS / timesOfDay), 1) * MINUTES_PER_DAY;
+  const [, minutes = byDays] = Object.entries(STEP_MINUTES).find(([name]) => name === freq) ?? [];
+  return Math.min(minutes * interval, LONG_STEP_DAYS * MINUTES_PER_DAY);
 }
 
 /**

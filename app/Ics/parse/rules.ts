@@ -23,6 +23,8 @@ export interface FileRule {
   pattern: string;
   freq: string;
   interval: number;
+  /** How many times of day it lists, or 1. */
+  timesOfDay: number;
   count: number | undefined;
   /** The latest that an occurrence may start. Infinity if it has no UNTIL. */
   lastMinute: Minute;
@@ -130,6 +132,10 @@ export function readRule(text: string, start: Stamp, clocks: Clocks): FileRule |
       pattern,
       freq: rule.freq,
       interval: rule.interval ?? 1,
+      timesOfDay: [rule.byhour, rule.byminute, rule.bysecond].reduce<number>(
+        (product, part) => product * [part].flat().length,
+        1,
+      ),
       count,
       lastMinute,
       recurrence: freq && withEnding({ freq }, count, lastMinute, start),
