@@ -1,4 +1,5 @@
 import { confirm } from '@Store/promptStore';
+import { raiseShield } from '@Store/tapStore';
 import { press, renderApp, settle } from '@test/renderApp';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -90,6 +91,19 @@ describe('two controls', () => {
     act(() => shield().props.onResponderGrant());
     await settle(1000);
     act(() => shield().props.onResponderRelease({}));
+    expect(shield()).toBeNull();
+  });
+
+  test('a shield that is raised again under a finger still comes down', async () => {
+    tap(button('Extend'), { y: 300 });
+    screen.rerender(controls('Undo'));
+    const touched = shield();
+    act(() => touched.props.onResponderGrant());
+    await settle(100);
+    act(raiseShield);
+    // Only the view that took a touch hears it end, and only while it is mounted.
+    if (shield() === touched) act(() => touched.props.onResponderRelease({}));
+    await settle(1000);
     expect(shield()).toBeNull();
   });
 });

@@ -1,5 +1,5 @@
 import { themedStyles } from '@Hooks/useTheme';
-import { GUARD_MS, lowerShield, noteTouch, TAP_SPREAD, useShield } from '@Store/tapStore';
+import { GUARD_MS, lowerShield, noteTouch, type Tap, TAP_SPREAD, useShield } from '@Store/tapStore';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type GestureResponderEvent, Platform, View } from 'react-native';
 
@@ -18,26 +18,36 @@ export function TapGuard({ children }: { children: ReactNode }): ReactNode {
   return (
     <View onStartShouldSetResponderCapture={watchTouch} style={useStyles().window}>
       {children}
-      <Shield />
+      <ShieldLayer />
     </View>
   );
 }
 
-function Shield(): ReactNode {
-  const styles = useStyles();
+function ShieldLayer(): ReactNode {
   const shield = useShield((state) => state.shield);
-  const [spent, setSpent] = useState<typeof shield>(null);
+  if (!shield) return null;
+  // iOS stacks its layers as they come, so each shield needs a new one. A view that is removed never
+  // hears its touch end, so the touch is forgotten with it.
+  return (
+    <WindowLayer key={Platform.OS === 'ios' ? shield.atMs : 0} isModal={false}>
+      <Shield shield={shield} />
+    </WindowLayer>
+  );
+}
+
+function Shield({ shield }: { shield: Tap }): ReactNode {
+  const styles = useStyles();
+  const [spent, setSpent] = useState<Tap | null>(null);
   const [isTouched, setIsTouched] = useState(false);
 
   useEffect(() => {
-    if (!shield) return undefined;
     const timer = setTimeout(() => setSpent(shield), GUARD_MS);
     return () => clearTimeout(timer);
   }, [shield]);
 
   // It outlasts a touch that is on it, since a browser aims its click only as the finger lifts.
   useEffect(() => {
-    if (shield && spent === shield && !isTouched) lowerShield();
+    if (spent === shield && !isTouched) lowerShield();
   }, [shield, spent, isTouched]);
 
   function endTouch(event: GestureResponderEvent): void {
@@ -45,20 +55,16 @@ function Shield(): ReactNode {
     setIsTouched(false);
   }
 
-  if (!shield) return null;
   const { x, y } = shield.place;
   return (
-    // iOS stacks its layers as they come, so each shield needs a new one.
-    <WindowLayer key={Platform.OS === 'ios' ? shield.atMs : 0} isModal={false}>
-      <View
-        testID="tap-shield"
-        onStartShouldSetResponder={() => true}
-        onResponderGrant={() => setIsTouched(true)}
-        onResponderRelease={endTouch}
-        onResponderTerminate={() => setIsTouched(false)}
-        style={[styles.shield, { left: x - TAP_SPREAD, top: y - TAP_SPREAD }]}
-      />
-    </WindowLayer>
+    <View
+      testID="tap-shield"
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={() => setIsTouched(true)}
+      onResponderRelease={endTouch}
+      onResponderTerminate={() => setIsTouched(false)}
+      style={[styles.shield, { left: x - TAP_SPREAD, top: y - TAP_SPREAD }]}
+    />
   );
 }
 

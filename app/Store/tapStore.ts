@@ -9,7 +9,7 @@ export const TAP_SPREAD = 28;
 /** A change that comes later than this after a touch is not that touch's doing. */
 const RECENT_MS = 1000;
 
-interface Tap {
+export interface Tap {
   place: Point;
   atMs: number;
 }
