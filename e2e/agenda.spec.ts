@@ -1,6 +1,6 @@
 import { crowdedDay } from '../test/days';
 import { aPlan } from '../test/plans';
-import { crowdedWeek } from '../test/weeks';
+import { crowdedWeek, today } from '../test/weeks';
 import { button, expect, expectAccessible, openApp, openTab, test } from './support/app';
 import { field, save } from './support/editor';
 import { holdPhone, PHONES } from './support/screens';
@@ -57,6 +57,22 @@ test("a tap on the folded line brings back Upcoming's cards, and they stay", asy
   await page.waitForTimeout(500);
   const cards = page.getByTestId('agenda-screen').getByTestId('upcoming-card');
   await expect(cards.first()).toBeInViewport({ ratio: 1 });
+});
+
+test('a list too short to scroll to now still folds Upcoming wholly away', async ({ page }) => {
+  const plan = aPlan([today('Run', '07:00', '08:00'), today('Lunch', '12:00', '13:00')]);
+  await openApp(page, { plan });
+  await openTab(page, 'Agenda');
+  await expect(bar(page)).toContainText('Lunchin 1h 50m');
+  await expect(row(page, 'Lunch')).toBeInViewport({ ratio: 1 });
+});
+
+test('midnight moves nothing', async ({ page }) => {
+  await openAgenda(page, '23:58');
+  await expectFirst(page, 'Board prep');
+  await page.clock.fastForward('03:00');
+  await expect(page.getByRole('heading', { name: 'Today, Thu 7 Jan' })).toBeInViewport();
+  await expectFirst(page, 'Board prep');
 });
 
 test('before anything has finished, it opens on the cards of Upcoming', async ({ page }) => {

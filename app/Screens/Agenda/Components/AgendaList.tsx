@@ -1,22 +1,20 @@
 import { DAY_HEADER_HEIGHT } from '@Components/DayHeader';
-import { Text } from '@Components/Text';
 import { useUpcoming } from '@Components/Upcoming/useUpcoming';
-import { SPACE } from '@Constants/Theme';
 import { useDayList } from '@Hooks/useDayList';
 import { useStoreWhile } from '@Hooks/useStoreWhile';
 import { rowAtHour, rowAtNow } from '@Planner/lists/agenda';
-import { formatLongDate } from '@Planner/text/format';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useClock } from '@Store/clockStore';
 import { usePlanStore } from '@Store/planStore';
 import { updateSettings, useSettings } from '@Store/settingsStore';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 
 import { useAgendaPages } from '../hooks/useAgendaPages';
 import { useListPlace } from '../hooks/useListPlace';
 import { PINNED, type Row, shapeOf } from '../rows';
 import { AgendaRowView } from './AgendaRowView';
+import { ListEnd } from './ListEnd';
 import { PinnedBar } from './PinnedBar';
 import { PinnedCards } from './PinnedCards';
 
@@ -45,7 +43,9 @@ export function AgendaList({ from, openAt, isLive }: Props): ReactNode {
   const rows = useMemo((): Row[] => [PINNED, ...pages.rows], [pages.rows]);
   const dayListProps = useDayList(rows);
   const { placeProps, scrollToTop } = useListPlace(rows, () => {
-    const atNow = from === upcoming.today ? rowAtNow(pages.rows, now.minute) : undefined;
+    // With nothing to come, now is the offer to plan something, at the top.
+    const opensAtNow = from === upcoming.today && upcoming.occurrences.length > 0;
+    const atNow = opensAtNow ? rowAtNow(pages.rows, now.minute) : undefined;
     const row = openAt === undefined ? atNow : rowAtHour(pages.rows, openAt);
     return row && { row, viewOffset: -DAY_HEADER_HEIGHT * fontScale };
   });
@@ -86,17 +86,9 @@ export function AgendaList({ from, openAt, isLive }: Props): ReactNode {
         onEndReached={loadMore}
         onEndReachedThreshold={2}
         ListFooterComponent={
-          pages.isComplete ? (
-            <Text variant="detail" tone="muted" style={styles.end}>
-              {pages.rows.length > 0
-                ? 'Nothing more is planned.'
-                : `Nothing is planned from ${formatLongDate(from, upcoming.today)} on.`}
-            </Text>
-          ) : null
+          pages.isComplete ? <ListEnd pages={pages} today={upcoming.today} /> : null
         }
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({ end: { padding: SPACE.xl, textAlign: 'center' } });
