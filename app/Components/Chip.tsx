@@ -48,7 +48,7 @@ export function Chip(props: Props): ReactNode {
           {label}
         </Text>
         {!!detail && (
-          <Text variant="detail" tone="muted" style={ink}>
+          <Text variant="detail" tone="muted" style={[styles.detail, ink]}>
             {detail}
           </Text>
         )}
@@ -73,4 +73,5 @@ const useStyles = themedStyles((theme) => ({
   snug: { justifyContent: 'center', marginHorizontal: SPACE.xxs, paddingHorizontal: SPACE.xs },
   dot: { width: SPACE.sm, height: SPACE.sm, borderRadius: RADIUS.pill },
   label: { flexShrink: 1 },
+  detail: { flexShrink: 0 },
 }));

@@ -47,7 +47,8 @@ export function ColorSwatches({ value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap' },
+  // The targets reach a little into the gutters, so that eight fit across a 360 dp phone.
+  group: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -SPACE.xs, marginRight: -SPACE.md },
   target: { alignItems: 'center' },
   swatch: {
     width: METRICS.touch - SPACE.sm,

@@ -23,7 +23,8 @@ const chooseIn = (page, group, name) =>
 
 /**
  * Sets the given fields of the open editor. Dates are `YYYY-MM-DD` and times `HH:mm`; `category`,
- * `color` and `repeat` are the labels of their choices; `until` or `count` ends the repeat.
+ * `color` and `repeat` are the labels of their choices; `days` names the day chips to tap; `until`
+ * or `count` ends the repeat.
  */
 export async function fillEditor(page, values) {
   const { title, date, start, end, location, notes } = values;
@@ -38,11 +39,12 @@ export async function fillEditor(page, values) {
   for (const [label, value] of Object.entries(typed)) {
     if (value !== undefined) await field(page, label).fill(value);
   }
-  const { endsNextDay, category, color, repeat, until, count } = values;
+  const { endsNextDay, category, color, repeat, days = [], until, count } = values;
   if (endsNextDay !== undefined) await field(page, 'Ends next day').setChecked(endsNextDay);
   if (category) await chooseIn(page, 'Category', category);
   if (color) await chooseIn(page, 'Colour', color);
   if (repeat) await chooseIn(page, 'Repeat', repeat);
+  for (const name of days) await editor(page).getByRole('checkbox', { name }).tap();
   if (until) {
     await chooseIn(page, 'Repeat ends', 'On a date');
     await field(page, 'Last day').fill(until);

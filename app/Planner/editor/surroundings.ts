@@ -29,9 +29,9 @@ export const othersAround = (plan: Plan, span: Span, own?: OccurrenceRef): Occur
 const LONGEST_NAME = 22;
 
 /** Short enough for both neighbours to fit in two lines. */
-function nameOf({ title }: Occurrence): string {
-  const letters = [...title];
-  if (letters.length <= LONGEST_NAME) return title;
+export function shortTitle(title: string): string {
+  const letters = [...title.trim()];
+  if (letters.length <= LONGEST_NAME) return letters.join('');
   return `${letters
     .slice(0, LONGEST_NAME - 1)
     .join('')
@@ -48,7 +48,7 @@ export function describeSurroundings(
 ): { text: string; isClash: boolean } {
   const note = overlapNote(
     span,
-    others.map((other) => ({ ...other, title: nameOf(other) })),
+    others.map((other) => ({ ...other, title: shortTitle(other.title) })),
   );
   if (note?.isClash) return note;
 
@@ -61,9 +61,10 @@ export function describeSurroundings(
   );
   const words = [
     note?.text,
-    inside && `around ${nameOf(inside)}${more.length > 0 ? ` and ${more.length} more` : ''}`,
-    before && across(span.startMinute - before.endMinute, `after ${nameOf(before)}`),
-    after && across(after.startMinute - span.endMinute, `before ${nameOf(after)}`),
+    inside &&
+      `around ${shortTitle(inside.title)}${more.length > 0 ? ` and ${more.length} more` : ''}`,
+    before && across(span.startMinute - before.endMinute, `after ${shortTitle(before.title)}`),
+    after && across(after.startMinute - span.endMinute, `before ${shortTitle(after.title)}`),
   ]
     .filter(Boolean)
     .join(', ');

@@ -1,12 +1,14 @@
-import { SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
+import { themedStyles } from '@Hooks/useTheme';
 import { describeCopy, describeMissedReminder, hasPassedToday } from '@Planner/editor/draftNotes';
 import { pickDay, setRepeat } from '@Planner/editor/draftState';
+import { shortTitle } from '@Planner/editor/surroundings';
 import { formatRange } from '@Planner/text/format';
 import { dayOf, toMinute, toSpan } from '@Planner/time/days';
 import { useClock } from '@Store/clockStore';
 import { useClockFormat } from '@Store/settingsStore';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Chain } from '../hooks/useChain';
 import type { DraftForm } from '../hooks/useDraftForm';
@@ -24,6 +26,7 @@ export function SaveNotes({ mode, form, chain }: Props): ReactNode {
   const { state, initial, change } = form;
   const { draft } = state;
   const { previous, undo } = chain;
+  const styles = useStyles();
   const now = useClock();
   const format = useClockFormat();
   const today = dayOf(now.minute);
@@ -64,7 +67,7 @@ export function SaveNotes({ mode, form, chain }: Props): ReactNode {
       {previous && (
         <NoteLine
           testID="added-note"
-          text={`Added “${previous.title.trim()}”, ${formatRange(toSpan(previous), format)}`}
+          text={`Added “${shortTitle(previous.title)}”, ${formatRange(toSpan(previous), format)}`}
           action={undo && { label: 'Undo', onPress: undo }}
         />
       )}
@@ -72,4 +75,15 @@ export function SaveNotes({ mode, form, chain }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notes: { marginVertical: -SPACE.xs } });
+// Its line parts it from the fields that scroll beneath.
+const useStyles = themedStyles((theme) => ({
+  notes: {
+    marginTop: -SPACE.sm,
+    marginBottom: -SPACE.xs,
+    marginHorizontal: -METRICS.gutter,
+    paddingHorizontal: METRICS.gutter,
+    paddingTop: SPACE.xxs,
+    borderTopWidth: 1,
+    borderTopColor: theme.hairline,
+  },
+}));

@@ -17,7 +17,7 @@ interface Props {
   state: DraftState;
   /** The occurrence that is being edited, which is not its own neighbour. */
   own?: OccurrenceRef;
-  /** Goes before the neighbours. */
+  /** Goes before the neighbours, and gives way to a clash. */
   lead?: string;
   onChange: ChangeDraft;
 }
@@ -41,7 +41,7 @@ export function Surroundings({ state, own, lead, onChange }: Props): ReactNode {
   return (
     <NoteLine
       testID="surroundings"
-      text={lead ? `${lead} · ${text}` : text}
+      text={lead && !isClash ? `${lead} · ${text}` : text}
       tone={isClash ? 'warning' : 'muted'}
       action={action ?? undefined}
     />
