@@ -12,7 +12,7 @@ export interface Notice extends MessageOptions {
   actions: NoticeAction[];
 }
 
-let latest: { notice: Notice; untilMs: number } | null = null;
+let latest: { notice: Notice; untilMs: number; isSuspended?: boolean } | null = null;
 
 function show(notice: Notice): void {
   latest = { notice, untilMs: Date.now() + SHOWN_MS };
@@ -27,11 +27,13 @@ export const showNotice = (message: string, actions: NoticeAction[] = []): void 
 /** Shows the latest message again with a warning after it, and a remedy if it has no other offers. */
 export function addWarning(warning: string, remedy?: NoticeAction): void {
   const { message, actions = [] } = latest?.notice ?? {};
-  show({
+  const notice: Notice = {
     message: message ? `${message.replace(/\.$/, '')}. ${warning}` : warning,
     type: 'warning',
     actions: remedy && actions.length <= 1 ? [remedy, ...actions] : actions,
-  });
+  };
+  if (latest?.isSuspended) latest.notice = notice;
+  else show(notice);
 }
 
 export const messageOf = (error: unknown): string =>
@@ -48,6 +50,7 @@ export function hideNotice(): void {
 /** Hides the message until the returned function is called; it comes back if it is still the latest. */
 export function suspendNotice(): () => void {
   const suspended = latest && latest.untilMs > Date.now() ? latest : null;
+  if (suspended) suspended.isSuspended = true;
   hideMessage();
   return () => {
     if (suspended && latest === suspended) show(suspended.notice);

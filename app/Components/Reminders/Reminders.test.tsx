@@ -76,6 +76,17 @@ test('acceptance 9: Denied permission', async () => {
   expect(phone.delivered).toHaveLength(1);
 });
 
+test('the warning after "Save and add next" waits for the editor to close', async () => {
+  Object.assign(phone, { permission: 'undecided', promptAnswer: 'denied' });
+  await startEvent();
+  await press('At start', 'radio');
+  await press('Save and add next');
+  await synced();
+  expect(screen.queryByTestId('message')).toBeNull();
+  await press('Close');
+  expect(screen.getByTestId('message')).toHaveTextContent(/Added “Standup”.*won't fire/);
+});
+
 test('minutes that are not valid block the save, and stay as typed', async () => {
   await startEvent();
   await press('Before', 'radio');

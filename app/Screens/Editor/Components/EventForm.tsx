@@ -1,3 +1,4 @@
+import { AfterFirstFrame } from '@Components/AfterFirstFrame';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { FormLayout } from '@Components/FormLayout';
@@ -5,7 +6,7 @@ import { TextField } from '@Components/TextField';
 import { SPACE } from '@Constants/Theme';
 import { ThemeContext } from '@Hooks/useTheme';
 import { typeTitle } from '@Planner/editor/draftState';
-import { type ReactNode, useDeferredValue, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { useChain } from '../hooks/useChain';
@@ -28,8 +29,6 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
   const { scrollRef, contentRef, anchor, revealFirst } = useFieldScroll();
   const titleRef = useRef<TextInput>(null);
   const theme = useTintedTheme(state.draft.color);
-  // The first frame holds only what is in sight above the keyboard.
-  const isWhole = useDeferredValue(true, false);
 
   function isValid(): boolean {
     const invalid = form.check();
@@ -94,15 +93,9 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
           <View ref={anchor('endAt')} collapsable={false}>
             <TimeFields state={state} target={target} error={errors.endAt} onChange={change} />
           </View>
-          {isWhole && <LowerFields form={form} target={target} anchor={anchor} />}
-          {isWhole && target && (
-            <Button
-              kind="destructive"
-              icon="trash-outline"
-              label="Delete"
-              onPress={() => saving.remove(target.occurrence)}
-            />
-          )}
+          <AfterFirstFrame>
+            <LowerFields form={form} target={target} anchor={anchor} onDelete={saving.remove} />
+          </AfterFirstFrame>
         </View>
       </FormLayout>
     </ThemeContext>

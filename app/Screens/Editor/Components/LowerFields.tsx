@@ -1,10 +1,12 @@
+import { Button } from '@Components/Button';
 import { ReminderField } from '@Components/Reminders/ReminderField';
 import { TextField } from '@Components/TextField';
 import { SPACE } from '@Constants/Theme';
 import { type EditTarget, patternDayOf } from '@Planner/editor/drafts';
 import { withFields } from '@Planner/editor/draftState';
+import type { Occurrence } from '@Planner/plan';
 import { toDay } from '@Planner/time/days';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 
 import type { DraftForm } from '../hooks/useDraftForm';
@@ -16,12 +18,15 @@ interface Props {
   form: DraftForm;
   target: EditTarget | null;
   anchor: FieldScroll['anchor'];
+  onDelete: (occurrence: Occurrence) => void;
 }
 
 /** Everything below the times. */
-export function LowerFields({ form, target, anchor }: Props): ReactNode {
+export function LowerFields({ form, target, anchor, onDelete }: Props): ReactNode {
   const { state, change, errors } = form;
   const { draft } = state;
+  // What takes scrolling to see is drawn last, and gives way to a tap or a key.
+  const isWhole = useDeferredValue(true, false);
 
   const textField = (
     field: 'location' | 'notes',
@@ -42,25 +47,38 @@ export function LowerFields({ form, target, anchor }: Props): ReactNode {
   return (
     <>
       <CategoryFields categoryId={draft.categoryId} color={draft.color} onChange={change} />
-      <View ref={anchor('recurrence')} collapsable={false}>
-        <RepeatFields
-          recurrence={draft.recurrence}
-          day={toDay(draft.startAt)}
-          patternDay={patternDayOf(draft, target)}
-          whole={target?.whole ?? null}
-          error={errors.recurrence}
-          onChange={change}
-        />
-      </View>
-      <View ref={anchor('reminder')} collapsable={false}>
-        <ReminderField
-          value={draft.reminder}
-          error={errors.reminder}
-          onChange={(reminder) => change(withFields({ reminder }))}
-        />
-      </View>
-      {textField('location', 'Location', { returnKeyType: 'done' })}
-      {textField('notes', 'Notes', { multiline: true, style: styles.notes })}
+      {isWhole && (
+        <>
+          {' '}
+          <View ref={anchor('recurrence')} collapsable={false}>
+            <RepeatFields
+              recurrence={draft.recurrence}
+              day={toDay(draft.startAt)}
+              patternDay={patternDayOf(draft, target)}
+              whole={target?.whole ?? null}
+              error={errors.recurrence}
+              onChange={change}
+            />
+          </View>
+          <View ref={anchor('reminder')} collapsable={false}>
+            <ReminderField
+              value={draft.reminder}
+              error={errors.reminder}
+              onChange={(reminder) => change(withFields({ reminder }))}
+            />
+          </View>
+          {textField('location', 'Location', { returnKeyType: 'done' })}
+          {textField('notes', 'Notes', { multiline: true, style: styles.notes })}
+          {target && (
+            <Button
+              kind="destructive"
+              icon="trash-outline"
+              label="Delete"
+              onPress={() => onDelete(target.occurrence)}
+            />
+          )}
+        </>
+      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { AfterFirstFrame } from '@Components/AfterFirstFrame';
 import { Chip } from '@Components/Chip';
 import { Text } from '@Components/Text';
 import { METRICS, SPACE } from '@Constants/Theme';
@@ -14,6 +15,7 @@ import type { ChangeDraft } from '../hooks/useDraftForm';
 
 /** Leaves the next chip in sight beside a long title. */
 const WIDEST_CHIP = 230;
+const CHIPS_IN_SIGHT = 3;
 
 const lengthOf = (habit: Habit): string =>
   isAllDay(toSpan(habit)) ? 'All day' : formatDuration(durationOf(toSpan(habit)));
@@ -49,6 +51,19 @@ export function TitleChips({ state, onChange }: Props): ReactNode {
   }
 
   if (plan.events.length === 0) return null;
+  const chips = habits.map((habit) => (
+    <Chip
+      key={habit.title}
+      role="button"
+      label={habit.title}
+      detail={hasOwnLength ? '' : lengthOf(habit)}
+      name={hasOwnLength ? habit.title : `${habit.title}, ${lengthOf(habit)}`}
+      color={habit.color}
+      isChosen={state.taken !== null && habit.title === draft.title}
+      onPress={() => take(habit)}
+      style={styles.chip}
+    />
+  ));
   return (
     <ScrollView
       ref={row}
@@ -59,19 +74,8 @@ export function TitleChips({ state, onChange }: Props): ReactNode {
       style={styles.row}
       contentContainerStyle={styles.chips}
     >
-      {habits.map((habit) => (
-        <Chip
-          key={habit.title}
-          role="button"
-          label={habit.title}
-          detail={hasOwnLength ? '' : lengthOf(habit)}
-          name={hasOwnLength ? habit.title : `${habit.title}, ${lengthOf(habit)}`}
-          color={habit.color}
-          isChosen={state.taken !== null && habit.title === draft.title}
-          onPress={() => take(habit)}
-          style={styles.chip}
-        />
-      ))}
+      {chips.slice(0, CHIPS_IN_SIGHT)}
+      <AfterFirstFrame>{chips.slice(CHIPS_IN_SIGHT)}</AfterFirstFrame>
       {habits.length === 0 && (
         <Text variant="detail" tone="muted">
           {typedTitle.trim() ? 'A new title. Next time it is one tap.' : 'Type to find a title.'}
