@@ -1,6 +1,6 @@
 import type { EventDetails, Occurrence, Plan } from '../plan';
 import { DAYS_PER_WEEK } from '../repeat/cadence';
-import { occurrencesOnDay } from '../repeat/occurrences';
+import { occurrencesBetween } from '../repeat/occurrences';
 import {
   type Day,
   dayOf,
@@ -10,6 +10,7 @@ import {
   minuteOfDay,
   MINUTES_PER_HOUR,
   toDay,
+  toDayId,
   weekdayOf,
 } from '../time/days';
 import { eventsTitled, hasWordStarting, titleKey } from './titleSearch';
@@ -47,16 +48,26 @@ export interface History {
   planned: Sighting[];
 }
 
-/** The last week, the same weekday for a month, and the week in which the user last planned. */
-function daysToRecall(plan: Plan, day: Day, today: Day): Set<Day> {
+/**
+ * The last week, the same weekday for a month, and the week in which the user last planned. Days
+ * that adjoin make one run, since a run is expanded for little more than a day.
+ */
+function runsToRecall(plan: Plan, day: Day, today: Day): [first: Day, last: Day][] {
   const lastAdded = plan.events.at(-1);
   const weekEnds = [day, Math.min(day, today), lastAdded ? toDay(lastAdded.startAt) : day];
   const back = (from: Day, length: number, step: number): Day[] =>
     Array.from({ length }, (_, nth) => from - nth * step);
-  return new Set([
+  const days = new Set([
     ...weekEnds.flatMap((last) => back(last, DAYS_PER_WEEK, 1)),
     ...back(day, WEEKS_BACK + 1, DAYS_PER_WEEK),
   ]);
+  return [...days]
+    .filter((first) => !days.has(first - 1))
+    .map((first) => {
+      let last = first;
+      while (days.has(last + 1)) last++;
+      return [first, last];
+    });
 }
 
 function likeness(other: Day, day: Day): number {
@@ -69,18 +80,25 @@ function likeness(other: Day, day: Day): number {
 const lastEndedBy = (sightings: Sighting[], minute: Minute): Sighting | undefined =>
   sightings.findLast(({ occurrence }) => occurrence.endMinute <= minute);
 
-function sightingsOn(plan: Plan, day: Day): Sighting[] {
-  const sightings: Sighting[] = [];
+/** What starts on each of the days from `first` to `last`, all-day events aside. */
+function sightingsByDay(plan: Plan, first: Day, last: Day): [Day, Sighting[]][] {
+  const byDay = new Map<Day, Sighting[]>();
   const counts = new Map<string, number>();
-  for (const occurrence of occurrencesOnDay(plan, day)) {
-    if (isAllDay(occurrence) || dayOf(occurrence.startMinute) !== day) continue;
-    const before = lastEndedBy(sightings, occurrence.startMinute);
+  for (const occurrence of occurrencesBetween(plan, toDayId(first), toDayId(last + 1))) {
+    const day = dayOf(occurrence.startMinute);
+    if (isAllDay(occurrence) || day < first) continue;
+    let sightings = byDay.get(day);
+    if (!sightings) {
+      byDay.set(day, (sightings = []));
+      counts.clear();
+    }
     const key = titleKey(occurrence.title);
     const nth = (counts.get(key) ?? 0) + 1;
     counts.set(key, nth);
+    const before = lastEndedBy(sightings, occurrence.startMinute);
     sightings.push({ occurrence, key, nth, before, weight: 1 });
   }
-  return sightings;
+  return [...byDay];
 }
 
 const countByTitle = (sightings: Sighting[]): Map<string, number> =>
@@ -88,10 +106,12 @@ const countByTitle = (sightings: Sighting[]): Map<string, number> =>
 
 /** Reads a bounded number of days through the index, so a plan of any size costs the same. */
 export function historyFor(plan: Plan, day: Day, today: Day): History {
-  const planned = sightingsOn(plan, day);
+  const byDay = new Map(
+    runsToRecall(plan, day, today).flatMap((run) => sightingsByDay(plan, ...run)),
+  );
+  const planned = byDay.get(day) ?? [];
   const plannedCounts = countByTitle(planned);
-  const sightings = [...daysToRecall(plan, day, today)].flatMap((other) => {
-    const ofDay = sightingsOn(plan, other);
+  const sightings = [...byDay].flatMap(([other, ofDay]) => {
     const counts = countByTitle(ofDay);
     const weight = likeness(other, day);
     for (const one of ofDay) {
