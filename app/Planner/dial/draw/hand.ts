@@ -6,7 +6,7 @@ const CLEARANCE = 3;
 const LEAST_PIECE = 5;
 /** Each marker's tip reaches this far into the ring, short of any title. */
 const MARKER_BITE = 1;
-const MARKER_SIZES = { rim: 7, hub: 4 };
+const MARKER_SIZES = { rim: 8, hub: 4 };
 
 /** The now hand as one path, broken wherever it would strike through a title or an arrowhead. */
 export function handPath(angle: number, ring: Band, lettering: readonly Sector[]): string {

@@ -48,6 +48,13 @@ function wrap(letters: readonly string[], box: TextBox): { full: string[]; rest:
   return { full, rest };
 }
 
+/** The whole words that fit in `ems`, and all the rest. Together they are still the text. */
+export function breakOnce(text: string, ems: number): [string, string] {
+  const letters = lettersOf(text);
+  const { rest } = wrap(letters, { ems, lines: 2 });
+  return rest === 0 ? [text, ''] : [letters.slice(0, rest).join(''), letters.slice(rest).join('')];
+}
+
 /** The whole text in the first box that holds it. */
 export function setWhole<Box extends TextBox>(
   text: string,

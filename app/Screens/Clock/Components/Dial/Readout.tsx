@@ -1,5 +1,7 @@
 import { Text, type Tone } from '@Components/Text';
+import { TYPE } from '@Constants/Theme';
 import { widthInEms } from '@Planner/dial/layout/textWidth';
+import { breakOnce } from '@Planner/dial/layout/titleText';
 import { overlapNote } from '@Planner/lists/overlapNote';
 import { occurrenceKey, occurrencesBetween } from '@Planner/repeat/occurrences';
 import { rangeWordings } from '@Planner/text/dialText';
@@ -8,16 +10,17 @@ import { usePlan } from '@Store/planStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode, useMemo } from 'react';
 
-const LEAST_FONT_SIZE = 12;
+const LEAST_FONT_SIZE = TYPE.caption.fontSize;
 const LINE_HEIGHT = 1.2;
 
 // Lines further from the middle of the round hub have less of its width. Each keeps its room when
 // it is empty, so that the times do not jump about.
 const LINES = {
-  title: { size: 13, width: 102, lines: 1 },
-  times: { size: 18, width: 126, lines: 1 },
-  note: { size: 12, width: 130, lines: 1 },
-  overlap: { size: 12, width: 106, lines: 2 },
+  title: { size: 13, width: 102 },
+  times: { size: 18, width: 120 },
+  note: { size: 12, width: 130 },
+  overlap: { size: 12, width: 118 },
+  restOfOverlap: { size: 12, width: 90 },
 };
 
 interface LineProps {
@@ -28,18 +31,18 @@ interface LineProps {
 }
 
 const Line = memo(function Line({ name, tone, scale, text }: LineProps): ReactNode {
-  const { size, width, lines } = LINES[name];
+  const { size, width } = LINES[name];
   const largest = Math.max(size * scale, LEAST_FONT_SIZE);
-  const fitted = Math.floor((width * scale * lines) / widthInEms(text));
+  const fitted = Math.floor((width * scale) / widthInEms(text));
   return (
     <Text
       variant={name === 'times' ? 'strong' : 'caption'}
       tone={tone}
-      numberOfLines={lines}
+      numberOfLines={1}
       allowFontScaling={false}
       style={{
         width: width * scale,
-        height: largest * LINE_HEIGHT * lines,
+        height: largest * LINE_HEIGHT,
         lineHeight: largest * LINE_HEIGHT,
         fontSize: clamp(fitted, LEAST_FONT_SIZE, largest),
         textAlign: 'center',
@@ -73,6 +76,11 @@ export function Readout({ scale, title, span, notes, ownKey }: Props): ReactNode
     [plan, firstDay, ownKey],
   );
   const overlap = overlapNote(span, others);
+  const overlapTone = overlap?.isClash ? 'warning' : 'muted';
+  const [firstLine, secondLine] = breakOnce(
+    overlap?.text ?? '',
+    (LINES.overlap.width * scale) / LEAST_FONT_SIZE,
+  );
   const fitting = (name: keyof typeof LINES, wordings: readonly string[]): string =>
     wordings.find((text) => widthInEms(text) * LEAST_FONT_SIZE <= LINES[name].width * scale) ??
     wordings.at(-1) ??
@@ -87,12 +95,8 @@ export function Readout({ scale, title, span, notes, ownKey }: Props): ReactNode
         text={fitting('times', rangeWordings(span, format))}
       />
       <Line name="note" tone="accentText" scale={scale} text={fitting('note', notes)} />
-      <Line
-        name="overlap"
-        tone={overlap?.isClash ? 'warning' : 'muted'}
-        scale={scale}
-        text={overlap?.text ?? ''}
-      />
+      <Line name="overlap" tone={overlapTone} scale={scale} text={firstLine} />
+      <Line name="restOfOverlap" tone={overlapTone} scale={scale} text={secondLine} />
     </>
   );
 }
