@@ -2,7 +2,7 @@ import { AfterFirstFrame } from '@Components/AfterFirstFrame';
 import { Screen } from '@Components/Screen';
 import { useToday } from '@Store/clockStore';
 import { useView } from '@Store/viewStore';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ClockScroll } from './Components/ClockScroll';
@@ -41,9 +41,10 @@ function StorageBannerPlace(): ReactNode {
   );
 }
 
+/** They follow a change of day once the dial has been drawn, and skip the days that are tapped past. */
 function Lists(): ReactNode {
-  const day = useView((view) => view.day);
-  const today = useToday();
+  const day = useDeferredValue(useView((view) => view.day));
+  const today = useDeferredValue(useToday());
   return (
     <>
       {day !== today && <DayEvents day={day} today={today} />}

@@ -10,13 +10,11 @@ import { formatCount, formatLongDate, formatWeekday, nearDayName } from '@Planne
 import type { Day } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { usePlan } from '@Store/planStore';
-import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HEADING_HEIGHT } from '../hooks/useClockLayout';
 
-/** Drawn with the dial. The others, which start out of sight, follow a frame later. */
-const FIRST_ROWS = 3;
 const MOST_ROWS = 24;
 
 interface Props {
@@ -30,7 +28,6 @@ export const DayEvents = memo(function DayEvents({ day, today }: Props): ReactNo
   const plan = usePlan();
   const all = useMemo(() => dayRows(occurrencesOnDay(plan, day)), [plan, day]);
   const { rows, controls, menu } = useListControls(all);
-  const isSettled = useDeferredValue<Day | null>(day, null) === day;
   const when = formatLongDate(day, today);
   const moreCount = all.length - MOST_ROWS;
   return (
@@ -50,7 +47,7 @@ export const DayEvents = memo(function DayEvents({ day, today }: Props): ReactNo
       </View>
       <ReminderBanner />
       {rows
-        .slice(0, isSettled ? MOST_ROWS : FIRST_ROWS)
+        .slice(0, MOST_ROWS)
         .map(
           (row) =>
             row.kind === 'card' && (
@@ -66,7 +63,7 @@ export const DayEvents = memo(function DayEvents({ day, today }: Props): ReactNo
               />
             ),
         )}
-      {isSettled && moreCount > 0 && (
+      {moreCount > 0 && (
         <Button
           kind="link"
           label={`${moreCount} more in the Agenda`}

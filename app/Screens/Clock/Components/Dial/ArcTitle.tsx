@@ -3,7 +3,7 @@ import { curvePath } from '@Planner/dial/draw/paths';
 import { pointAt } from '@Planner/dial/layout/geometry';
 import { isFlipped, type Title, TITLE_LINE_HEIGHT } from '@Planner/dial/layout/titles';
 import { memo, type ReactNode, useId } from 'react';
-import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { Defs, Path, Text, TextPath } from 'react-native-svg';
 import { shallow } from 'zustand/shallow';
 
@@ -15,14 +15,15 @@ export const BASELINE_DROP = 0.35;
 const INK_DROP = 0.08;
 /** Spare width, so that a platform's own rounding never wraps or cuts a line. */
 const SLACK = 4;
-const LINE_HEIGHT = 1.4;
+const LONE_LINE_HEIGHT = 1.4;
 
 interface Props {
   title: Title;
   ink: string;
 }
 
-const isSame = (a: Props, b: Props): boolean => a.ink === b.ink && shallow(a.title, b.title);
+const isSame = (a: Props, b: Props): boolean =>
+  a.ink === b.ink && shallow({ ...a.title, key: b.title.key }, b.title);
 
 /** Goes inside the dial's drawing. */
 export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): ReactNode {
@@ -56,30 +57,28 @@ export const CurvedTitle = memo(function CurvedTitle({ title, ink }: Props): Rea
 export const StraightTitle = memo(function StraightTitle({ title, ink }: Props): ReactNode {
   const { run, angle, radius, room, fontSize, lines, text } = title;
   const rotation = angle - (run === 'across' ? 90 : 0) + (isFlipped(title) ? 180 : 0);
-  const box = centredOn(
-    pointAt(angle, radius),
-    room + SLACK,
-    fontSize * (LINE_HEIGHT + (lines - 1) * TITLE_LINE_HEIGHT),
-  );
+  const lineHeight = fontSize * (lines > 1 ? TITLE_LINE_HEIGHT : LONE_LINE_HEIGHT);
+  const box = centredOn(pointAt(angle, radius), room + SLACK, lineHeight * lines);
   const transform = [{ rotate: `${rotation}deg` }, { translateY: -fontSize * INK_DROP }];
   return (
-    <View aria-hidden testID="arc-title" style={[box, styles.box, { transform }]}>
-      <NativeText
-        numberOfLines={lines}
-        allowFontScaling={false}
-        style={[
-          styles.text,
-          { fontSize, color: ink },
-          lines > 1 && { lineHeight: fontSize * TITLE_LINE_HEIGHT },
-        ]}
-      >
-        {text}
-      </NativeText>
-    </View>
+    <NativeText
+      aria-hidden
+      testID="arc-title"
+      numberOfLines={lines}
+      allowFontScaling={false}
+      style={[box, styles.text, { fontSize, lineHeight, color: ink, transform }]}
+    >
+      {text}
+    </NativeText>
   );
 }, isSame);
 
 const styles = StyleSheet.create({
-  box: { justifyContent: 'center', pointerEvents: 'none' },
-  text: { fontFamily: TYPEFACE.semiBold, textAlign: 'center', includeFontPadding: false },
+  // Its own height, since iOS drops a line that rounding leaves a pixel too tall for its box.
+  text: {
+    height: 'auto',
+    fontFamily: TYPEFACE.semiBold,
+    textAlign: 'center',
+    includeFontPadding: false,
+  },
 });

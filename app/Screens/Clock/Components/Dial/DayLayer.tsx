@@ -62,7 +62,7 @@ const DayAt = memo(function DayAt(props: Props & { now: Minute; today: Day }): R
     const Drawn = isCurved ? CurvedTitle : StraightTitle;
     return titles
       .filter(({ run }) => (run === 'curved') === isCurved)
-      .map((title) => <Drawn key={title.key} title={title} ink={inks.get(title.key) ?? ''} />);
+      .map((title, index) => <Drawn key={index} title={title} ink={inks.get(title.key) ?? ''} />);
   };
 
   return (

@@ -80,11 +80,12 @@ interface Props {
 /** Goes inside the dial's drawing. */
 export function PaintedArcs({ ring, arcs, hand, isRunning, paintOf }: Props): ReactNode {
   const { background } = useTheme();
-  const draw = (arc: Arc): ReactNode => {
-    const { key, from, to, inner, outer, lane } = arc;
+  // Keyed by place, so that another day reuses the shapes instead of mounting its own.
+  const draw = (arc: Arc, index: number): ReactNode => {
+    const { from, to, inner, outer, lane } = arc;
     return (
       <PaintedArc
-        key={key}
+        key={index}
         {...{ from, to, inner, outer }}
         paint={paintOf(arc)}
         marks={continuesMarksPath(arc)}
