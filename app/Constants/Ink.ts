@@ -30,7 +30,7 @@ export interface ArcPaint {
 const SHADES = { ofDeep: [0, 0.36, 0.18], ofPale: [0, -0.17, -0.085] };
 const PALE_LUMINANCE = 0.45;
 /** What is over keeps this much of each shade's colour against the background. */
-const PAST_STRENGTHS = { dark: [0.24, 0.44, 0.34], light: [0.45, 0.22, 0.33] };
+const PAST_STRENGTHS = { dark: [0.24, 0.42, 0.33], light: [0.45, 0.22, 0.33] };
 /** Greyer too, so that it is not taken for a light shade of what is still to come. */
 const GREYED_SHARE = 0.3;
 /** A running arc's elapsed part takes the first of these that its title reads on. */

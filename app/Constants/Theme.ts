@@ -9,7 +9,7 @@ const DARK = {
   text: '#FFFFFF',
   muted: '#B4B6B7',
   /** The title of an arc that is over. */
-  onPast: '#D5D7D8',
+  onPast: '#DEE0E1',
   accent: '#405DF0',
   onAccent: '#FFFFFF',
   accentText: '#9FB0FF',

@@ -1,16 +1,31 @@
-import { type Band, degreesOf, type Sector } from '../layout/geometry';
+import type { Arc } from '../layout/arcs';
+import { type Band, degreesOf, type Sector, sectorLength } from '../layout/geometry';
+import { type Title, titleSector } from '../layout/titles';
 import { spokePath, trianglePath } from './paths';
+import { continuesMarks } from './seam';
 
 const CLEARANCE = 3;
+const NARROW_ARC = 16;
 /** A shorter piece of the hand would read as a stray mark. */
 const LEAST_PIECE = 5;
 /** Each marker's tip reaches this far into the ring, short of any title. */
 const MARKER_BITE = 1;
 const MARKER_SIZES = { rim: 8, hub: 4 };
 
-/** The now hand as one path, broken wherever it would strike through a title or an arrowhead. */
-export function handPath(angle: number, ring: Band, lettering: readonly Sector[]): string {
-  const crossed = lettering
+/** Titles, arrowheads, and running arcs so narrow that their outline and the hand would merge. */
+export const handObstacles = (
+  arcs: readonly Arc[],
+  titles: readonly Title[],
+  running: readonly Arc[],
+): Sector[] => [
+  ...titles.map(titleSector),
+  ...arcs.flatMap(continuesMarks),
+  ...running.filter((arc) => sectorLength(arc) < NARROW_ARC),
+];
+
+/** The now hand as one path, broken wherever it would strike through an obstacle. */
+export function handPath(angle: number, ring: Band, obstacles: readonly Sector[]): string {
+  const crossed = obstacles
     .filter(({ from, to, inner }) => {
       const margin = degreesOf(CLEARANCE, inner);
       return angle > from - margin && angle < to + margin;

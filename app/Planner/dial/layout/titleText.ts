@@ -3,6 +3,7 @@ import { isWide, lettersOf, letterWidth, widthInEms } from './textWidth';
 const ELLIPSIS = '…';
 /** A title that would be cut to fewer is left out. */
 const LEAST_LETTERS = 4;
+const NARROWING_EMS = 0.01;
 const NOT_LETTERS = /[\s!-/:-@[-`{-~·–—‘’“”…]/g;
 const LOOSE_END = /[\s(,./:;·–—-]+$/;
 
@@ -55,6 +56,20 @@ export function breakOnce(text: string, ems: number): [string, string] {
   return rest === 0 ? [text, ''] : [letters.slice(0, rest).join(''), letters.slice(rest).join('')];
 }
 
+function wholeLines(letters: readonly string[], box: TextBox): string[] | undefined {
+  const { full, rest } = wrap(letters, box);
+  if (reachOf(letters, rest, box.ems) < letters.length) return undefined;
+  return [...full, letters.slice(rest).join('')];
+}
+
+/** As many lines, but as even as they can be: "Dinner / with Ana", not "Dinner with / Ana". */
+function evenedOut(letters: readonly string[], lines: string[]): string[] {
+  if (lines.length === 1) return lines;
+  const ems = Math.max(...lines.map(widthInEms)) - NARROWING_EMS;
+  const narrower = wholeLines(letters, { ems, lines: lines.length });
+  return narrower ? evenedOut(letters, narrower) : lines;
+}
+
 /** The whole text in the first box that holds it. */
 export function setWhole<Box extends TextBox>(
   text: string,
@@ -65,9 +80,8 @@ export function setWhole<Box extends TextBox>(
   for (const box of boxes) {
     // A break drops a space, which is narrower than an em.
     if ((box.ems + 1) * box.lines < ems) continue;
-    const { full, rest } = wrap(letters, box);
-    if (reachOf(letters, rest, box.ems) < letters.length) continue;
-    return { box, lines: [...full, letters.slice(rest).join('')] };
+    const lines = wholeLines(letters, box);
+    if (lines) return { box, lines: evenedOut(letters, lines) };
   }
   return undefined;
 }

@@ -12,7 +12,7 @@ import { isFlipped, titleSector, titlesFor } from './titles';
 
 /** The dial of a 390 dp phone. */
 const PHONE = { size: 379 };
-const anyScale = fc.constantFrom(1, 1.3);
+const anyScale = fc.constantFrom(0.9, 1, 1.3);
 const anyHand = fc.integer({ min: -1, max: 359 });
 
 /** Few words, so that titles often begin or end alike. */
@@ -116,6 +116,10 @@ test('a title is not cut where it could wrap', () => {
     const [text] = textsOf(onOneDay([title, at(hour), at(hour + 2)]));
     expect(text.replaceAll('\n', ' ')).toBe(title);
   });
+});
+
+test('a wrapped title’s lines are even', () => {
+  expect(textsOf(onOneDay(['Dinner with Ana', '19:00', '21:00']))).toEqual(['Dinner\nwith Ana']);
 });
 
 test('titles that begin alike show where they differ', () => {

@@ -19,6 +19,7 @@ import { cutsOf, type Setting, setWhole, type TextBox } from './titleText';
 const FONT_SIZES = [13, 12, 11];
 /** For a title that the other sizes would cut. */
 const LEAST_FONT_SIZE = 10;
+const SMALL_DIAL = { under: 340, scale: 0.9 };
 const PADDING = 3.5;
 /** From the top of a capital to the foot of a descender, in ems. */
 const INK_HEIGHT = 0.92;
@@ -55,8 +56,7 @@ const inkHeight = (fontSize: number, lines: number): number =>
   fontSize * (INK_HEIGHT + (lines - 1) * TITLE_LINE_HEIGHT);
 
 /** Only the least size may fill its arc from edge to edge. */
-const heightWithMargins = (fontSize: number, lines: number): number =>
-  inkHeight(fontSize, lines) + ARC_GAP + Math.min(fontSize - LEAST_FONT_SIZE, PADDING);
+const extraMargin = (fontSize: number): number => clamp(fontSize - LEAST_FONT_SIZE, 0, PADDING);
 
 /** The angles between which a curved title stays in its arc and the right way up. */
 function curvedReach(sector: Sector): [number, number] {
@@ -69,21 +69,25 @@ function curvedReach(sector: Sector): [number, number] {
 }
 
 /** The longest line, `height` tall with its margins, that the sector holds; and its middle's radius. */
-function roomFor(run: Title['run'], sector: Sector, height: number): Pick<Box, 'room' | 'radius'> {
+function longestLine(
+  run: Title['run'],
+  sector: Sector,
+  height: number,
+): Pick<Title, 'length' | 'radius'> {
   if (run === 'across') {
     const inner = Math.max(sector.inner + PADDING, height / 2 / halfTangent(sector));
     const outer = Math.sqrt(sector.outer ** 2 - (height / 2) ** 2) - PADDING;
-    return { room: outer - inner, radius: (inner + outer) / 2 };
+    return { length: outer - inner, radius: (inner + outer) / 2 };
   }
   const radius = middleRadius(sector);
-  if (thicknessOf(sector) < height + ARC_GAP) return { room: 0, radius };
+  if (thicknessOf(sector) < height + ARC_GAP) return { length: 0, radius };
   if (run === 'curved') {
     const [from, to] = curvedReach(sector);
-    return { room: lengthOf(to - from, radius), radius };
+    return { length: lengthOf(to - from, radius), radius };
   }
   const withinRim = Math.sqrt(sector.outer ** 2 - (radius + height / 2) ** 2);
   const withinEnds = (radius - height / 2) * halfTangent(sector);
-  return { room: 2 * (Math.min(withinRim, withinEnds) - PADDING), radius };
+  return { length: 2 * (Math.min(withinRim, withinEnds) - PADDING), radius };
 }
 
 /** The boxes that a sector has room for, best first: large before small, one line before several. */
@@ -96,7 +100,10 @@ function boxesIn(sector: Sector, canCurve: boolean, sizeTiers: readonly number[]
       const runs: Title['run'][] = isWedge ? ['across', lengthwise] : [lengthwise, 'across'];
       for (const fontSize of fontSizes) {
         for (const run of runs) {
-          const { room, radius } = roomFor(run, sector, heightWithMargins(fontSize, lines));
+          const margin = extraMargin(fontSize);
+          const height = inkHeight(fontSize, lines) + ARC_GAP + margin;
+          const { length, radius } = longestLine(run, sector, height);
+          const room = length - margin;
           const ems = room / fontSize;
           if (ems > 0) boxes.push({ run, fontSize, lines, room, radius, ems, sector });
         }
@@ -136,7 +143,8 @@ function besideHand(sector: Sector, hand: number): Sector | undefined {
  */
 export function titlesFor(arcs: readonly Arc[], textScale: number, hand = -1): Title[] {
   const scaled = FONT_SIZES.map((size) => size * textScale);
-  const sizeTiers = [scaled, ...(textScale > 1 ? [FONT_SIZES] : []), [LEAST_FONT_SIZE]];
+  const least = LEAST_FONT_SIZE * Math.min(textScale, 1);
+  const sizeTiers = [scaled, ...(textScale > 1 ? [FONT_SIZES] : []), [least]];
   const texts = [...new Set(arcs.map(textOf))];
   const textByCut = new Map(texts.map((text) => [text, text]));
   const isCovered = (arc: Arc, index: number): boolean =>
@@ -165,6 +173,10 @@ export function titlesFor(arcs: readonly Arc[], textScale: number, hand = -1): T
     return setting ? titleFrom(arc.key, setting) : [];
   });
 }
+
+/** Titles shrink a little on a small dial, unless the user has asked for larger text. */
+export const titleScale = (dialSize: number, textScale: number): number =>
+  textScale === 1 && dialSize < SMALL_DIAL.under ? SMALL_DIAL.scale : textScale;
 
 /** Whether a title would be upside down unless it is turned half round. */
 export function isFlipped({ run, angle }: Title): boolean {

@@ -1,12 +1,12 @@
 import { DialCanvas } from '@Components/DialCanvas';
 import { type ArcPaint, paintFor } from '@Constants/Ink';
 import { useTheme } from '@Hooks/useTheme';
-import { continuesMarks } from '@Planner/dial/draw/seam';
+import { handObstacles } from '@Planner/dial/draw/hand';
 import { shadesFor } from '@Planner/dial/draw/shades';
 import { type Arc, inPaintOrder } from '@Planner/dial/layout/arcs';
 import { ringFor } from '@Planner/dial/layout/geometry';
 import { angleAt, type Period } from '@Planner/dial/layout/period';
-import { titleSector, titlesFor } from '@Planner/dial/layout/titles';
+import { titleScale, titlesFor } from '@Planner/dial/layout/titles';
 import { clamp, type Day, dayOf, holds, isAllDay, type Minute } from '@Planner/time/days';
 import { useClock } from '@Store/clockStore';
 import { memo, type ReactNode, useMemo, useState } from 'react';
@@ -43,7 +43,7 @@ const DayAt = memo(function DayAt(props: Props & { now: Minute; today: Day }): R
   const theme = useTheme();
   const hand = holds(period, now) ? angleAt(now, period) : undefined;
   const day = dayOf(period.startMinute);
-  const textScale = useDialTextScale();
+  const textScale = titleScale(size, useDialTextScale());
   const ring = ringFor(size);
   const painted = useMemo(() => inPaintOrder(arcs), [arcs]);
   const shades = useMemo(() => shadesFor(arcs), [arcs]);
@@ -80,7 +80,7 @@ const DayAt = memo(function DayAt(props: Props & { now: Minute; today: Day }): R
           <NowHand
             angle={hand}
             ring={ring}
-            lettering={[...titles.map(titleSector), ...arcs.flatMap(continuesMarks)]}
+            obstacles={handObstacles(arcs, titles, arcs.filter(isRunning))}
           />
         )}
       </DialCanvas>

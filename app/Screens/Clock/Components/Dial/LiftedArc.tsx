@@ -12,7 +12,13 @@ import {
   type Sector,
   sweepOf,
 } from '@Planner/dial/layout/geometry';
-import { isFlipped, type Title, titleSector, titlesFor } from '@Planner/dial/layout/titles';
+import {
+  isFlipped,
+  type Title,
+  titleScale,
+  titleSector,
+  titlesFor,
+} from '@Planner/dial/layout/titles';
 import { modulo } from '@Planner/time/days';
 import { memo, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -87,7 +93,7 @@ const Words = memo(function Words({ size, title, color, isOpposite }: WordsProps
 /** The title that the arc had when it was lifted, turned to the middle of `sector` while it fits. */
 export function LiftedTitle(props: { size: number; arc: Arc; sector: Sector }): ReactNode {
   const { size, arc, sector } = props;
-  const textScale = useDialTextScale();
+  const textScale = titleScale(size, useDialTextScale());
   const [title] = useMemo(() => titlesFor([arc], textScale), [arc, textScale]);
   if (!title) return null;
 

@@ -12,13 +12,13 @@ interface Props {
   angle: number;
   ring: Band;
   /** What the line breaks around. */
-  lettering: readonly Sector[];
+  obstacles: readonly Sector[];
 }
 
 /** Goes inside the dial's drawing. Its markers show even where a title breaks the whole line. */
-export function NowHand({ angle, ring, lettering }: Props): ReactNode {
+export function NowHand({ angle, ring, obstacles }: Props): ReactNode {
   const { text, background } = useTheme();
-  const line = handPath(angle, ring, lettering);
+  const line = handPath(angle, ring, obstacles);
   const markers = handMarkersPath(angle, ring);
   const round = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return (
