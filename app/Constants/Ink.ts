@@ -28,7 +28,7 @@ export interface ArcPaint {
 
 /** How far each shade is mixed with white or, for a negative share, with black. */
 const SHADES = { ofDeep: [0, 0.36, 0.18], ofPale: [0, -0.17, -0.085] };
-const PALE_LUMINANCE = 0.45;
+const PALE_LUMINANCE = 0.6;
 /** What is over keeps this much of each shade's colour against the background. */
 const PAST_STRENGTHS = { dark: [0.24, 0.42, 0.33], light: [0.45, 0.22, 0.33] };
 /** Greyer too, so that it is not taken for a light shade of what is still to come. */

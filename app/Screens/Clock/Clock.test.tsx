@@ -219,6 +219,25 @@ test('a screen reader finds a move’s offers on the arc, long after the message
   expect(arcNames()).toEqual(['Gym, 14:00 to 15:15']);
 });
 
+test('the centre and the lists word an overlap alike, after one has ended and over midnight', async () => {
+  const plan = aPlan([
+    anEvent('Gym', '2027-01-06T09:00', '12:00'),
+    anEvent('Over', '2027-01-06T08:30', '09:30'),
+    anEvent('Tea', '2027-01-06T11:30', '12:30'),
+    anEvent('Party', '2027-01-07T22:00', '2027-01-08T01:00'),
+    anEvent('Flight', '2027-01-08T00:30', '03:00'),
+  ]);
+  await renderApp({ plan, now: '2027-01-06T10:10Z' });
+  await pan('dial-hold', [onRim('10:30')]);
+  expect(screen.getByTestId('hub')).toHaveTextContent(/^Gym.*Overlaps Tea$/);
+  expect(screen.getAllByTestId('upcoming-card')[0]).toHaveTextContent(/^Gym.*Overlaps Tea/);
+
+  await press('Next day');
+  await pan('dial-hold', [at('23:00')]);
+  expect(screen.getByTestId('hub')).toHaveTextContent(/^Party.*Overlaps Flight$/);
+  expect(screen.getByTestId('day-event')).toHaveTextContent(/Overlaps Flight/);
+});
+
 test('noon waits for a drag to end', async () => {
   const plan = aPlan([anEvent('Gym', '2027-01-06T08:00', '09:00')]);
   await renderApp({ plan, settings: { clockFormat: '12' }, now: '2027-01-06T11:59:30Z' });

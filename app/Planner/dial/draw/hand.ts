@@ -4,7 +4,8 @@ import { type Title, titleSector } from '../layout/titles';
 import { spokePath, trianglePath } from './paths';
 import { continuesMarks } from './seam';
 
-const CLEARANCE = 3;
+/** Between the hand's middle and an obstacle beside it, and from a piece's end to one in its way. */
+const CLEARANCE = { beside: 1.5, along: 3 };
 const NARROW_ARC = 16;
 /** A shorter piece of the hand would read as a stray mark. */
 const LEAST_PIECE = 5;
@@ -27,7 +28,7 @@ export const handObstacles = (
 export function handPath(angle: number, ring: Band, obstacles: readonly Sector[]): string {
   const crossed = obstacles
     .filter(({ from, to, inner }) => {
-      const margin = degreesOf(CLEARANCE, inner);
+      const margin = degreesOf(CLEARANCE.beside, inner);
       return angle > from - margin && angle < to + margin;
     })
     .sort((a, b) => a.inner - b.inner);
@@ -37,8 +38,8 @@ export function handPath(angle: number, ring: Band, obstacles: readonly Sector[]
   let path = '';
   let radius = ring.inner;
   for (const { inner, outer } of crossed) {
-    path += piece(radius, inner - CLEARANCE);
-    radius = Math.max(radius, outer + CLEARANCE);
+    path += piece(radius, inner - CLEARANCE.along);
+    radius = Math.max(radius, outer + CLEARANCE.along);
   }
   return path + piece(radius, ring.outer);
 }

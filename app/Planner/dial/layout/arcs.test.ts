@@ -66,6 +66,12 @@ test('each stretch with more than four lanes gets its own badge', () => {
   ]);
 });
 
+test('a badge steps aside for the now hand', () => {
+  const { arcs, period, ring } = dialOf([...'ABCDE'].map((name) => `${name} 10:00 11:00`));
+  const angleBeside = (hand?) => badgesFor(arcs, period, ring, hand)[0].angle;
+  expect([angleBeside(), angleBeside(150), angleBeside(155)]).toEqual([157.5, 157.5, 142.5]);
+});
+
 test('a badge covers no numeral', () => {
   const anyCrowd = fc.tuple(fc.integer({ min: 0, max: 23 }), fc.constantFrom(5, 15));
   const anySize = fc.integer({ min: 260, max: 560 });

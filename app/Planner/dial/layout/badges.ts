@@ -1,6 +1,6 @@
 import { durationOf, type Minute, MINUTES_PER_HOUR } from '../../time/days';
 import type { Arc } from './arcs';
-import { type Band, FULL_TURN, pointAt, turnBetween } from './geometry';
+import { type Band, degreesOf, FULL_TURN, pointAt, turnBetween } from './geometry';
 import { numeralsFor } from './numerals';
 import type { Period } from './period';
 import { widthInEms } from './textWidth';
@@ -11,6 +11,7 @@ const PADDING = 3;
 /** A badge hangs this far outside the ring, or nearer where the numerals leave it no room. */
 const BADGE_OFFSET = 10;
 const CLEARANCE = 1;
+const HAND_CLEARANCE = 14;
 const MOST_SHOWN = 99;
 
 /** A stretch of time with more overlaps than lanes. */
@@ -42,13 +43,27 @@ function crowdedStretches(
   return stretches;
 }
 
-/** One badge for each crowded stretch, on the rim, in the nearest free place between two numerals. */
-export function badgesFor(arcs: readonly Arc[], period: Period, ring: Band): Badge[] {
+/**
+ * One badge for each crowded stretch, on the rim, in the nearest place between two numerals that
+ * neither another badge nor the marker of the `hand` has taken.
+ */
+export function badgesFor(
+  arcs: readonly Arc[],
+  period: Period,
+  ring: Band,
+  hand?: number,
+): Badge[] {
   const stretches = crowdedStretches(arcs);
   if (stretches.length === 0) return [];
   const hours = durationOf(period) / MINUTES_PER_HOUR;
   const numerals = numeralsFor(ring, hours);
-  const places = numerals.map(({ angle }) => angle + FULL_TURN / hours / 2);
+  const places = numerals
+    .map(({ angle }) => angle + FULL_TURN / hours / 2)
+    .filter(
+      (angle) =>
+        hand === undefined ||
+        Math.abs(turnBetween(angle, hand)) > degreesOf(HAND_CLEARANCE, ring.outer),
+    );
 
   return stretches.flatMap(({ count, startMinute, from, to }) => {
     const distance = (angle: number): number => Math.abs(turnBetween(angle, (from + to) / 2));

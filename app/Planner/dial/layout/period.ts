@@ -6,6 +6,7 @@ import {
   durationOf,
   type Half,
   halfOf,
+  holds,
   type Minute,
   MINUTES_PER_HALF,
   type Span,
@@ -46,3 +47,7 @@ export const sectorFor = (span: Span, period: Period, { inner, outer }: Band): S
   inner,
   outer,
 });
+
+/** The now hand's angle, on a dial that holds now. */
+export const handAngle = (now: Minute, period: Period): number | undefined =>
+  holds(period, now) ? angleAt(now, period) : undefined;

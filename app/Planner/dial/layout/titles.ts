@@ -134,7 +134,10 @@ function textOf({ occurrence }: Arc): string {
 /** The longer of the two parts into which the hand divides a sector, if it crosses it. */
 function besideHand(sector: Sector, hand: number): Sector | undefined {
   if (hand <= sector.from || hand >= sector.to) return undefined;
-  return hand < middleAngle(sector) ? { ...sector, from: hand } : { ...sector, to: hand };
+  const half = degreesOf(ARC_GAP / 2, sector.inner);
+  return hand < middleAngle(sector)
+    ? { ...sector, from: hand + half }
+    : { ...sector, to: hand - half };
 }
 
 /**

@@ -16,13 +16,13 @@ import type { Day } from '@Planner/time/days';
 import { useToday } from '@Store/clockStore';
 import { showDay } from '@Store/viewStore';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DaySlide } from './DaySlide';
 
 const formatHeaderDate = dateFormatter('ddd, D MMMM');
 /** What the margins, the caret and the arrows take, and what the toggle does. */
-const ARROWS_WIDTH = 130;
+const ARROWS_WIDTH = 138;
 const TOGGLE_WIDTH = 92;
 
 function relativeDay(day: Day, today: Day): string {
@@ -34,8 +34,10 @@ function relativeDay(day: Day, today: Day): string {
 export function DateHeader({ day, toggle }: { day: Day; toggle: ReactNode }): ReactNode {
   const today = useToday();
   const room = useColumnWidth() - ARROWS_WIDTH - (toggle ? TOGGLE_WIDTH : 0);
+  const { fontScale } = useWindowDimensions();
   const full = formatHeaderDate(day, today);
-  const fits = (text: string): boolean => widthInEms(text) * TYPE.title.fontSize <= room;
+  const fits = (text: string): boolean =>
+    widthInEms(text) * TYPE.title.fontSize * fontScale <= room;
   const date = fits(full) ? full : formatShortDate(day, today);
 
   return (

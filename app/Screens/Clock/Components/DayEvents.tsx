@@ -5,7 +5,6 @@ import { UpcomingCard } from '@Components/Upcoming/UpcomingCard';
 import { useListControls } from '@Components/Upcoming/useListControls';
 import { METRICS, SPACE } from '@Constants/Theme';
 import { dayRows } from '@Planner/lists/dayRows';
-import { occurrencesOnDay } from '@Planner/repeat/occurrences';
 import { formatCount, formatLongDate, formatWeekday, nearDayName } from '@Planner/text/format';
 import type { Day } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
@@ -26,7 +25,7 @@ interface Props {
 export const DayEvents = memo(function DayEvents({ day, today }: Props): ReactNode {
   const navigation = useNavigation();
   const plan = usePlan();
-  const all = useMemo(() => dayRows(occurrencesOnDay(plan, day)), [plan, day]);
+  const all = useMemo(() => dayRows(plan, day), [plan, day]);
   const { rows, controls, menu } = useListControls(all);
   const when = formatLongDate(day, today);
   const moreCount = all.length - MOST_ROWS;

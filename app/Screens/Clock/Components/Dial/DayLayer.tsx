@@ -5,7 +5,7 @@ import { handObstacles } from '@Planner/dial/draw/hand';
 import { shadesFor } from '@Planner/dial/draw/shades';
 import { type Arc, inPaintOrder } from '@Planner/dial/layout/arcs';
 import { ringFor } from '@Planner/dial/layout/geometry';
-import { angleAt, type Period } from '@Planner/dial/layout/period';
+import { handAngle, type Period } from '@Planner/dial/layout/period';
 import { titleScale, titlesFor } from '@Planner/dial/layout/titles';
 import { clamp, type Day, dayOf, holds, isAllDay, type Minute } from '@Planner/time/days';
 import { useClock } from '@Store/clockStore';
@@ -41,7 +41,7 @@ export function DayLayer(props: Props): ReactNode {
 const DayAt = memo(function DayAt(props: Props & { now: Minute; today: Day }): ReactNode {
   const { size, arcs, period, now, today } = props;
   const theme = useTheme();
-  const hand = holds(period, now) ? angleAt(now, period) : undefined;
+  const hand = handAngle(now, period);
   const day = dayOf(period.startMinute);
   const textScale = titleScale(size, useDialTextScale());
   const ring = ringFor(size);

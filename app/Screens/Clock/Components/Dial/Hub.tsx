@@ -45,7 +45,7 @@ function Words({ radius, day, occurrences, selected }: Props): ReactNode {
       title={shown.arc?.occurrence.title ?? (lift ? 'New event' : 'Free')}
       span={lift ? spanOnRelease(lift) : shown.span}
       notes={lift ? liftNotes(lift) : [describeLength(shown.span, day)]}
-      ownKey={shown.arc?.key}
+      arc={shown.arc}
     />
   );
 }

@@ -2,7 +2,7 @@ import { DialCanvas } from '@Components/DialCanvas';
 import { OPACITY } from '@Constants/Theme';
 import { useTheme } from '@Hooks/useTheme';
 import { liftedSectors } from '@Planner/dial/draw/lift';
-import { sectorPath } from '@Planner/dial/draw/paths';
+import { ARC_GAP, sectorPath } from '@Planner/dial/draw/paths';
 import type { Arc } from '@Planner/dial/layout/arcs';
 import { FULL_TURN, ringFor } from '@Planner/dial/layout/geometry';
 import { isGrabbable, liftIn, readingIn } from '@Planner/dial/touch/dialState';
@@ -65,7 +65,8 @@ export function LiftLayer({ size, scene, selected }: Props): ReactNode {
 
 const Veil = memo(function Veil({ size, ghost }: { size: number; ghost: Arc | null }): ReactNode {
   const theme = useTheme();
-  const ring = sectorPath({ ...ringFor(size), from: 0, to: FULL_TURN });
+  // Wide enough for a running arc's outline, which lies just outside the ring.
+  const ring = sectorPath({ ...ringFor(size), from: 0, to: FULL_TURN }, -ARC_GAP / 2);
   return (
     <DialCanvas size={size}>
       <Path testID="veil" d={ring} fill={theme.track} fillOpacity={OPACITY.veil} />

@@ -1,11 +1,13 @@
 import { Text, type Tone } from '@Components/Text';
 import { TYPE } from '@Constants/Theme';
+import type { Arc } from '@Planner/dial/layout/arcs';
 import { widthInEms } from '@Planner/dial/layout/textWidth';
 import { breakOnce } from '@Planner/dial/layout/titleText';
 import { overlapNote } from '@Planner/lists/overlapNote';
 import { occurrenceKey, occurrencesBetween } from '@Planner/repeat/occurrences';
 import { rangeWordings } from '@Planner/text/dialText';
-import { clamp, dayOf, type Span, toDayId } from '@Planner/time/days';
+import { clamp, dayOf, isSameSpan, type Span, toDayId } from '@Planner/time/days';
+import { useClock } from '@Store/clockStore';
 import { usePlan } from '@Store/planStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { memo, type ReactNode, useMemo } from 'react';
@@ -59,14 +61,16 @@ interface Props {
   span: Span;
   /** The line under the times, in ever shorter wordings. */
   notes: readonly string[];
-  /** The occurrence that is shown, which does not overlap itself. */
-  ownKey: string | undefined;
+  /** The arc that is shown, which does not overlap itself. */
+  arc: Arc | null;
 }
 
 /** An arc's name and times, what has changed, and what it overlaps. */
-export function Readout({ scale, title, span, notes, ownKey }: Props): ReactNode {
+export function Readout({ scale, title, span, notes, arc }: Props): ReactNode {
   const plan = usePlan();
   const format = useClockFormat();
+  const now = useClock(({ minute }) => minute);
+  const ownKey = arc?.key;
   const firstDay = dayOf(span.startMinute);
   const others = useMemo(
     () =>
@@ -75,7 +79,12 @@ export function Readout({ scale, title, span, notes, ownKey }: Props): ReactNode
       ),
     [plan, firstDay, ownKey],
   );
-  const overlap = overlapNote(span, others);
+  // An event that Upcoming lists has the words that it has there, which leave out what is over.
+  const isListed = arc !== null && isSameSpan(span, arc.occurrence) && span.endMinute > now;
+  const overlap = overlapNote(
+    span,
+    isListed ? others.filter(({ endMinute }) => endMinute > now) : others,
+  );
   const overlapTone = overlap?.isClash ? 'warning' : 'muted';
   const [firstLine, secondLine] = breakOnce(
     overlap?.text ?? '',

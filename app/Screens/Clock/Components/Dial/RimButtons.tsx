@@ -7,9 +7,10 @@ import type { Arc } from '@Planner/dial/layout/arcs';
 import { badgesFor } from '@Planner/dial/layout/badges';
 import { type Band, degreesOf, middleRadius, pointAt } from '@Planner/dial/layout/geometry';
 import { numeralRadius } from '@Planner/dial/layout/numerals';
-import type { Period } from '@Planner/dial/layout/period';
+import { handAngle, type Period } from '@Planner/dial/layout/period';
 import { formatTime } from '@Planner/text/format';
 import type { Minute } from '@Planner/time/days';
+import { useClock } from '@Store/clockStore';
 import { useClockFormat } from '@Store/settingsStore';
 import { showMinute } from '@Store/viewStore';
 import type { ReactNode } from 'react';
@@ -28,8 +29,9 @@ export function OverflowBadges({ scene, onOpenHour }: BadgesProps): ReactNode {
   const styles = useStyles();
   const format = useClockFormat();
   const { arcs, period, ring } = scene;
+  const hand = useClock(({ minute }) => handAngle(minute, period));
   const targetRadius = numeralRadius(ring) - SPACE.xs;
-  return badgesFor(arcs, period, ring).map((badge) => {
+  return badgesFor(arcs, period, ring, hand).map((badge) => {
     const { count, text, startMinute, angle, radius, width, height, fontSize } = badge;
     return (
       <Touchable
