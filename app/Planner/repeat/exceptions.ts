@@ -60,15 +60,3 @@ export const deletionOf = (event: PlannerEvent, ruleDay: Day): SeriesException =
   kind: 'deleted',
   override: null,
 });
-
-/** The exception that gives a rule day these details: none, if the series already does. */
-export function modificationsFor(
-  event: PlannerEvent,
-  ruleDay: Day,
-  details: EventDetails,
-): SeriesException[] {
-  const plain = occurrenceOn(event, ruleDay);
-  const override = differences(plain, details);
-  if (Object.keys(override).length === 0) return [];
-  return [{ eventId: event.id, originalStart: plain.originalStart, kind: 'modified', override }];
-}
