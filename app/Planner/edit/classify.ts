@@ -97,7 +97,6 @@ function shiftTarget(pattern: Pattern, usualDay: Day, shownDay: Day, day: Day): 
 /** A form may send the chosen days as they were, or with the moved weekday already replaced. */
 function keepsPattern(was: Pattern, is: Pattern, from: Day, to: Day): boolean {
   if (isSamePattern(was, is, from)) return true;
-  if (!takesChosenDays(was.freq)) return false;
   const replaced = chosenDays(was, from).map((weekday) =>
     weekday === weekdayNumber(from) ? weekdayAfter(weekday, to - from) : weekday,
   );

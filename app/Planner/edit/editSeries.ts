@@ -72,10 +72,10 @@ function withDetails(plan: Plan, event: PlannerEvent, edit: SeriesEdit): Planner
 
 /** A shift keeps the series' count, as long as that still takes in the open occurrence. */
 function endingAfterShift(rewrites: Rewrite[], openDay: Day): Ending | null {
-  const { endType, count } = wholeEnding(rewrites.map(({ before }) => before.event));
+  const { count } = wholeEnding(rewrites.map(({ before }) => before.event));
   const countTo = (day: Day): number =>
     rewrites.reduce((sum, rewrite) => sum + countDays(rewrite, day), 0);
-  if (endType !== 'count' || count === null || count === countTo(Infinity)) return null;
+  if (count === null || count === countTo(Infinity)) return null;
   return endingOf.count(Math.max(count, countTo(openDay + 1)));
 }
 

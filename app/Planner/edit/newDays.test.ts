@@ -135,3 +135,105 @@ test('lowering a count of 10 to 9 on the fifth leaves 9, in any part and any sco
     }
   }
 });
+
+describe('parts with different repeats', () => {
+  /** Two events of the first repeat from Monday 11 January, then three of the second. */
+  function mixed(first, second, date) {
+    const series = Timetable.of(first);
+    return series.edit(date, { recurrence: second }, 'following');
+  }
+
+  test('a new weekday moves no part that goes by dates or by working days', () => {
+    const monthly = mixed(repeat('weekly'), repeat('monthly', { count: 4 }), '01-25');
+    expect(monthly.edit('01-11', at('01-12'), 'all').lines()).toEqual([
+      '01-12',
+      '01-19',
+      '01-25',
+      '02-25',
+    ]);
+    const weekdays = mixed(repeat('weekly'), repeat('weekdays', { count: 4 }), '01-25');
+    expect(weekdays.edit('01-11', at('01-16'), 'all').lines()).toEqual([
+      '01-16',
+      '01-23',
+      '01-25',
+      '01-26',
+    ]);
+  });
+
+  test('a part on 29 February does not stand in the way of another’s move', () => {
+    const series = Timetable.of(repeat('weekly'), '2028-02-22').edit(
+      '2028-02-29',
+      { recurrence: repeat('yearly', { count: 2 }) },
+      'following',
+    );
+    expect(series.edit('2028-02-22', at('2028-02-23'), 'all').lines()).toEqual([
+      '2028-02-23',
+      '2028-02-29',
+    ]);
+  });
+});
+
+test('a yearly series can move to the 31st, and a monthly one on the 31st to another month’s 28th', () => {
+  const yearly = Timetable.of(repeat('yearly', { count: 2 }));
+  expect(yearly.edit('01-11', at('01-31'), 'all').lines()).toEqual(['01-31', '2028-01-31']);
+  const monthly = Timetable.of(repeat('monthly', { count: 2 }), '01-31');
+  expect(monthly.edit('01-31', at('02-28'), 'all').lines()).toEqual(['02-28', '03-28']);
+});
+
+test('a part that is already on the 30th lets an earlier one of the 31st join it', () => {
+  const split = Timetable.of(repeat('monthly', { count: 3 }), '01-31').edit(
+    '03-31',
+    at('03-30'),
+    'following',
+  );
+  expect(split.edit('01-31', at('01-30'), 'all').lines()).toEqual(['01-30', '03-30', '04-30']);
+});
+
+test.each([
+  ['weekly', '01-27', '01-13', '01-29'],
+  ['monthly', '03-20', '01-15', '03-20'],
+  ['monthly', '03-20', '02-11', '04-20'],
+])('a %s series until %s, moved to %s, ends on %s', (freq, until, date, moved) => {
+  const series = Timetable.of(repeat(freq, { until: `2027-${until}` }));
+  expect(series.edit('01-11', at(date), 'all').repeatOn(date).recurrence).toStrictEqual(
+    repeat(freq, { until: `2027-${moved}` }),
+  );
+});
+
+test('the last day stays when one of several weekdays moves, and a count stays a count', () => {
+  const moved = (ending) =>
+    Timetable.of(on([1, 3], 'weekly', ending))
+      .edit('01-13', at('01-14'), 'all')
+      .repeatOn('01-11').recurrence;
+  expect(moved({ until: '2027-01-22' })).toEqual(on([1, 4], 'weekly', { until: '2027-01-22' }));
+  expect(moved({ count: 4 })).toEqual(on([1, 4], 'weekly', { count: 4 }));
+});
+
+test('a new repeat stores chosen days only where it has some', () => {
+  const series = Timetable.of(repeat('monthly'));
+  const stored = (recurrence) =>
+    series.edit('01-11', { recurrence }, 'all').plan.events[0].recurrence;
+  expect(stored(on([1, 3], 'daily'))).toStrictEqual(repeat('daily'));
+  expect(stored(on([], 'weekly'))).toStrictEqual(repeat('weekly'));
+});
+
+test('a new repeat with a new date lands on its day, even one that an earlier part has', () => {
+  const series = Timetable.of(repeat('daily', { count: 6 }));
+  const recurrence = repeat('weekly', { count: 5 });
+  expect(
+    series.edit('01-14', { ...at('01-12', '14:00', '15:00'), recurrence }, 'following').lines(),
+  ).toEqual(['01-11', '01-12', '01-12 14:00-15:00', '01-13', '01-19 14:00-15:00']);
+});
+
+test('a count that runs out leaves the events that the edit spares', () => {
+  const series = Timetable.of(repeat('daily', { count: 4 })).edit(
+    '01-11',
+    at('01-13', '14:00', '15:00'),
+    'this',
+  );
+  const moved = series.edit('01-13', at('01-13', '08:00', '09:00'), 'this');
+  const recurrence = repeat('weekdays', { count: 4 });
+  expect(
+    moved.edit('01-13', { ...at('01-04', '08:00', '09:00'), recurrence }, 'following').lines(),
+  ).toEqual(['01-04 08:00-09:00', '01-05', '01-06', '01-12', '01-13 14:00-15:00 single']);
+});

@@ -102,7 +102,6 @@ function ownValuesKept(plan: Plan, carried: Carried, edit: SeriesEdit): OwnValue
   const kept = OWN_FIELDS.filter((field) => field in edit.fields && field in override);
   const keepsTime =
     changesTime(edit) &&
-    override.startAt !== undefined &&
     !isSameTimeOfDay(shownAfter(plan, carried), shownOccurrence(plan, event, ruleDay));
   return keepsTime ? ['time', ...kept] : kept;
 }

@@ -48,14 +48,11 @@ const countRuleDaysOf = (parts: PlannerEvent[], before = Infinity): number =>
 
 /** A split ends its earlier parts on a date, so any other kind of ending is the series' own. */
 export function wholeEnding(parts: PlannerEvent[]): Ending {
-  const endings = parts.flatMap(({ recurrence }) => recurrence ?? []);
-  if (endings.some(({ endType }) => endType === 'never')) return endingOf.never;
-  if (endings.some(({ endType }) => endType === 'count')) {
-    const count = countRuleDaysOf(parts);
-    return count === Infinity ? endingOf.never : endingOf.count(count);
-  }
-  const end = Math.max(...parts.map((part) => ruleOf(part).end));
-  return end === Infinity ? endingOf.never : endingOf.until(end);
+  const count = countRuleDaysOf(parts);
+  if (count === Infinity) return endingOf.never;
+  return parts.some(({ recurrence }) => recurrence?.endType === 'count')
+    ? endingOf.count(count)
+    : endingOf.until(Math.max(...parts.map((part) => ruleOf(part).end)));
 }
 
 /** A series' repeat as seen from one occurrence. Its days are on the device's clock. */

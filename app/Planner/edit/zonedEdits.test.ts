@@ -51,6 +51,16 @@ test('a single event leaves its zone for a time or a repeat given by hand, and f
   expect(abroad({ recurrence: repeat('daily', { count: 1 }) })).toEqual(['01-11 14:00-15:00']);
 });
 
+test('a move to another day keeps the time in its zone, on either side of a clock change', () => {
+  const late = Timetable.of(repeat('weekly', { count: 2 }), '03-08', {
+    ...at('03-08', '19:30', '20:00'),
+    timeZone: NEW_YORK,
+  });
+  expect(late.lines()).toEqual(['03-09 00:30-01:00', '03-15 23:30-00:00']);
+  const moved = late.edit('03-15', at('03-29', '23:30', '00:00'), 'all');
+  expect(moved.in(NEW_YORK).lines('03-01', '03-28')).toEqual(['03-22 19:30-20:00']);
+});
+
 describe('an occurrence that the file moved', () => {
   const moved = new Timetable(
     aPlan(call.plan.events, [
@@ -81,6 +91,7 @@ describe('an occurrence that the file moved', () => {
   test('goes on the wall clock once it is moved by hand', () => {
     const dragged = moved.edit('03-17', at('03-17', '08:00', '09:00'), 'this');
     expect(inTokyo(dragged)).toEqual(['03-17 08:00-09:00']);
+    expect(dragged.on('03-17').startAt).toBe('2027-03-17T08:00');
   });
 });
 
@@ -135,6 +146,23 @@ describe('a series whose days are not the device’s', () => {
       '01-12 12:00-13:00 single',
       '01-19 08:00-09:00 single',
     ]);
+  });
+
+  test('leaves the events before "This and following" where they are', () => {
+    const recurrence = { ...repeat('weekly', { until: '2027-01-17' }), days: [2, 7] };
+    const changed = early
+      .edit('01-10', at('01-10', '08:00', '09:00'), 'this')
+      .edit('01-17', { ...at('01-17', '12:00', '13:00'), recurrence }, 'following');
+    expect(changed.lines()).toEqual([
+      '01-10 08:00-09:00',
+      '01-12 22:00-23:00',
+      '01-17 12:00-13:00',
+    ]);
+  });
+
+  test('counts from the open event, and names no change of day for a new time', () => {
+    expect(early.prompt('01-12').following).toBe('3 events, to Tue 19 Jan');
+    expect(early.prompt('01-12', at('01-12', '12:00', '13:00')).all).toBe('4 events');
   });
 
   test('names the weekdays that the user sees', () => {

@@ -95,6 +95,20 @@ test('a repeat that stops says what is removed, and what is left', () => {
   });
 });
 
+test('a new repeat removes nothing whose day it has, whichever part then holds it', () => {
+  const split = Timetable.of(repeat('daily', { count: 4 })).edit(
+    '01-13',
+    { location: 'B2' },
+    'following',
+  );
+  const overlapping = split.edit('01-13', at('01-12'), 'following');
+  expect(overlapping.lines()).toEqual(['01-11', '01-12', '01-12 B2', '01-13 B2']);
+  const recurrence = repeat('weekdays', { count: 4 });
+  expect(overlapping.prompt('01-11', { recurrence }).all).toBe('4 events. 1 is removed.');
+  const cancelled = overlapping.delete('01-12', 'this');
+  expect(cancelled.edit('01-11', { recurrence }, 'all').lines()).toContain('01-12 B2');
+});
+
 test('a count that ends before the open event says so', () => {
   expect(term.prompt('02-08', { recurrence: repeat('weekly', { count: 2 }) })).toMatchObject({
     following: 'The series ends before this event. 8 are removed.',
@@ -120,6 +134,13 @@ describe('an endless series', () => {
     const recurrence = repeat('weekly', { until: '2027-02-08' });
     expect(endless.prompt('01-25', { recurrence }).all).toBe(
       '5 events. All later ones are removed.',
+    );
+  });
+
+  test('counts those that go up to its new end', () => {
+    const recurrence = repeat('biweekly', { until: '2027-03-08' });
+    expect(endless.prompt('01-11', { recurrence }).all).toBe(
+      '5 events. 4 are removed, and all later ones.',
     );
   });
 
