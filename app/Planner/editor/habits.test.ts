@@ -64,6 +64,15 @@ test("a Saturday is offered last Saturday's blocks before the week's", () => {
   expect(titlesAt(events, '2027-01-11T09:00')).toEqual(['Standup', 'Market']);
 });
 
+test("two earlier Wednesdays outweigh the week's other days", () => {
+  const others = ['2026-12-31', '2027-01-01', '2027-01-04', '2027-01-05'];
+  const events = [
+    ...['2026-12-23', '2026-12-30'].map((date) => once('Lab', date)),
+    ...others.map((date) => once('Shift', date)),
+  ];
+  expect(titlesAt(events, `${TODAY}T09:00`)).toEqual(['Lab', 'Shift']);
+});
+
 test('what the day already has gives way, and all-day events wait to be typed', () => {
   const events = [
     anEvent('Standup', '2026-12-01T09:00', '09:15', { recurrence: repeat('daily') }),

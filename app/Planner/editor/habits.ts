@@ -26,7 +26,7 @@ const FOLLOWING_SCORE = 3;
 /** For what followed the afternoon's "Email" when the block before is the morning's. */
 const FOLLOWING_ANOTHER_SCORE = 1.5;
 const ALREADY_PLANNED_WEIGHT = 0.05;
-const DAY_WEIGHTS = { sameWeekday: 3, sameKind: 1, other: 0.3 };
+const DAY_WEIGHTS = { sameWeekday: 5, sameKind: 1, other: 0.3 };
 
 /** An earlier event, whose title the editor offers with all that went with it. */
 export type Habit = Omit<EventDetails, 'notes'>;

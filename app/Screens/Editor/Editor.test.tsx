@@ -1,7 +1,8 @@
+import { editOccurrence, occurrencesBetween } from '@Planner/index';
 import { toDay } from '@Planner/time/days';
 import { useView } from '@Store/viewStore';
 import { expectValue, failNextWrite, flip, openScreen, pick, saveAs, type } from '@test/editor';
-import { anEvent, aPlan, repeat } from '@test/plans';
+import { aContext, anEvent, aPlan, repeat } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
@@ -246,4 +247,24 @@ test.each([
   await pick('Start', '00:30');
   await press('Save');
   expect(storedPlan().events).toMatchObject([{ startAt }]);
+});
+
+test("a split series shows and takes the whole series' count", async () => {
+  const recurrence = repeat('daily', { count: 10 });
+  const whole = aPlan([anEvent('Run', '2027-01-04T07:00', '08:00', { recurrence })]);
+  const fifth = (plan) => occurrencesBetween(plan, '2027-01-08', '2027-01-09')[0];
+  const plan = editOccurrence(whole, fifth(whole), { location: 'Park' }, 'following', aContext());
+  const { eventId, originalStart } = fifth(plan);
+  await renderApp({ plan });
+  await openScreen('Details', { eventId, originalStart });
+  expect(screen.getByText('Every day, 10 times, until Wed 13 Jan')).toBeOnTheScreen();
+
+  await press('Edit');
+  expect(screen.getByLabelText('Number of times')).toHaveDisplayValue('10');
+  expect(screen.getByText('This is number 5 of 10.')).toBeOnTheScreen();
+  await type('Number of times', '4');
+  expect(screen.getByText(/number 5, so the series will end before it/)).toBeOnTheScreen();
+  await type('Number of times', '9');
+  await saveAs('This and following');
+  expect(occurrencesBetween(storedPlan(), '2027-01-01', '2027-03-01')).toHaveLength(9);
 });

@@ -4,6 +4,7 @@ import { blocksOn } from '@test/familiarDay';
 import { aPlan } from '@test/plans';
 import { press, renderApp, settle, storedPlan } from '@test/renderApp';
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
 
 const YESTERDAY = blocksOn('2027-01-05');
 const NEXT = 'Save and add next';
@@ -36,6 +37,19 @@ test('chips follow the letters typed, and keep their places when one is tapped',
   await press('Usually at 19:00');
   await press('Save');
   expect(added()).toEqual(['Dinner 06T19:00–20:00']);
+});
+
+test("a correction that comes as the field loses focus does not replace the chip's title", async () => {
+  await openAt('17:30', '18:00');
+  await type('Title', 'gy');
+  jest.spyOn(TextInput.prototype, 'isFocused').mockReturnValueOnce(true);
+  await press('Gym, 1h 30m');
+  await type('Title', 'Guy');
+  fireEvent(screen.getByLabelText('Title'), 'blur');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Gym');
+
+  await type('Title', 'Gym with Ana');
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Gym with Ana');
 });
 
 test('a swept length stays, and Enter saves', async () => {
@@ -109,6 +123,7 @@ test('a clash is named, and one tap moves past it', async () => {
   await openAt('12:30', '13:00');
   await pick('Date', '2027-01-05');
   expect(screen.getByTestId('surroundings')).toHaveTextContent(/Overlaps Lunch/);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Overlaps Lunch');
   await press('Free at 21:00');
   expect(screen.getByTestId('surroundings')).toHaveTextContent('After Read');
 });

@@ -2,10 +2,8 @@ import { AfterFirstFrame } from '@Components/AfterFirstFrame';
 import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { FormLayout } from '@Components/FormLayout';
-import { TextField } from '@Components/TextField';
 import { SPACE } from '@Constants/Theme';
 import { ThemeContext } from '@Hooks/useTheme';
-import { typeTitle } from '@Planner/editor/draftState';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
@@ -18,7 +16,7 @@ import type { EditorSession } from '../session';
 import { LowerFields } from './LowerFields';
 import { SaveNotes } from './SaveNotes';
 import { TimeFields } from './TimeFields';
-import { TitleChips } from './TitleChips';
+import { TitleField } from './TitleField';
 
 export function EventForm({ session }: { session: EditorSession }): ReactNode {
   const { mode, target } = session;
@@ -76,19 +74,7 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
       <FormLayout scrollRef={scrollRef} footer={footer}>
         <View ref={contentRef} collapsable={false} style={styles.fields}>
           <View ref={anchor('title')} collapsable={false}>
-            <TextField
-              ref={titleRef}
-              label="Title"
-              placeholder="What is the plan?"
-              autoFocus={mode === 'new'}
-              returnKeyType="done"
-              submitBehavior="submit"
-              value={state.draft.title}
-              error={errors.title}
-              onChangeText={(title) => change(typeTitle(title))}
-              onSubmitEditing={save}
-            />
-            {mode === 'new' && <TitleChips state={state} onChange={change} />}
+            <TitleField form={form} isNew={mode === 'new'} inputRef={titleRef} onSubmit={save} />
           </View>
           <View ref={anchor('endAt')} collapsable={false}>
             <TimeFields state={state} target={target} error={errors.endAt} onChange={change} />
@@ -105,6 +91,6 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
 const styles = StyleSheet.create({
   fields: { gap: SPACE.lg },
   buttons: { flexDirection: 'row', gap: SPACE.sm },
-  addNext: { flex: 4, paddingHorizontal: SPACE.sm },
+  addNext: { flex: 5, paddingHorizontal: SPACE.sm },
   save: { flex: 3 },
 });

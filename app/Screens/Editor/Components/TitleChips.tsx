@@ -2,16 +2,14 @@ import { AfterFirstFrame } from '@Components/AfterFirstFrame';
 import { Chip } from '@Components/Chip';
 import { Text } from '@Components/Text';
 import { METRICS, SPACE } from '@Constants/Theme';
-import { type DraftState, takeHabit } from '@Planner/editor/draftState';
+import type { DraftState } from '@Planner/editor/draftState';
 import { type Habit, historyFor, suggestHabits } from '@Planner/editor/habits';
 import { formatDuration } from '@Planner/text/format';
 import { dayOf, durationOf, isAllDay, toMinute, toSpan } from '@Planner/time/days';
 import { useToday } from '@Store/clockStore';
 import { usePlan } from '@Store/planStore';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
-
-import type { ChangeDraft } from '../hooks/useDraftForm';
+import { ScrollView, StyleSheet } from 'react-native';
 
 /** Leaves the next chip in sight beside a long title. */
 const WIDEST_CHIP = 230;
@@ -22,11 +20,11 @@ const lengthOf = (habit: Habit): string =>
 
 interface Props {
   state: DraftState;
-  onChange: ChangeDraft;
+  onTake: (habit: Habit) => void;
 }
 
 /** The user's own earlier titles. The row keeps its height, so that typing moves nothing below. */
-export function TitleChips({ state, onChange }: Props): ReactNode {
+export function TitleChips({ state, onTake }: Props): ReactNode {
   const { draft, typedTitle, hasOwnLength } = state;
   const plan = usePlan();
   const today = useToday();
@@ -45,11 +43,6 @@ export function TitleChips({ state, onChange }: Props): ReactNode {
     shown.current = habits;
   }, [habits]);
 
-  function take(habit: Habit): void {
-    Keyboard.dismiss();
-    onChange(takeHabit(habit, plan.categories));
-  }
-
   if (plan.events.length === 0) return null;
   const chips = habits.map((habit) => (
     <Chip
@@ -60,7 +53,7 @@ export function TitleChips({ state, onChange }: Props): ReactNode {
       name={hasOwnLength ? habit.title : `${habit.title}, ${lengthOf(habit)}`}
       color={habit.color}
       isChosen={state.taken !== null && habit.title === draft.title}
-      onPress={() => take(habit)}
+      onPress={() => onTake(habit)}
       style={styles.chip}
     />
   ));
