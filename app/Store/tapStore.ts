@@ -44,6 +44,8 @@ export function noteTouch(event: GestureResponderEvent): void {
   // On iOS a modal screen is a page of its own, set lower than the window.
   const { screenX: x, screenY: y } = event.nativeEvent as { screenX?: number; screenY?: number };
   const place = Platform.OS === 'ios' && x && y ? { x, y } : placeOf(event);
+  // A touch somewhere else, as on the dial, ends the pair that a press began.
+  if (!isSamePlace(place, lastTouch?.place ?? null)) lastPress = null;
   lastTouch = place && { place, atMs: Date.now() };
 }
 
