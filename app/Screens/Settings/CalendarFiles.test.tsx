@@ -107,14 +107,17 @@ test('a cancellation says what it removed', async () => {
   expect(titles()).toEqual([]);
 });
 
-test('a failed write gives its real cause', async () => {
+test.each([
+  ['The file is read-only.', /Nothing was imported.*read-only/],
+  ['Failed to set value for key "plan.events.3"!', /Nothing was imported.*may be full/],
+])('a write that fails with “%s” gives its cause', async (cause, message) => {
   await importFile(Buffer.from(FILE));
   const write = jest.spyOn(storage, 'set').mockImplementation(() => {
-    throw new Error('The file is read-only.');
+    throw new Error(cause);
   });
   await press('Confirm');
   write.mockRestore();
-  expect(screen.getByTestId('message')).toHaveTextContent(/Nothing was imported.*read-only/);
+  expect(screen.getByTestId('message')).toHaveTextContent(message);
   expect(titles()).toEqual(['Gym']);
 });
 

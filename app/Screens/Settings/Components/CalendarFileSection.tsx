@@ -1,7 +1,9 @@
 import { Button } from '@Components/Button';
 import { IconRow } from '@Components/IconRow';
 import { Section } from '@Components/Section';
+import { SPACE } from '@Constants/Theme';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useExport } from '../hooks/useExport';
 import { useImport } from '../hooks/useImport';
@@ -19,9 +21,14 @@ interface WorkingProps {
 function Working({ label, job, onCancel }: WorkingProps): ReactNode {
   return (
     <>
-      <Button isBusy kind="secondary" label={label} onPress={onCancel} />
+      {/* Cancel takes the tapped row's place, which is sure to be in sight. */}
+      <View style={styles.row}>
+        <View style={styles.label}>
+          <Button isBusy kind="secondary" label={label} onPress={onCancel} />
+        </View>
+        {job.isSlow && <Button kind="link" label="Cancel" onPress={onCancel} />}
+      </View>
       {job.isSlow && <JobProgress share={job.share} />}
-      {job.isSlow && <Button kind="link" label="Cancel" onPress={onCancel} />}
     </>
   );
 }
@@ -73,3 +80,8 @@ export function CalendarFileSection(): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  label: { flex: 1 },
+});

@@ -15,6 +15,9 @@ import { type Job, useJob } from './useJob';
 const NO_ROOM =
   'This calendar is too large for the storage that is left, so nothing was imported. Try a shorter date range.';
 
+const REFUSED =
+  'Nothing was imported. The phone would not store it, and may be full. Free some space and try again.';
+
 interface Preview {
   text: string;
   /** The plan and the choice that `result` was worked out from. */
@@ -51,7 +54,10 @@ function outcomeOf({ added, updated, unchanged, removed }: ImportResult): string
 
 function showWriteFailure(error: unknown): void {
   const cause = messageOf((error instanceof Error && error.cause) || error);
-  showFailure(/quota|no space|\bfull\b/i.test(cause) ? NO_ROOM : `Nothing was imported. ${cause}`);
+  if (/quota|no space|\bfull\b/i.test(cause)) showFailure(NO_ROOM);
+  // MMKV says this of any write that fails, and gives no reason.
+  else if (cause.startsWith('Failed to set value')) showFailure(REFUSED);
+  else showFailure(`Nothing was imported. ${cause}`);
 }
 
 /** Pick, preview, confirm. Nothing is stored before the last step. */
