@@ -101,3 +101,70 @@ test('a file that is not UTF-8, or too large to store, is refused by its cause',
   await expect(page.getByTestId('message')).toContainText('too large for the storage');
   expect(await storedPlan(page)).toEqual(PLAN);
 });
+
+test('the switch brings in all the dates, a lost alarm is a warning, and the result says what happened', async ({
+  page,
+}) => {
+  await openApp(page);
+  const message = page.getByTestId('message');
+  const preview = page.getByRole('dialog');
+  const term = vcalendar(
+    vevent(
+      'UID:a | SUMMARY:Maths | DTSTART:20270105T100000 | RRULE:FREQ=WEEKLY;BYDAY=TU,TH;COUNT=20',
+    ),
+    vevent(
+      'UID:b | SUMMARY:Club | DTSTART:20270106T180000 | RRULE:FREQ=MONTHLY;BYDAY=1WE;COUNT=3 | BEGIN:VALARM | TRIGGER:-P7D | END:VALARM',
+    ),
+  );
+  await upload(page, term);
+  await expect(preview).toContainText('2 new, 0 updated, 2 simplified, 0 skipped');
+  await expect(preview).toContainText('Club: an alarm more than a day before is left out');
+  const allDates = preview.getByRole('switch', { name: 'Bring in all their dates' });
+  await expect(allDates).not.toBeChecked();
+  await allDates.tap();
+  await expect(preview).toContainText('4 new, 0 updated, 0 simplified, 0 skipped');
+  await expectAccessible(page);
+  await answer(page, 'Confirm');
+  await expect(message).toContainText('Imported 4 events');
+
+  await upload(page, term);
+  await expect(preview).toContainText('4 events unchanged');
+  await expect(preview).not.toContainText('Warnings');
+  await answer(page, 'Confirm');
+  await expect(message).toContainText('Already up to date');
+
+  await upload(page, vcalendar('METHOD:CANCEL', vevent('UID:b')));
+  await answer(page, 'Confirm');
+  await expect(message).toContainText('Removed “Club”');
+  expect((await storedPlan(page)).events).toMatchObject([{ recurrence: { days: [2, 4] } }]);
+});
+
+test('a slow import shows its progress, and Cancel stops it', async ({ page }) => {
+  await openApp(page, { plan: PLAN });
+  const rules = Array.from({ length: 2000 }, (_, index) =>
+    vevent(`UID:${index} | DTSTART:20270107T100000 | RRULE:FREQ=DAILY;INTERVAL=3`),
+  );
+  await upload(page, vcalendar(rules.join('\r\n')));
+  await page.getByRole('switch', { name: 'Bring in all their dates' }).tap();
+  await expect(page.getByRole('progressbar', { name: 'Progress' })).toBeVisible();
+  await answer(page, 'Cancel');
+  await expect(page.getByRole('button', { name: /^Import \.ics/ })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  expect(await storedPlan(page)).toEqual(PLAN);
+});
+
+test('its code comes after the launch, and then works offline, for any year', async ({
+  page,
+  context,
+}) => {
+  await openApp(page);
+  const script = page.waitForEvent('requestfinished', (request) => request.url().endsWith('.js'));
+  await page.clock.fastForward(10_000);
+  expect(await (await (await script).response()).text()).toContain('VCALENDAR');
+
+  await context.setOffline(true);
+  const far = 'DTSTART;TZID=America/New_York:20600701T100000';
+  await upload(page, vcalendar(vevent(`UID:a | ${far} | DTEND:20600701T150000Z`)));
+  await answer(page, 'Confirm');
+  expect((await storedPlan(page)).events).toMatchObject([{ endAt: '2060-07-01T11:00' }]);
+});

@@ -19,6 +19,7 @@ describe('zones', () => {
     ['"(UTC+00:00) Dublin, Edinburgh, Lisbon, London"', '10:00'],
     ['Canberra, Melbourne, Sydney', '01:00'],
     ['Eastern Daylight Time', '15:00'],
+    ['"(UTC+01:00) London, Paris"', '09:00'],
     ['tzone://Microsoft/Utc', '11:00'],
     ['GMT+05:30', '05:30'],
     ['UTC-3', '14:00'],
@@ -47,6 +48,9 @@ describe('zones', () => {
     ['Home\\, sweet', '07:00'],
     ['Europe/Berlin', '09:00'],
     ['W. Europe Standard Time', '09:00'],
+    ['/example.org/Europe/Berlin', '09:00'],
+    ['/example.org/2019/America/Indiana/Knox', '16:00'],
+    [' Europe/Berlin ', '09:00'],
   ])('defined as three hours east, 10:00 in July in %s is %s', async (tzid, time) => {
     const event = `UID:a | DTSTART;TZID="${tzid.replace('\\', '')}":20270706T100000`;
     const plan = await planOf([vtimezone(tzid, '+0300', '+0400'), event]);
@@ -72,6 +76,27 @@ describe('zones', () => {
         .find((start) => start.endsWith('09:00'))
         ?.slice(0, 5),
     ).toBe(date);
+  });
+
+  test('a zone may list the dates of its changes', async () => {
+    const zone = vtimezone('Ours', '+0000', '+0100', 2000).replace(
+      'RRULE:FREQ=YEARLY;BYMONTH=3;BYDAY=-1SU',
+      'RDATE:20260401T020000,20270701T020000',
+    );
+    const monthly = 'UID:a | DTSTART;TZID=Ours:20270615T100000 | RRULE:FREQ=MONTHLY;COUNT=2';
+    const plan = await planOf([zone, monthly], ...inTimeZone('UTC'));
+    expect(starts(plan, ...YEAR)).toEqual(['06-15T10:00', '07-15T09:00']);
+  });
+
+  test('each of a file’s calendars reads a name by its own definition, or else another’s', async () => {
+    const calendar = (uid, ...offset) =>
+      vcalendar(
+        ...offset.map((one) => vtimezone('Ours', one, one)),
+        vevent(`UID:${uid} | DTSTART;TZID=Ours:20270105T100000`),
+      );
+    const text = calendar('a', '+0300') + calendar('b', '+0100') + calendar('c');
+    const { plan } = await importCalendar(text, aPlan(), aContext());
+    expect(starts(plan)).toEqual(['01-05T07:00', '01-05T09:00', '01-05T09:00']);
   });
 
   test('a series in the file’s own zone is right for as long as it runs, in one small record', async () => {
@@ -148,6 +173,13 @@ describe('all-day events', () => {
       ['01-05', '01-06', '01-07'],
       ['01-05', '01-06', '01-08'],
     ]);
+  });
+
+  test('a midnight in UTC is read in the zone that the calendar names', async () => {
+    const event = vevent(`${DAILY};UNTIL=20270106T110000Z`);
+    const text = vcalendar('X-WR-TIMEZONE:Pacific/Auckland', event);
+    const { plan } = await importCalendar(text, aPlan(), aContext());
+    expect(days(plan)).toEqual(['01-05', '01-06', '01-07']);
   });
 });
 
