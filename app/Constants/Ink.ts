@@ -41,20 +41,20 @@ function shadeOf(color: Colord, shade: Shade): Colord {
   return share === 0 ? color : color.mix(share > 0 ? LIGHTEST : DARKEST, Math.abs(share));
 }
 
-const faded = (color: Colord, strength: number, theme: Theme): Colord =>
-  colord(theme.background).mix(color.mix(color.grayscale(), GREYED_SHARE), strength);
+const faded = (color: Colord, strength: number, theme: Theme): string =>
+  colord(theme.background).mix(color.mix(color.grayscale(), GREYED_SHARE), strength).toHex();
 
 function pastPaint(color: Colord, shade: Shade, theme: Theme): ArcPaint {
   const strength = PAST_STRENGTHS[theme.isDark ? 'dark' : 'light'][shade] ?? 0;
   const fill = faded(color, strength, theme);
-  const ink = fill.isReadable(theme.onPast) ? theme.onPast : inkOn(fill.toHex());
-  return { fill: fill.toHex(), elapsed: fill.toHex(), ink };
+  const ink = colord(fill).isReadable(theme.onPast) ? theme.onPast : inkOn(fill);
+  return { fill, elapsed: fill, ink };
 }
 
 function livePaint(color: Colord, shade: Shade, theme: Theme): ArcPaint {
   const fill = shadeOf(color, shade);
   const ink = inkOn(fill.toHex());
-  const elapsed = ELAPSED_STRENGTHS.map((strength) => faded(fill, strength, theme).toHex()).find(
+  const elapsed = ELAPSED_STRENGTHS.map((strength) => faded(fill, strength, theme)).find(
     (candidate) => colord(candidate).isReadable(ink),
   );
   return { fill: fill.toHex(), elapsed: elapsed ?? fill.toHex(), ink };

@@ -3,7 +3,7 @@ import { Text } from '@Components/Text';
 import { FirstFew } from '@Components/Upcoming/FirstFew';
 import { SeeAll, UpcomingBar } from '@Components/Upcoming/UpcomingBar';
 import { useUpcoming } from '@Components/Upcoming/useUpcoming';
-import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
+import { METRICS, SPACE } from '@Constants/Theme';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -47,11 +47,9 @@ export const UpcomingPreview = memo(function UpcomingPreview(props: {
 const styles = StyleSheet.create({
   tightHeading: { marginVertical: (HEADING_HEIGHT - METRICS.touch) / 2 },
   looseHeading: { marginTop: SPACE.sm },
-  // On Android the dial would take the touches of a view with no drawn background; a radius is one.
   dialCorner: {
     position: 'absolute',
     top: SPACE.xxs - METRICS.touch,
     right: METRICS.gutter,
-    borderRadius: RADIUS.pill,
   },
 });

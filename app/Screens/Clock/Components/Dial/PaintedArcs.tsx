@@ -14,13 +14,14 @@ const SEAM_OVERHANG = 2;
 /** The running arc, again, as far as the hand. */
 function ElapsedPart(props: { sector: Sector; hand: number; color: string }): ReactNode {
   const { sector, hand, color } = props;
-  // A phone keeps the clip that it first resolved for an id.
-  const id = `${useId()}${hand}`.replace(/\W/g, '');
+  const clip = sectorPath({ ...sector, to: hand });
+  // A phone keeps the clip that it first resolved for an id, so each shape has its own.
+  const id = `${useId()}${clip}`.replace(/\W/g, '');
   return (
     <>
       <Defs>
         <ClipPath id={id}>
-          <Path d={sectorPath({ ...sector, to: hand })} />
+          <Path d={clip} />
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${id})`}>
