@@ -100,6 +100,12 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[value=/^(#[\\da-f]{3,8}$|rgba?\\()/i]', message: 'Use the theme.' },
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name=/View$/]) > ' +
+            ':matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'On a phone, even a space must be inside a Text.',
+        },
       ],
     },
   },

@@ -49,7 +49,6 @@ export function LowerFields({ form, target, anchor, onDelete }: Props): ReactNod
       <CategoryFields categoryId={draft.categoryId} color={draft.color} onChange={change} />
       {isWhole && (
         <>
-          {' '}
           <View ref={anchor('recurrence')} collapsable={false}>
             <RepeatFields
               recurrence={draft.recurrence}
