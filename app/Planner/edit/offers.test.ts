@@ -44,6 +44,14 @@ test('a stretched end pushes the chain until gaps take up the delay, or shortens
   });
 });
 
+test('a stretched end drives all that it covers before it, however far it goes', () => {
+  const day = ['Admin 15:00-15:30', 'Tea 14:00-14:30', 'Mail 14:30-15:00', 'Call 15:30-16:00'];
+  expect(offered(day, '15:00-17:00')).toEqual({ 'Push 1 event': ['Call 17:00–17:30'] });
+  expect(offered(day, '13:45-15:30')).toEqual({
+    'Push 2 events': ['Mail 13:15–13:45', 'Tea 12:45–13:15'],
+  });
+});
+
 test('events that are hit go to the side of their middle, and two hit leave only Push', () => {
   const day = ['New 15:00-16:00', 'Z 08:00-09:00', 'A 09:00-10:00', 'B 10:00-11:00'];
   expect(offered(day, '09:40-10:40')).toEqual({
@@ -98,6 +106,29 @@ test('a long block around it, and an overlap that was already there, are not run
   expect(offered(['Call 10:00-11:00', 'Work 10:30-12:00'], '10:00-11:15')).toHaveProperty([
     'Push 1 event',
   ]);
+});
+
+test('a long block runs into what its edge passes over, and not what it held or is set around', () => {
+  const day = ['Work 09:00-13:00', 'Call 10:00-10:30', 'Lunch 13:00-14:00', 'Gym 19:00-20:00'];
+  expect(offered(day, '09:00-14:00')).toEqual({ 'Push 1 event': ['Lunch 14:00–15:00'] });
+  expect(offered(day, '10:00-14:00')['Swap with Lunch']).toContain('Lunch 09:00–10:00');
+  expect(offered(day, '09:00-12:00')).toEqual({});
+  expect(offered(day, '18:00-22:00')).toEqual({});
+});
+
+test('a long block that is pushed passes the push on, rather than swallow the next event', () => {
+  const day = ['Run 08:00-09:00', 'Work 09:00-13:00', 'Lunch 13:00-13:30'];
+  expect(offered(day, '08:00-09:30')['Push 2 events']).toEqual([
+    'Work 09:30–13:30',
+    'Lunch 13:30–14:00',
+  ]);
+});
+
+test('an occurrence dropped on the next of its series is not offered a swap with it', () => {
+  const plan = aPlan([anEvent('Gym', `${DAY}T14:00`, '15:00', { recurrence: repeat('daily') })]);
+  const [occurrence] = everything(plan);
+  const arrival = { occurrence, from: occurrence, to: shiftSpan(occurrence, 1440) };
+  expect(offersFor(plan, arrival, at('06:00')).map(({ kind }) => kind)).toEqual(['push']);
 });
 
 test('an event that is pushed into a long block leaves the block where it is', () => {

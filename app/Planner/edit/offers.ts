@@ -57,6 +57,8 @@ function swapped(own: Span, other: Span): [own: Span, other: Span] {
 
 function swapOffer(plan: Plan, { occurrence, from, to }: Arrival, other: Occurrence): Offer[] {
   if (!from || durationOf(from) !== durationOf(to)) return [];
+  // Two of one series are alike, so swapping them would only put the drop back.
+  if (other.eventId === occurrence.eventId && durationOf(other) === durationOf(to)) return [];
   const [ownSpan, otherSpan] = swapped(from, other);
   const makesNewClash = (before: Span, after: Span): boolean =>
     neighboursOf(plan, { occurrence, to: after }).some(

@@ -1,4 +1,5 @@
-import { isClash } from '../lists/overlapNote';
+import { clashes } from '../lists/busyTime';
+import { isBlockAround, isClash } from '../lists/overlapNote';
 import type { Occurrence, OccurrenceRef, Plan } from '../plan';
 import { byStart, isSameOccurrence, occurrencesBetween } from '../repeat/occurrences';
 import {
@@ -8,6 +9,7 @@ import {
   isAllDay,
   type Minute,
   MINUTES_PER_DAY,
+  overlaps,
   shiftSpan,
   type Span,
   toDayId,
@@ -39,13 +41,20 @@ export function neighboursOf(plan: Plan, { occurrence, to }: Arrival): Occurrenc
 
 const sharedMinutes = (a: Span, b: Span): number => durationOf(clipTo(a, b));
 
-/** What the arrival runs into. An overlap that it already had counts only if it eats further in. */
+const runsInto = (span: Span, other: Span): boolean =>
+  clashes(span, other) && !isBlockAround(other, span);
+
+/**
+ * What the arrival runs into. An overlap that it already had counts only if it eats further in. A
+ * long block runs into what its edge passes over, but not into what it is set down around.
+ */
 export const hitBy = ({ from, to }: Arrival, neighbours: readonly Occurrence[]): Occurrence[] =>
   neighbours.filter((other) => {
-    if (!isClash(other, to)) return false;
-    if (!from || !isClash(other, from)) return true;
+    if (!from || !overlaps(other, from)) {
+      return from && overlaps(from, to) ? runsInto(to, other) : isClash(to, other);
+    }
     const shared = sharedMinutes(other, to);
-    return shared > sharedMinutes(other, from) && shared < durationOf(to);
+    return isClash(other, to) && shared > sharedMinutes(other, from) && shared < durationOf(to);
   });
 
 /** The same span with time running backwards, so that one rule serves both sides. */
@@ -67,8 +76,7 @@ function delaysAfter(obstacle: Span, links: Link[]): Map<Link, number> {
     let delay = link.isHit ? obstacle.endMinute - link.startMinute : 0;
     delays.forEach((minutes, pushed) => {
       const landed = shiftSpan(pushed, minutes);
-      const isSheltered = sharedMinutes(landed, link) > 0 && !isClash(landed, link);
-      if (pushed.endMinute > link.startMinute || isSheltered) return;
+      if (pushed.endMinute > link.startMinute || isBlockAround(link, landed)) return;
       delay = Math.max(delay, landed.endMinute - link.startMinute);
     });
     if (delay > 0) delays.set(link, delay);
@@ -94,10 +102,15 @@ function pushToward(
 
 const middleOf = (span: Span): number => (span.startMinute + span.endMinute) / 2;
 
+/** A stretched end drives all that it hits before it. Otherwise each goes where its middle lies. */
+function goesLater(other: Span, { from, to }: Arrival): boolean {
+  if (from?.startMinute === to.startMinute) return true;
+  return from?.endMinute !== to.endMinute && middleOf(other) >= middleOf(to);
+}
+
 /**
- * The least moves that clear the way for an arrival. Each event that it hit goes to the side where
- * its middle lies, and every gap takes up some of the delay. Nothing that has ended moves, and the
- * earlier side stays as it is if it has no room before `now`.
+ * The least moves that clear the way for an arrival, with every gap taking up some of the delay.
+ * Nothing that has ended moves, and the earlier side stays as it is if it has no room before `now`.
  */
 export function pushesFor(
   arrival: Arrival,
@@ -106,7 +119,7 @@ export function pushesFor(
 ): Push[] {
   const { to } = arrival;
   const hit = hitBy(arrival, neighbours).filter(({ endMinute }) => endMinute > now);
-  const laterHit = hit.filter((other) => middleOf(other) >= middleOf(to));
+  const laterHit = hit.filter((other) => goesLater(other, arrival));
   const earlierHit = hit.filter((other) => !laterHit.includes(other));
   const earlier = pushToward(-1, to, earlierHit, neighbours);
   const hasRoomEarlier = earlier.every((push) => push.to.startMinute >= now);

@@ -11,7 +11,7 @@ export interface OverlapNote {
 }
 
 /** Two events with the very same times clash, however long they are. */
-const isBlockAround = (block: Span, span: Span): boolean =>
+export const isBlockAround = (block: Span, span: Span): boolean =>
   durationOf(block) >= BLOCK_MINUTES &&
   durationOf(block) > durationOf(span) &&
   block.startMinute <= span.startMinute &&
