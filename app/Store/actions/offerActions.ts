@@ -1,8 +1,8 @@
+import { findEdited } from '@Planner/edit/findEdited';
 import { applyMoves } from '@Planner/edit/moves';
 import { type Offer, offersFor } from '@Planner/edit/offers';
 import type { Occurrence, Plan, Scope } from '@Planner/plan';
-import { occurrencesOnDay } from '@Planner/repeat/occurrences';
-import { dayOf, isSameSpan, type Span } from '@Planner/time/days';
+import { type Span, toTimes } from '@Planner/time/days';
 import { type NoticeAction, showNotice } from '@Services/messages';
 
 import { useClock } from '../clockStore';
@@ -21,20 +21,17 @@ interface Drop {
 const currentPlan = (): Plan => usePlanStore.getState().plan;
 
 /** Worked out afresh, since the clock and the plan may have moved on since it was offered. */
-function offerNow({ occurrence: from, to }: Drop, kind: Offer['kind']): Offer | undefined {
+function offerNow(drop: Drop, kind: Offer['kind'], planBeforeDrop: Plan): Offer | undefined {
+  const { occurrence: from, to } = drop;
   const plan = currentPlan();
-  // A split gives the dropped occurrence another ref, so it is found by where it lies.
-  const there = occurrencesOnDay(plan, dayOf(to.startMinute)).filter(
-    (other) => isSameSpan(other, to) && other.title === from.title,
-  );
-  const occurrence = there.find(({ eventId }) => eventId === from.eventId) ?? there[0];
+  const occurrence = findEdited(planBeforeDrop, plan, from, toTimes(to));
   if (!occurrence) return undefined;
   const offers = offersFor(plan, { occurrence, from, to }, useClock.getState().minute);
   return offers.find((offer) => offer.kind === kind);
 }
 
 function accept(drop: Drop, kind: Offer['kind'], planBeforeDrop: Plan): void {
-  const offer = offerNow(drop, kind);
+  const offer = offerNow(drop, kind, planBeforeDrop);
   if (!offer) return showNotice('That no longer fits, so nothing was changed.');
   changePlan(
     drop.scope === 'this' ? offer.outcome : `${offer.outcome}, ${THIS_DAY_ONLY}`,
