@@ -2,7 +2,7 @@ import { holdsFor } from '@test/properties';
 import { anyChain, anyPhone, DAY, off, sceneOf, thumbError, thumbOn, timesOf } from '@test/thumb';
 import fc from 'fast-check';
 
-import { angleOf, degreesOf, middleRadius } from '../layout/geometry';
+import { angleOf, degreesOf, middleRadius, pointAt } from '../layout/geometry';
 import { minutesIn } from '../layout/period';
 import { handleCentre } from './handles';
 
@@ -181,5 +181,39 @@ test('the roll of a lifting finger changes nothing', () => {
       .turn(steps * 5);
     thumb.wait(320).nudge({ x, y }).nudge({ x, y }).release(16);
     expect(thumb.outcome()).toBe(`Gym ${times(60 + steps * 5, 120 + steps * 5)}`);
+  });
+});
+
+test('a roll changes nothing after a thumb that was still creeping, or had only just stopped', () => {
+  const anyApproach = fc.record({
+    frames: fc.integer({ min: 6, max: 20 }),
+    dpPerFrame: fc.constantFrom(0, 0.1, 0.2),
+  });
+  holdsFor([anyPhone, anyApproach, thumbError], (phone, { frames, dpPerFrame }, error) => {
+    const scene = sceneOf(['Gym 01:00 02:00'], phone);
+    const creep = frames * dpPerFrame * minutesPerDp(scene);
+    const thumb = thumbOn(scene).hold('01:30');
+    thumb.turn(121 - creep).turn(creep, { steps: frames });
+    thumb.nudge(error).nudge(error).release(16);
+    expect(thumb.outcome()).toBe('Gym 03:00–04:00');
+  });
+});
+
+test('a thumb that slows down and lifts at once keeps all its travel', () => {
+  holdsFor([anyPhone, fc.integer({ min: 6, max: 40 })], (phone, steps) => {
+    const thumb = thumbOn(sceneOf(['Gym 01:00 02:00'], phone)).hold('01:30');
+    for (let frame = 1; frame <= 20; frame++) {
+      thumb.moveTo(90 + steps * 5 * (1 - (1 - frame / 20) ** 2));
+    }
+    expect(thumb.release(16).outcome()).toBe(`Gym ${times(60 + steps * 5, 120 + steps * 5)}`);
+  });
+});
+
+test('a trembling thumb still rests, and so nudges', () => {
+  const anyShake = fc.integer({ min: 0, max: 359 }).map((degrees) => pointAt(degrees, 0.7));
+  holdsFor([fc.array(anyShake, { minLength: 24 })], (tremor) => {
+    const thumb = thumbOn(sceneOf(['Gym 01:00 02:00'])).hold('01:30');
+    for (const error of tremor) thumb.moveTo(off(thumb.at('01:40'), error));
+    expect(thumb.release(16).outcome()).toBe('Gym 01:10–02:10');
   });
 });

@@ -4,11 +4,12 @@ import type { Span } from '../../time/days';
 import type { Arc } from '../layout/arcs';
 import type { Point } from '../layout/geometry';
 import type { Period } from '../layout/period';
-import { type Drag, type Finger, type Lift, liftOf } from './drag';
+import { type Drag, type Lift, liftOf } from './drag';
 import type { Selection } from './hitTest';
 import type { Reading, Rim } from './reading';
 import type { DialScene } from './scene';
 import type { StripFrame } from './strip';
+import type { Finger, Trail } from './trail';
 
 export interface DialMove extends Move {
   occurrence: Occurrence;
@@ -25,7 +26,7 @@ export interface Drop {
 export type Phase =
   | { name: 'idle'; selection?: undefined }
   | { name: 'selected'; selection: Selection }
-  | { name: 'reading'; selection?: undefined; rim: Rim; reading: Reading }
+  | { name: 'reading'; selection?: undefined; rim: Rim; trail: Trail<Reading> }
   | { name: 'dragging'; selection?: Selection; drag: Drag; strip?: StripFrame }
   | { name: 'awaitingScope'; selection?: Selection; drop: Drop; lift: Lift }
   | { name: 'saving'; selection?: Selection; drop: Drop };
@@ -84,7 +85,7 @@ export function liftIn({ phase }: DialState): Lift | null {
 }
 
 export const readingIn = ({ phase }: DialState): Reading | null =>
-  phase.name === 'reading' ? phase.reading : null;
+  phase.name === 'reading' ? phase.trail.latest.shown : null;
 
 /** An arc shows its handles, so a touch takes it or them with no long-press. */
 export const isGrabbable = ({ phase }: DialState): boolean =>

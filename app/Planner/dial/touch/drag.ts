@@ -24,7 +24,7 @@ import { handleAt, isHeadingForHandle } from './handles';
 import { attract, type Magnet, magnetFor } from './magnet';
 import { type DialScene, neighboursIn } from './scene';
 import type { Slot } from './slots';
-import { beginTrail, extendTrail, type Trail, WOBBLE } from './trail';
+import { beginTrail, extendTrail, type Finger, type Trail, WOBBLE } from './trail';
 
 /** A finger that stops for this long means to be where it is. */
 export const REST_MS = 300;
@@ -47,11 +47,6 @@ export interface Lift {
 }
 
 export type Hold = { arc: Arc; grip: Grip } | { arc: null; slot: Slot };
-
-export interface Finger {
-  point: Point;
-  atMs: number;
-}
 
 /** Angles here are on the period's own turn, so they pass 0 and 360 with the finger. */
 export interface Drag {
@@ -84,7 +79,8 @@ function heldAngle(hold: Hold, period: Period): number {
   return hold.grip === 'body' ? middleAngle(hold.arc) : angleOfEnd(hold.arc, hold.grip);
 }
 
-export function beginDrag(scene: DialScene, hold: Hold, { point, atMs }: Finger): Drag {
+export function beginDrag(scene: DialScene, hold: Hold, finger: Finger): Drag {
+  const { point } = finger;
   const { startMinute, endMinute } = hold.arc ? hold.arc.occurrence : hold.slot;
   const span = { startMinute, endMinute };
   const { arc } = hold;
@@ -104,7 +100,7 @@ export function beginDrag(scene: DialScene, hold: Hold, { point, atMs }: Finger)
     hasLeftDeadZone: false,
     hasChanged: false,
     magnet: magnetFor(hold.arc ? span : instantOf(hold.slot), grip ?? 'sweep', neighbours),
-    trail: beginTrail(point, atMs, taken),
+    trail: beginTrail(finger, taken),
   };
 }
 
@@ -137,12 +133,12 @@ const looksSame = (a: Lift, b: Lift): boolean =>
 /** The finger that lifted an arc by its body can take a handle, until any time has changed. */
 const mayTakeHandle = (drag: Drag): boolean => drag.taken.grip === 'body' && !drag.hasChanged;
 
-function withLift(drag: Drag, lift: Lift, { point, atMs }: Finger): Drag {
+function withLift(drag: Drag, lift: Lift, finger: Finger): Drag {
   const shown = looksSame(lift, liftOf(drag)) ? liftOf(drag) : lift;
   return {
     ...drag,
     hasChanged: drag.hasChanged || !looksSame(lift, drag.taken),
-    trail: extendTrail(drag.trail, point, atMs, shown),
+    trail: extendTrail(drag.trail, finger, shown),
   };
 }
 

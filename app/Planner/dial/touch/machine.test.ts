@@ -148,6 +148,12 @@ describe('a hold on the numerals', () => {
     expect(thumb.outcome()).toBe('nothing');
   });
 
+  test('keeps the arc that it named when the finger rolls off it', () => {
+    const thumb = on();
+    thumb.hold(thumb.rim('12:15')).turn(12).wait(200).turn(5, { steps: 2 }).release(16);
+    expect(thumb.state().phase.selection.key).toBe(thumb.arc('Call').key);
+  });
+
   test('gives way to a handle', () => {
     const scene = sceneOf(BLOCKS);
     const thumb = thumbOn(scene).select('12:15');

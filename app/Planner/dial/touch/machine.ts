@@ -15,7 +15,6 @@ import {
   awaitsRest,
   beginDrag,
   type Drag,
-  type Finger,
   type Hold,
   liftOf,
   moveDrag,
@@ -28,7 +27,7 @@ import { readRim, rimOf } from './reading';
 import type { DialScene } from './scene';
 import { slotAt } from './slots';
 import { dayUnder } from './strip';
-import { shownAtRelease } from './trail';
+import { beginTrail, extendTrail, type Finger, shownAtRelease } from './trail';
 
 type Dragging = Extract<Phase, { name: 'dragging' }>;
 type Outcome = [next: Phase, ...effects: DialEffect[]];
@@ -76,7 +75,8 @@ function onHold(state: DialState, scene: DialScene, finger: Finger): Outcome {
   if (hit.kind === 'none') return [phase];
   if (hit.kind === 'rim') {
     const rim = rimOf(scene);
-    return [{ name: 'reading', rim, reading: readRim(rim, angleOf(finger.point)) }, felt('lift')];
+    const trail = beginTrail(finger, readRim(rim, angleOf(finger.point)));
+    return [{ name: 'reading', rim, trail }, felt('lift')];
   }
   const hold: Hold = heldIn(hit) ?? { arc: null, slot: slotAt(press.point, scene) };
   if (hold.arc && !isDraggable(hold.arc)) {
@@ -110,10 +110,10 @@ function onMove(phase: Phase, finger: Finger, inWindow: Point): Outcome {
   }
   if (phase.name !== 'reading') return [phase];
   const reading = readRim(phase.rim, angleOf(finger.point));
-  if (reading.arc === phase.reading.arc && isSameSpan(reading.span, phase.reading.span)) {
-    return [phase];
-  }
-  return reading.arc ? [{ ...phase, reading }, felt('step')] : [{ ...phase, reading }];
+  const before = phase.trail.latest.shown;
+  const isSame = reading.arc === before.arc && isSameSpan(reading.span, before.span);
+  const next = { ...phase, trail: extendTrail(phase.trail, finger, isSame ? before : reading) };
+  return reading.arc && !isSame ? [next, felt('step')] : [next];
 }
 
 function onDrop({ drag, selection }: Dragging, atMs: number): Outcome {
@@ -142,7 +142,7 @@ function onDrop({ drag, selection }: Dragging, atMs: number): Outcome {
 function onRelease(phase: Phase, atMs: number): Outcome {
   if (phase.name === 'dragging') return onDrop(phase, atMs);
   if (phase.name !== 'reading') return [phase];
-  const { arc } = phase.reading;
+  const { arc } = shownAtRelease(phase.trail, atMs);
   return [atRest(arc ? { key: arc.key, isOnlyHighlighted: true } : undefined)];
 }
 

@@ -1,7 +1,7 @@
 import type { Point } from '@Planner/dial/layout/geometry';
 import { isGrabbable } from '@Planner/dial/touch/dialState';
-import type { Finger } from '@Planner/dial/touch/drag';
 import type { DialScene } from '@Planner/dial/touch/scene';
+import type { Finger } from '@Planner/dial/touch/trail';
 import { cancelTouch, useDial } from '@Store/dialStore';
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler';
