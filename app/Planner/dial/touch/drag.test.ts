@@ -157,6 +157,18 @@ describe('the centre', () => {
   });
 });
 
+test('a short cut through the centre stays in the half that the finger had reached', () => {
+  for (const steps of [1, 20]) {
+    const thumb = on(['Gym 10:30 11:30'], { format: '12' }).hold('11:00').turn(120);
+    expect(thumb.slideTo('18:30', steps).release().outcome()).toBe('Gym 18:00–19:00');
+  }
+});
+
+test('a short cut through the centre comes back to the day that the dial shows', () => {
+  const thumb = on(['Late 22:30 23:30']).hold('23:00').turn(180).slideTo('14:00', 20);
+  expect(toTimes(thumb.lift().span).startAt).toBe('2027-01-06T13:30');
+});
+
 describe('the week strip', () => {
   const strip = { monday: DAY - 2, left: -175, width: 350, bottom: -185 };
   const overDay = (column) => ({ x: -150 + column * 50, y: -210 });

@@ -112,6 +112,22 @@ function closestToCentre(from: Point, to: Point): number {
   return radiusOf({ x: from.x + step.x * share, y: from.y + step.y * share });
 }
 
+const centreOf = ({ ring }: DialScene): number => ring.inner * CENTRE_SHARE;
+
+/**
+ * Off the ring, turns lose their meaning. A finger comes out of the centre in the half that it had
+ * reached, and back from the week strip in the one where it began.
+ */
+function angleReached(drag: Drag, point: Point): number {
+  const { scene, angle, trail } = drag;
+  if (typeof liftOf(drag).over === 'number') return angleOf(point);
+  if (closestToCentre(trail.latest.point, point) >= centreOf(scene)) {
+    return angle + turnBetween(angle, angleOf(point));
+  }
+  const reached = periodFollowing(minuteAt(angle, scene.period), scene);
+  return angleAt(reached.startMinute, scene.period) + angleOf(point);
+}
+
 function liftAfter({ scene, hold, taken, fromAngle }: Drag, magnet: Magnet): Lift {
   const { travel } = magnet;
   const isFlush = magnet.flushSinceMs !== null;
@@ -154,19 +170,16 @@ function following(drag: Drag, finger: Finger): Drag {
 export function moveDrag(drag: Drag, finger: Finger, day?: Day): Drag {
   const { scene, taken, pressed } = drag;
   const { point } = finger;
-  const centre = scene.ring.inner * CENTRE_SHARE;
-  // Off the ring, turns lose their meaning: the finger comes back on the turn where it began.
-  const hasLostCount =
-    liftOf(drag).over !== 'ring' || closestToCentre(drag.trail.latest.point, point) < centre;
   const moved = {
     ...drag,
-    angle: hasLostCount ? angleOf(point) : drag.angle + turnBetween(drag.angle, angleOf(point)),
+    angle: angleReached(drag, point),
     hasLeftDeadZone: drag.hasLeftDeadZone || distanceBetween(pressed, point) > WOBBLE,
   };
 
   if (!moved.hasLeftDeadZone) return withLift(moved, taken, finger);
   if (taken.arc && day !== undefined) return withLift(moved, { ...taken, over: day }, finger);
-  if (radiusOf(point) < centre) return withLift(moved, { ...taken, over: 'centre' }, finger);
+  if (radiusOf(point) < centreOf(scene))
+    return withLift(moved, { ...taken, over: 'centre' }, finger);
   const isReachingOut =
     taken.arc && mayTakeHandle(drag) && isHeadingForHandle(pressed, point, taken.arc, scene.ring);
   return isReachingOut ? withLift(moved, taken, finger) : following(moved, finger);
