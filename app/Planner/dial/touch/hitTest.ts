@@ -1,13 +1,14 @@
-import { durationOf, modulo } from '../../time/days';
+import { clamp, durationOf } from '../../time/days';
 import { type Arc, inPaintOrder } from '../layout/arcs';
 import {
   angleOf,
   distanceFromBand,
-  FULL_TURN,
   lengthOf,
+  middleAngle,
   type Point,
   radiusOf,
   sweepOf,
+  turnBetween,
 } from '../layout/geometry';
 import { type End, type Grip, shownEnds } from './grips';
 import { HANDLE_TARGET, handleAt } from './handles';
@@ -43,7 +44,7 @@ interface Level {
 
 function levelOf(arc: Arc, angle: number, radius: number): Level {
   const half = sweepOf(arc) / 2;
-  const pastMiddle = modulo(angle - arc.from - half + FULL_TURN / 2, FULL_TURN) - FULL_TURN / 2;
+  const pastMiddle = turnBetween(middleAngle(arc), angle);
   return {
     arc,
     distance: lengthOf(Math.max(0, Math.abs(pastMiddle) - half), radius),
@@ -107,6 +108,6 @@ export function hitTest(point: Point, { arcs, ring }: DialScene, selection?: Sel
     return { kind: 'none' };
   }
   if (radius > ring.outer + RING_SLOP.outer) return { kind: 'rim' };
-  const onRing = Math.min(Math.max(radius, ring.inner + 1), ring.outer - 1);
+  const onRing = clamp(radius, ring.inner + 1, ring.outer - 1);
   return hitOnRing(arcs, angleOf(point), onRing, selection?.key);
 }

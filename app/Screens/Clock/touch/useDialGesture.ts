@@ -16,13 +16,15 @@ const NEVER = 10_000;
 
 const isOneFinger = (event: { numberOfPointers: number }): boolean => event.numberOfPointers <= 1;
 
+const fingerNow = (point: Point): Finger => ({ point, atMs: Date.now() });
+
 /** Turns touches on a surface `size` dp square into the dial's events, and decides nothing. */
 export function useDialGesture(scene: DialScene, size: number): ComposedGesture {
   const dispatch = useDispatch();
   const canGrab = useDial(isGrabbable);
   return useMemo(() => {
     const fromCentre = ({ x, y }: Point): Point => ({ x: x - size / 2, y: y - size / 2 });
-    const fingerAt = (event: Point): Finger => ({ point: fromCentre(event), atMs: Date.now() });
+    const fingerAt = (event: Point): Finger => fingerNow(fromCentre(event));
 
     // The callbacks run on the JS thread, as they call plain functions that no worklet could.
     const pan = (type: 'hold' | 'grab'): PanGesture =>
