@@ -35,7 +35,7 @@ export function MessageBar({ notice, minHeight, onContentHeight }: Props): React
           <Touchable
             accessibilityHint="Hides this message"
             onPress={hideNotice}
-            style={styles.words}
+            style={[styles.words, !last && styles.wordsAlone]}
           >
             <Text
               role="alert"
@@ -80,6 +80,7 @@ const useStyles = themedStyles((theme) => ({
     paddingRight: SPACE.xs,
     paddingVertical: (WORDS_HEIGHT - 2 * LINE_HEIGHT) / 2,
   },
+  wordsAlone: { paddingRight: SPACE.md },
   text: { color: theme.onMessage, lineHeight: LINE_HEIGHT },
   failure: { color: theme.messageError },
   last: { maxWidth: '45%', paddingLeft: SPACE.md, paddingRight: SPACE.lg },
