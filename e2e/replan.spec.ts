@@ -2,6 +2,7 @@ import { anEvent, aPlan } from '../test/plans';
 import { button, expect, openApp, test } from './support/app';
 import { arc, arcLabels, centreOf, fingerOn } from './support/dial';
 import { field } from './support/editor';
+import { holdPhone, PHONES } from './support/screens';
 
 const CHAIN = ['Call 12:00 12:30', 'Lunch 12:30 13:30', 'Review 13:30 15:00', 'Walk 17:07 18:00'];
 
@@ -117,6 +118,30 @@ test('an arc dropped on a day of the week strip moves there at the same time', a
   await expect(arc(page, 'Lunch')).toHaveCount(0);
   await dayCell(page, /^Thursday/).tap();
   await expectArcs(page, 'Lunch, 12:30 to 13:30');
+});
+
+test('a message over the week strip makes way for the next drop there, and for a tap', async ({
+  page,
+}) => {
+  await holdPhone(page, PHONES[0]);
+  const finger = await openWith(page);
+  const friday = await centreOf(dayCell(page, /^Friday/));
+  const message = page.getByTestId('message');
+  for (const [time, title] of [
+    ['13:00', 'Lunch'],
+    ['14:15', 'Review'],
+  ]) {
+    await finger.hold(time);
+    await expect(message).toHaveCount(0);
+    await finger.slideTo(friday);
+    await finger.drop();
+    await expect(message).toContainText(`“${title}” moved to Fri 8 Jan`);
+  }
+  await finger.tap(friday);
+  await expect(message).toHaveCount(0);
+  await finger.tap(friday);
+  await expect(page.getByTestId('selected-date')).toContainText('8 Jan');
+  await expectArcs(page, 'Lunch, 12:30 to 13:30', 'Review, 13:30 to 15:00');
 });
 
 test('a selection swallows no tap on the header, the week strip or the list', async ({ page }) => {
