@@ -83,6 +83,17 @@ test('released without moving, the arc stays selected, and a second touch takes 
   expect(storedTimes()).toEqual(['14:00–15:40']);
 });
 
+test('an arc that is left alone for a minute gives the centre back to the time', async () => {
+  await renderApp({ plan: gym() });
+  await pan('dial-hold', [at('14:30')]);
+  await settle(50_000);
+  await pan('dial-grab', [onRim('15:15'), onRim('15:55')]);
+  await settle(50_000);
+  expect(screen.getByTestId('hub')).toHaveTextContent(/^Gym/);
+  await settle(10_000);
+  expect(screen.getByTestId('time-now')).toBeOnTheScreen();
+});
+
 test('a tap opens an arc', async () => {
   await renderApp({ plan: gym() });
   await tapDial(at('14:30'));

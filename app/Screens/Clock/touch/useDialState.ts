@@ -1,6 +1,7 @@
 import { useBackButton } from '@Hooks/useBackButton';
 import type { Arc } from '@Planner/dial/layout/arcs';
 import { isBusy, isFingerBusy } from '@Planner/dial/touch/dialState';
+import { MS_PER_MINUTE } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { suspendNotice } from '@Services/messages';
 import { cancelTouch, letGoOfArc, tellDial, useDial } from '@Store/dialStore';
@@ -19,9 +20,8 @@ export function useSelectedArc(arcs: readonly Arc[]): Arc | undefined {
 /** Tells the dial what happens around it, and keeps the surroundings still while it is in use. */
 export function useDialSurroundings(arcs: readonly Arc[]): void {
   const navigation = useNavigation();
-  const selectedKey = useDial(({ phase }) =>
-    phase.name === 'selected' ? phase.selection.key : null,
-  );
+  const selection = useDial(({ phase }) => (phase.name === 'selected' ? phase.selection : null));
+  const selectedKey = selection?.key ?? null;
   const isDragging = useIsDragging();
   const isInUse = useDial(isBusy);
 
@@ -38,6 +38,12 @@ export function useDialSurroundings(arcs: readonly Arc[]): void {
       }),
     [navigation],
   );
+  // A forgotten selection would veil the day, and keep the time out of the centre.
+  useEffect(() => {
+    if (!selection) return undefined;
+    const timer = setTimeout(letGoOfArc, MS_PER_MINUTE);
+    return () => clearTimeout(timer);
+  }, [selection]);
   useBackButton(isDragging || selectedKey !== null, isDragging ? cancelTouch : letGoOfArc);
 
   useEffect(() => (isInUse ? holdView() : undefined), [isInUse]);
