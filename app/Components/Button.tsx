@@ -1,3 +1,4 @@
+import { inkOn } from '@Constants/Ink';
 import { METRICS, RADIUS, SPACE } from '@Constants/Theme';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import type { ReactNode } from 'react';
@@ -24,6 +25,8 @@ interface Props {
   onPress: (event: GestureResponderEvent) => void;
   kind?: keyof typeof TONES;
   icon?: IconName;
+  /** Fills the button in place of its kind's colour. */
+  fill?: string;
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -35,6 +38,7 @@ export function Button({
   onPress,
   kind = 'primary',
   icon,
+  fill,
   isBusy,
   isDisabled,
   style,
@@ -48,11 +52,15 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={isBusy ? undefined : onPress}
-      style={[styles.button, styles[kind], style]}
+      style={[styles.button, styles[kind], fill !== undefined && { backgroundColor: fill }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={theme[tone]} />}
       {icon && !isBusy && <Icon name={icon} tone={tone} />}
-      <Text variant={kind === 'link' ? 'label' : 'strong'} tone={tone} style={styles.label}>
+      <Text
+        variant={kind === 'link' ? 'label' : 'strong'}
+        tone={tone}
+        style={[styles.label, fill !== undefined && { color: inkOn(fill) }]}
+      >
         {label}
       </Text>
     </Touchable>

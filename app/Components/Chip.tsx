@@ -1,7 +1,7 @@
 import { inkOn } from '@Constants/Ink';
 import { RADIUS, SPACE } from '@Constants/Theme';
-import { themedStyles, useTheme } from '@Hooks/useTheme';
-import type { ReactNode } from 'react';
+import { themedStyles, TintContext, useTheme } from '@Hooks/useTheme';
+import { type ReactNode, use } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Text } from './Text';
@@ -28,7 +28,7 @@ export function Chip(props: Props): ReactNode {
   const { role, label, detail, name = label, color, isChosen, isSnug, onPress, style } = props;
   const styles = useStyles();
   const { accent } = useTheme();
-  const fill = color ?? accent;
+  const fill = color ?? (isChosen ? use(TintContext) : undefined) ?? accent;
   const ink = isChosen && { color: inkOn(fill) };
   return (
     <Touchable

@@ -14,6 +14,12 @@ export function useChosenTheme(): Theme {
 
 export const useTheme = (): Theme => useContext(ThemeContext);
 
+/**
+ * A colour that stands in for the accent in chosen chips and switches. It is apart from the theme,
+ * so that changing it redraws only those.
+ */
+export const TintContext = createContext<string | undefined>(undefined);
+
 /** A hook for styles that depend on the theme. They are built once for each, on first use. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,

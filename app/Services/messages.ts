@@ -13,10 +13,11 @@ export interface Notice extends MessageOptions {
 }
 
 let latest: { notice: Notice; untilMs: number; isSuspended?: boolean } | null = null;
+let isHolding = false;
 
 function show(notice: Notice): void {
   latest = { notice, untilMs: Date.now() + SHOWN_MS };
-  showMessage({ ...notice, duration: SHOWN_MS });
+  if (!isHolding) showMessage({ ...notice, duration: SHOWN_MS });
   AccessibilityInfo.announceForAccessibility(notice.message);
 }
 
@@ -55,4 +56,14 @@ export function suspendNotice(): () => void {
   return () => {
     if (suspended && latest === suspended) show(suspended.notice);
   };
+}
+
+/** What `work` reports is spoken but not drawn, for a screen that is about to suspend it. */
+export function withNoticesHeld<Result>(work: () => Result): Result {
+  isHolding = true;
+  try {
+    return work();
+  } finally {
+    isHolding = false;
+  }
 }

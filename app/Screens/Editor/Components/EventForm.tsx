@@ -3,7 +3,8 @@ import { Banner } from '@Components/Banner';
 import { Button } from '@Components/Button';
 import { FormLayout } from '@Components/FormLayout';
 import { SPACE } from '@Constants/Theme';
-import { ThemeContext } from '@Hooks/useTheme';
+import { TintContext } from '@Hooks/useTheme';
+import { isSameColor, UNCATEGORISED } from '@Planner/categories';
 import { type ReactNode, useRef } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
@@ -11,8 +12,8 @@ import { useChain } from '../hooks/useChain';
 import { useDraftForm } from '../hooks/useDraftForm';
 import { useFieldScroll } from '../hooks/useFieldScroll';
 import { useSaving } from '../hooks/useSaving';
-import { useTintedTheme } from '../hooks/useTintedTheme';
 import type { EditorSession } from '../session';
+import { DiscardGuard } from './DiscardGuard';
 import { LowerFields } from './LowerFields';
 import { SaveNotes } from './SaveNotes';
 import { TimeFields } from './TimeFields';
@@ -26,7 +27,8 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
   const chain = useChain(form);
   const { scrollRef, contentRef, anchor, revealFirst } = useFieldScroll();
   const titleRef = useRef<TextInput>(null);
-  const theme = useTintedTheme(state.draft.color);
+  // In grey, Save would look disabled.
+  const tint = isSameColor(state.draft.color, UNCATEGORISED.color) ? undefined : state.draft.color;
 
   function isValid(): boolean {
     const invalid = form.check();
@@ -60,17 +62,14 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
             style={styles.addNext}
           />
         )}
-        <Button
-          label="Save"
-          onPress={save}
-          style={[styles.save, { backgroundColor: theme.accent }]}
-        />
+        <Button label="Save" onPress={save} fill={tint} style={styles.save} />
       </View>
     </>
   );
 
   return (
-    <ThemeContext value={theme}>
+    <TintContext value={tint}>
+      <DiscardGuard hasChanges={saving.hasChanges} isDone={saving.hasLeft} />
       <FormLayout scrollRef={scrollRef} footer={footer}>
         <View ref={contentRef} collapsable={false} style={styles.fields}>
           <View ref={anchor('title')} collapsable={false}>
@@ -84,7 +83,7 @@ export function EventForm({ session }: { session: EditorSession }): ReactNode {
           </AfterFirstFrame>
         </View>
       </FormLayout>
-    </ThemeContext>
+    </TintContext>
   );
 }
 

@@ -6,7 +6,7 @@ import { type DraftState, pickEnd, switchAllDay } from '@Planner/editor/draftSta
 import { endsNextDay, withEndOnNextDay, withLength } from '@Planner/editor/draftTimes';
 import { formatDuration } from '@Planner/text/format';
 import { durationOf, toSpan } from '@Planner/time/days';
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChangeDraft } from '../hooks/useDraftForm';
@@ -28,8 +28,11 @@ export function LengthFields({ state, target, error, onChange }: TimeProps): Rea
   const length = durationOf(span);
   const hasTimes = state.shelved === null;
   const isOvernight = endsNextDay(span);
-  const toggleOvernight = (): void =>
-    onChange(pickEnd((current) => withEndOnNextDay(current, !isOvernight)));
+  const setOvernight = useCallback(
+    (isOn: boolean) => onChange(pickEnd((current) => withEndOnNextDay(current, isOn))),
+    [onChange],
+  );
+  const setAllDay = useCallback((isOn: boolean) => onChange(switchAllDay(isOn)), [onChange]);
 
   return (
     <>
@@ -48,7 +51,7 @@ export function LengthFields({ state, target, error, onChange }: TimeProps): Rea
           message={error}
           action={{
             label: isOvernight ? 'End the same day' : 'End the next day',
-            onPress: toggleOvernight,
+            onPress: () => setOvernight(!isOvernight),
           }}
         />
       )}
@@ -65,13 +68,9 @@ export function LengthFields({ state, target, error, onChange }: TimeProps): Rea
         />
       )}
       <View style={styles.switches}>
-        <SwitchRow
-          label="All day"
-          value={!hasTimes}
-          onChange={(isOn) => onChange(switchAllDay(isOn))}
-        />
+        <SwitchRow label="All day" value={!hasTimes} onChange={setAllDay} />
         {hasTimes && (
-          <SwitchRow label="Ends next day" value={isOvernight} onChange={toggleOvernight} />
+          <SwitchRow label="Ends next day" value={isOvernight} onChange={setOvernight} />
         )}
       </View>
     </>

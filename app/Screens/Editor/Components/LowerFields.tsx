@@ -25,8 +25,10 @@ interface Props {
 export function LowerFields({ form, target, anchor, onDelete }: Props): ReactNode {
   const { state, change, errors } = form;
   const { draft } = state;
-  // What takes scrolling to see is drawn last, and gives way to a tap or a key.
+  // The lower fields are drawn last, and give way to a tap or a key.
   const isWhole = useDeferredValue(true, false);
+  const categoryId = useDeferredValue(draft.categoryId);
+  const color = useDeferredValue(draft.color);
 
   const textField = (
     field: 'location' | 'notes',
@@ -46,7 +48,7 @@ export function LowerFields({ form, target, anchor, onDelete }: Props): ReactNod
 
   return (
     <>
-      <CategoryFields categoryId={draft.categoryId} color={draft.color} onChange={change} />
+      <CategoryFields categoryId={categoryId} color={color} onChange={change} />
       {isWhole && (
         <>
           <View ref={anchor('recurrence')} collapsable={false}>

@@ -1,8 +1,8 @@
 import { Text } from '@Components/Text';
 import { Touchable } from '@Components/Touchable';
 import { SPACE } from '@Constants/Theme';
-import { useTheme } from '@Hooks/useTheme';
-import type { ReactNode } from 'react';
+import { TintContext, useTheme } from '@Hooks/useTheme';
+import { memo, type ReactNode, use } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** The system's switch, with its label as part of the target. */
-export function SwitchRow({ label, value, onChange }: Props): ReactNode {
+export const SwitchRow = memo(function SwitchRow({ label, value, onChange }: Props): ReactNode {
   const theme = useTheme();
   return (
     <View>
@@ -31,7 +31,10 @@ export function SwitchRow({ label, value, onChange }: Props): ReactNode {
           accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
-          trackColor={{ false: theme.hairline, true: theme.accent }}
+          trackColor={{
+            false: theme.hairline,
+            true: (value ? use(TintContext) : undefined) ?? theme.accent,
+          }}
           thumbColor={theme.onTabBar}
           // The browser's switch has a second name for this.
           {...{ activeThumbColor: theme.onTabBar }}
@@ -39,7 +42,7 @@ export function SwitchRow({ label, value, onChange }: Props): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   words: { paddingRight: SPACE.xxl * 2 },

@@ -1,7 +1,7 @@
 import { changesAnything } from '@Planner/edit/edits';
 import { changesBetween, type EditTarget } from '@Planner/editor/drafts';
 import type { EventDraft, Occurrence } from '@Planner/plan';
-import { messageOf } from '@Services/messages';
+import { messageOf, withNoticesHeld } from '@Services/messages';
 import { saveChanges, saveNewEvent } from '@Store/actions/draftActions';
 import { confirmAndDelete } from '@Store/actions/occurrenceActions';
 import { useRef, useState } from 'react';
@@ -9,6 +9,8 @@ import { useRef, useState } from 'react';
 import { useLeaving } from './useLeaving';
 
 interface Saving {
+  hasChanges: boolean;
+  hasLeft: () => boolean;
   /** Saves and leaves. */
   save: () => void;
   /** Adds the draft and stays. Returns whether it was added. */
@@ -26,7 +28,7 @@ export function useSaving(
   draft: EventDraft,
 ): Saving {
   const hasChanges = changesAnything(initial, draft);
-  const { leave, pointDetailsAt } = useLeaving(hasChanges);
+  const { hasLeft, leave, pointDetailsAt } = useLeaving();
   const [failure, setFailure] = useState<string | null>(null);
   const onFailure = (error: unknown): void => setFailure(messageOf(error));
   const isTaken = useRef(false);
@@ -66,8 +68,10 @@ export function useSaving(
   };
 
   return {
+    hasChanges,
+    hasLeft,
     failure,
-    add: () => !isTaken.current && add(),
+    add: () => !isTaken.current && withNoticesHeld(add),
     save: () => void once(() => (target ? update(target.occurrence) : leaveIf(add()))),
     remove: (occurrence) =>
       void once(async () => leaveIf(await confirmAndDelete(occurrence, { onFailure }))),
