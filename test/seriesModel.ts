@@ -33,7 +33,7 @@ function nextDay(pattern, anchor, from) {
   return day;
 }
 
-export function firstChosenDay(pattern, day) {
+function firstChosenDay(pattern, day) {
   return pattern.freq === 'monthly'
     ? day
     : nextDay({ ...pattern, freq: pattern.freq.replace('bi', '') }, day, day);

@@ -149,3 +149,11 @@ test('a single event raises no question, and an unknown scope is refused', () =>
   expect(() => term.edit('01-11', at('01-12'), 'every')).toThrow('not a scope');
   expect(() => term.delete('01-11', 'every')).toThrow('not a scope');
 });
+
+test('a fault is not passed off as the reason for leaving a scope out', () => {
+  const newId = () => {
+    throw new Error('No random numbers');
+  };
+  const context = { ...term.context, newId };
+  expect(() => scopesFor(term.plan, term.on('02-08'), at('02-09'), context)).toThrow('No random');
+});

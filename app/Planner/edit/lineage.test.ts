@@ -68,6 +68,7 @@ describe('the separate dates of an imported repeat', () => {
       all: '3 events',
     });
     expect(dates.delete('02-09', 'this').lines()).toEqual(left('01-12', '03-09', '04-01'));
+    expect(dates.delete('02-09', 'this').plan.events).toHaveLength(3);
     expect(dates.delete('02-09', 'following').lines()).toEqual(left('01-12', '04-01'));
     expect(dates.delete('02-09', 'all').lines()).toEqual(left('04-01'));
     expect(dates.prompt('04-01')).toEqual({ title: 'Delete “Maths”?', this: 'Delete event' });

@@ -42,6 +42,12 @@ describe('a series on chosen days', () => {
     ]);
   });
 
+  test('every 2 weeks, takes the open event’s date on becoming monthly', () => {
+    const fortnightly = Timetable.of(on([1, 5], 'biweekly', { count: 4 }));
+    const recurrence = on([1, 5], 'monthly', { count: 2 });
+    expect(fortnightly.edit('01-15', { recurrence }, 'all').lines()).toEqual(['01-15', '02-15']);
+  });
+
   test('every 2 weeks, stays in its weeks when its days change', () => {
     const fortnightly = Timetable.of(on([1, 5], 'biweekly', { count: 4 }));
     const recurrence = on([1, 2], 'biweekly', { count: 4 });

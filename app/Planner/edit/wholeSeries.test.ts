@@ -48,3 +48,15 @@ test('a last day is at fault only before the day that the open event holds in it
     Array(2).fill('The last day cannot be before this event.'),
   );
 });
+
+test('an ending with no value is named', () => {
+  const table = split({ until: '2027-03-03' });
+  const open = table.on('02-01');
+  const problems = (endType) =>
+    editedEndingProblems(table.repeatOn('02-01'), open, {
+      ...open,
+      recurrence: { ...repeat('weekly'), endType },
+    });
+  expect(problems('count')).toEqual({ count: 'Repeat at least once.' });
+  expect(problems('until')).toEqual({ until: 'Choose the last day.' });
+});

@@ -109,6 +109,13 @@ test('a new repeat removes nothing whose day it has, whichever part then holds i
   expect(cancelled.edit('01-11', { recurrence }, 'all').lines()).toContain('01-12 B2');
 });
 
+test('an edited event that the edit makes like the rest is counted as removed', () => {
+  const changed = term.edit('02-01', { title: 'Test' }, 'this');
+  expect(changed.prompt('01-25', { title: 'Test', recurrence: null }).all).toBe(
+    'This event stays. 9 are removed.',
+  );
+});
+
 test('a count that ends before the open event says so', () => {
   expect(term.prompt('02-08', { recurrence: repeat('weekly', { count: 2 }) })).toMatchObject({
     following: 'The series ends before this event. 8 are removed.',
@@ -141,6 +148,13 @@ describe('an endless series', () => {
     const recurrence = repeat('biweekly', { until: '2027-03-08' });
     expect(endless.prompt('01-11', { recurrence }).all).toBe(
       '5 events. 4 are removed, and all later ones.',
+    );
+  });
+
+  test('counts the open event among those that go', () => {
+    const recurrence = { ...repeat('weekly'), days: [2] };
+    expect(endless.prompt('01-25', { recurrence }).following).toBe(
+      'Every event from Mon 25 Jan. 1 is removed, and later ones on other days.',
     );
   });
 
