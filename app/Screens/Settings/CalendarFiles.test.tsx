@@ -109,7 +109,10 @@ test('a cancellation says what it removed', async () => {
 
 test.each([
   ['The file is read-only.', /Nothing was imported.*read-only/],
-  ['Failed to set value for key "plan.events.3"!', /Nothing was imported.*may be full/],
+  [
+    'MMKV.set(...): Failed to set value for key "plan.events.3"!',
+    /Nothing was imported.*may be full/,
+  ],
 ])('a write that fails with “%s” gives its cause', async (cause, message) => {
   await importFile(Buffer.from(FILE));
   const write = jest.spyOn(storage, 'set').mockImplementation(() => {

@@ -56,7 +56,7 @@ function showWriteFailure(error: unknown): void {
   const cause = messageOf((error instanceof Error && error.cause) || error);
   if (/quota|no space|\bfull\b/i.test(cause)) showFailure(NO_ROOM);
   // MMKV says this of any write that fails, and gives no reason.
-  else if (cause.startsWith('Failed to set value')) showFailure(REFUSED);
+  else if (cause.includes('Failed to set value')) showFailure(REFUSED);
   else showFailure(`Nothing was imported. ${cause}`);
 }
 
