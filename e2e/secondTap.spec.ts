@@ -9,7 +9,7 @@ import {
   test,
 } from './support/app';
 import { arc, centreOf, fingerOn } from './support/dial';
-import { confirmErase, shieldGone, tapRepeatedly } from './support/taps';
+import { confirmErase, shieldGone, tapPlaceRepeatedly, tapRepeatedly } from './support/taps';
 
 const plan = aPlan([
   anEvent('Design', '2027-01-06T10:00', '11:00'),
@@ -96,9 +96,7 @@ test("a sheet's backdrop neither takes its opener's second tap nor passes one on
   const finger = await fingerOn(page);
   await openMenu(page, 'Design');
   await expect(sheet(page)).toBeVisible();
-  await finger.tap('02:00');
-  await finger.tap('02:00');
-  await shieldGone(page);
+  await tapPlaceRepeatedly(page, finger.at('02:00'));
   await expect(sheet(page)).toHaveCount(0);
   await expect(title).toHaveCount(0);
   await finger.tap('02:00');
