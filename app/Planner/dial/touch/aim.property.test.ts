@@ -20,13 +20,18 @@ const isAmongSlivers = (blocks, index) =>
 test('an aim at an arc’s middle opens it or moves it, whichever arc is selected', () => {
   holdsFor([anyPhone, anyChain(), anyIndex, thumbError], (phone, blocks, other, error) => {
     const scene = sceneOf(blocks, phone);
-    const { key } = scene.arcs[other % scene.arcs.length];
+    const { key, from, to } = scene.arcs[other % scene.arcs.length];
     const selection = { key, isOnlyHighlighted: false };
     blocks.forEach(([title, start, end], index) => {
       if (isAmongSlivers(blocks, index)) return;
       const thumb = thumbOn(scene).send({ type: 'select', selection });
       const aim = off(thumb.at((start + end) / 2), error);
       const { arc, grip } = thumb.hold(aim).lift();
+      // A quarter of an hour can be under 6 dp, and a selected neighbour keeps all of its own shape.
+      if (angleOf(aim) >= from && angleOf(aim) <= to && thumb.arc(title).key !== key) {
+        expect([end - start, arc.key]).toEqual([15, key]);
+        return;
+      }
       expect([arc.occurrence.title, grip]).toEqual([title, 'body']);
       expect(thumb.release().tap(aim).outcome()).toBe(`open ${title}`);
     });
