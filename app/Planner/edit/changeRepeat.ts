@@ -15,16 +15,16 @@ import { endedBefore, startingOn, withEnding, withNoDays } from './series';
 
 const firstDayOf = ({ event }: Rewrite): Day => ruleOf(event).cadence.first;
 
-const inOrder = (rewrites: Rewrite[]): Rewrite[] =>
+export const inOrder = (rewrites: Rewrite[]): Rewrite[] =>
   [...rewrites].sort((a, b) => firstDayOf(a) - firstDayOf(b));
 
 /**
  * Lays a new pattern, as yet without an end, over the reached parts. Each keeps its stretch of the
- * calendar, and with it its own room or time.
+ * calendar, and with it its own room or time. The spared parts come first in the result.
  */
 export function changeRepeat(rewrites: Rewrite[], repeat: NewRepeat, scope: Scope): Rewrite[] {
   const cadence = cadenceOf(repeat.pattern, repeat.anchor);
-  const spared = rewrites.filter(({ before }) => !before.isReached);
+  const spared = inOrder(rewrites.filter(({ before }) => !before.isReached));
   const reached = inOrder(rewrites.filter(({ before }) => before.isReached));
   const starts = reached.map((rewrite) => rewrite.moveDay(firstDayOf(rewrite)));
   const from = scope === 'all' ? Math.min(...starts) + repeat.movedDays : repeat.day;
@@ -63,11 +63,7 @@ function countWithSurplus({ event, surplus }: Rewrite, wanted: number): number {
 
 function endAfterCount(earlier: Rewrite[], final: Rewrite, count: number): Rewrite[] {
   let left = count;
-  // Parts that the edit spares have first call on the count, wherever the others were moved to.
-  const byClaim = [...earlier].sort(
-    (a, b) => Number(a.before.isReached) - Number(b.before.isReached),
-  );
-  return [...byClaim, final].map((rewrite) => {
+  return [...earlier, final].map((rewrite) => {
     const own = rewrite === final ? left : Math.min(left, countDays(rewrite));
     left -= own;
     if (left > 0) return rewrite;
@@ -79,10 +75,12 @@ function endAfterCount(earlier: Rewrite[], final: Rewrite, count: number): Rewri
   });
 }
 
-/** Gives the whole series an ending. Its final part grows or shrinks, and the others only shrink. */
-export function endSeries(rewrites: Rewrite[], ending: Ending): Rewrite[] {
+/**
+ * Gives the whole series an ending. Its final part grows or shrinks, and the others only shrink.
+ * `parts` come in the order in which they have a call on a count.
+ */
+export function endSeries(parts: Rewrite[], ending: Ending): Rewrite[] {
   const lastDayOf = ({ event }: Rewrite): Day => lastRuleDay(ruleOf(event));
-  const parts = inOrder(rewrites);
   const final = parts.reduce((a, b) => (lastDayOf(b) >= lastDayOf(a) ? b : a));
   // Only one part may hold a count, which `wholeEnding` reads as the sign of a counted series.
   const earlier = parts

@@ -77,6 +77,10 @@ export const changesLook = (edit: SeriesEdit): boolean =>
 export const changesRepeat = ({ days, ending }: SeriesEdit): boolean =>
   ending !== null || days?.kind === 'stop';
 
+/** An ending belongs to the whole series, so a change to that alone splits nothing. */
+export const splitsSeries = (edit: SeriesEdit): boolean =>
+  edit.days !== null || changesLook(edit) || (edit.changesDay && edit.ending !== null);
+
 export const isEmpty = (edit: SeriesEdit): boolean =>
   !edit.changesDay && !changesLook(edit) && !changesRepeat(edit);
 

@@ -22,8 +22,8 @@ import {
 } from '../time/days';
 import { ENDS_TOO_EARLY } from '../validation';
 import { type Carried, carryExceptions } from './carryExceptions';
-import { changeRepeat, endSeries, stopRepeat } from './changeRepeat';
-import { changesLook, isPlaced, type SeriesEdit } from './classify';
+import { changeRepeat, endSeries, inOrder, stopRepeat } from './changeRepeat';
+import { isPlaced, type SeriesEdit, splitsSeries } from './classify';
 import { type Piece, splitAt, withoutDays } from './reach';
 import { countDays, type Rewrite, ScopeRefusal } from './rewrite';
 import { hasOccurrences, type Located, type Part, withExceptions } from './series';
@@ -85,9 +85,9 @@ function rewriteDays(
   scope: Scope,
 ): Rewrite[] {
   if (days?.kind === 'stop') return stopRepeat(rewrites);
-  let changed = rewrites;
+  let changed = inOrder(rewrites);
   if (days?.kind === 'repeat') changed = changeRepeat(rewrites, days, scope);
-  if (days?.kind === 'shift') changed = shiftDays(rewrites, { ...days, slide });
+  if (days?.kind === 'shift') changed = inOrder(shiftDays(rewrites, { ...days, slide }));
   const newEnding =
     ending ?? (days?.kind === 'shift' ? endingAfterShift(changed, days.to + slide) : null);
   return newEnding ? endSeries(changed, newEnding) : changed;
@@ -124,13 +124,11 @@ export function editSeries(
 ): EditedSeries {
   const { event, occurrence, ruleDay } = located;
   const before = partsOf(plan, event).map((part) => withExceptions(plan, part));
-  // An ending belongs to the whole series, so a change to that alone splits nothing.
-  const spreads = edit.days !== null || changesLook(edit);
   let open = openException(plan, located, edit);
 
   const pieces = before.flatMap((part) => {
     const own: Piece[] =
-      scope === 'following' && spreads
+      scope === 'following' && splitsSeries(edit)
         ? splitAt(plan, part, occurrence.startMinute, context)
         : [{ ...part, isReached: true }];
     return own.map((piece) => {

@@ -146,7 +146,14 @@ function expectTrueWords(words, model, open, wanted, scope, next, changesRepeat)
   const isReached = reachOf(open, scope);
   const before = new Map(model.items.map((item) => [item.id, item]));
   const after = liveItems(next);
-  const inScope = after.filter(({ id }) => !before.has(id) || isReached(before.get(id)));
+  // An added event is a copy of the series' last one, and changes only if that one does.
+  const last = before.get(next.items.findLast(({ id }) => before.has(id))?.id);
+  const isEndingAlone = lineOf(open) === line({ ...wanted, ...toTimes(spanOf(wanted)) }, true);
+  const inScope = after.filter((item) =>
+    before.has(item.id)
+      ? isReached(before.get(item.id))
+      : wanted.pattern || isReached(isEndingAlone ? item : last),
+  );
   const others = inScope.filter(({ id }) => id !== open.id);
   const changed = after.filter(
     (item) => before.has(item.id) && lineOf(item) !== lineOf(before.get(item.id)),

@@ -243,3 +243,13 @@ test('a count that runs out leaves the events that the edit spares', () => {
     moved.edit('01-13', { ...at('01-04', '08:00', '09:00'), recurrence }, 'following').lines(),
   ).toEqual(['01-04 08:00-09:00', '01-05', '01-06', '01-12', '01-13 14:00-15:00 single']);
 });
+
+test('a lower count takes the last days of the series, wherever they are shown', () => {
+  const moved = Timetable.of(repeat('daily', { count: 4 })).edit('01-13', at('01-10'), 'this');
+  const changes = { location: 'B2', recurrence: repeat('daily', { count: 2 }) };
+  expect(moved.edit('01-12', changes, 'following').lines()).toEqual([
+    '01-10 single',
+    '01-11',
+    '01-12 B2',
+  ]);
+});

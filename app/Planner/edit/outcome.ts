@@ -5,7 +5,7 @@ import { countRuleDays, isRuleDay, lastRuleDay, ruleDaysIn, ruleOf } from '../re
 import { type Day, dayOf, type Minute, type Span, toSpan } from '../time/days';
 import { ZONE_REACH_DAYS } from '../time/realTime';
 import { type Carried, isSameTimeOfDay } from './carryExceptions';
-import { changesRepeat, changesTime, type SeriesEdit } from './classify';
+import { changesRepeat, changesTime, type SeriesEdit, splitsSeries } from './classify';
 import type { EditedSeries } from './editSeries';
 import type { Rewrite } from './rewrite';
 import type { Located, Part } from './series';
@@ -216,7 +216,7 @@ export function outcomeOf(
   }
   const stops = edit.days?.kind === 'stop';
   return {
-    events: tallyFrom(plan, reached, edit.days ? -Infinity : from),
+    events: tallyFrom(plan, reached, splitsSeries(edit) ? -Infinity : from),
     keepOwn,
     otherTimes,
     ...removals(edited, located, edit),

@@ -116,6 +116,16 @@ test('an edited event that the edit makes like the rest is counted as removed', 
   );
 });
 
+test('the open event is counted when it moves earlier as the ending changes', () => {
+  const recurrence = repeat('weekly', { count: 4 });
+  const words = '2 events, to Mon 1 Feb. 6 are removed.';
+  expect(term.prompt('01-25', { ...at('01-25', '08:00', '09:00'), recurrence }).following).toBe(
+    words,
+  );
+  const moved = term.edit('01-25', at('01-26'), 'this');
+  expect(moved.prompt('01-26', { ...at('01-25'), recurrence }).following).toBe(words);
+});
+
 test('a count that ends before the open event says so', () => {
   expect(term.prompt('02-08', { recurrence: repeat('weekly', { count: 2 }) })).toMatchObject({
     following: 'The series ends before this event. 8 are removed.',
