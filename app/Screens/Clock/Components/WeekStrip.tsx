@@ -114,7 +114,9 @@ const useStyles = themedStyles((theme) => ({
   cell: { flex: 1, alignItems: 'center', gap: 3 },
   target: {
     position: 'absolute',
-    inset: -SPACE.xxs,
+    top: -SPACE.xxs,
+    bottom: -SPACE.xxs,
+    width: '100%',
     borderRadius: RADIUS.card,
     backgroundColor: theme.accent,
   },

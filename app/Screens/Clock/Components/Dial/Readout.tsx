@@ -25,6 +25,9 @@ const LINES = {
   restOfOverlap: { size: 12, width: 90 },
 };
 
+const largestSize = (name: keyof typeof LINES, scale: number): number =>
+  Math.max(LINES[name].size * scale, LEAST_FONT_SIZE);
+
 interface LineProps {
   name: keyof typeof LINES;
   tone: Tone;
@@ -33,8 +36,8 @@ interface LineProps {
 }
 
 const Line = memo(function Line({ name, tone, scale, text }: LineProps): ReactNode {
-  const { size, width } = LINES[name];
-  const largest = Math.max(size * scale, LEAST_FONT_SIZE);
+  const { width } = LINES[name];
+  const largest = largestSize(name, scale);
   const fitted = Math.floor((width * scale) / widthInEms(text));
   return (
     <Text
@@ -88,7 +91,7 @@ export function Readout({ scale, title, span, notes, arc }: Props): ReactNode {
   const overlapTone = overlap?.isClash ? 'warning' : 'muted';
   const [firstLine, secondLine] = breakOnce(
     overlap?.text ?? '',
-    (LINES.overlap.width * scale) / LEAST_FONT_SIZE,
+    (LINES.overlap.width * scale) / largestSize('overlap', scale),
   );
   const fitting = (name: keyof typeof LINES, wordings: readonly string[]): string =>
     wordings.find((text) => widthInEms(text) * LEAST_FONT_SIZE <= LINES[name].width * scale) ??
