@@ -7,6 +7,7 @@ import { TapGuard } from '@Components/TapGuard';
 import { METRICS } from '@Constants/Theme';
 import { PortalProvider } from '@gorhom/portal';
 import { ThemeContext, useChosenTheme } from '@Hooks/useTheme';
+import { preloadScreens } from '@Routes/preload';
 import { Routes } from '@Routes/Routes';
 import { followOtherTabs } from '@Store/actions/otherTabs';
 import { startClock } from '@Store/clockStore';
@@ -44,7 +45,7 @@ export function App(): ReactNode {
                   <BehindSheets>
                     <Routes onReady={SplashScreen.hide} />
                     <AfterFirstFrame>
-                      <MessageHost />
+                      <Latecomers />
                     </AfterFirstFrame>
                   </BehindSheets>
                   <PromptHost />
@@ -56,6 +57,12 @@ export function App(): ReactNode {
       </GestureHandlerRootView>
     </ThemeContext>
   );
+}
+
+/** A component of its own, since merely naming an import runs its module. */
+function Latecomers(): ReactNode {
+  useEffect(() => preloadScreens(), []);
+  return <MessageHost />;
 }
 
 const styles = StyleSheet.create({

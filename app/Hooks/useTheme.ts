@@ -1,15 +1,17 @@
 import { type Theme, THEMES } from '@Constants/Theme';
-import { useSettings } from '@Store/settingsStore';
+import { type Settings, useSettings } from '@Store/settingsStore';
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet, useColorScheme } from 'react-native';
 
 export const ThemeContext = createContext<Theme>(THEMES.light);
+
+const themeFor = (choice: Settings['theme'], system: string | null | undefined): Theme =>
+  (choice === 'system' ? system : choice) === 'dark' ? THEMES.dark : THEMES.light;
 
 /** The theme that the setting and the system choose. The root reads it once and provides it. */
 export function useChosenTheme(): Theme {
   const choice = useSettings((settings) => settings.theme);
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return THEMES[choice === 'system' ? system : choice];
+  return themeFor(choice, useColorScheme());
 }
 
 export const useTheme = (): Theme => useContext(ThemeContext);
@@ -20,14 +22,17 @@ export const useTheme = (): Theme => useContext(ThemeContext);
  */
 export const TintContext = createContext<string | undefined>(undefined);
 
-/** A hook for styles that depend on the theme. They are built once for each, on first use. */
+/** A hook for styles that depend on the theme. The other theme's are built only if it is shown. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (theme: Theme) => Styles,
 ): () => Styles {
   const built: { dark?: Styles; light?: Styles } = {};
-  const stylesOf = (name: 'dark' | 'light'): Styles =>
-    (built[name] ??= StyleSheet.create(build(THEMES[name])));
+  const stylesOf = ({ isDark }: Theme): Styles => {
+    const name = isDark ? 'dark' : 'light';
+    return (built[name] ??= StyleSheet.create(build(THEMES[name])));
+  };
+  stylesOf(themeFor(useSettings.getState().theme, Appearance.getColorScheme()));
   return function useStyles() {
-    return stylesOf(useTheme().isDark ? 'dark' : 'light');
+    return stylesOf(useTheme());
   };
 }

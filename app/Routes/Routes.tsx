@@ -9,11 +9,10 @@ import { Setup } from '@Screens/Setup/Setup';
 import { Upcoming } from '@Screens/Upcoming/Upcoming';
 import { useSettings } from '@Store/settingsStore';
 import { raiseShield } from '@Store/tapStore';
-import { type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { ExternalLinks } from './ExternalLinks';
 import type { StackParams } from './params';
-import { preloadScreens } from './preload';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -25,7 +24,6 @@ export function Routes({ onReady }: { onReady: () => void }): ReactNode {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background } };
   }, [isDark, background]);
-  useEffect(() => preloadScreens(), []);
 
   return (
     <NavigationContainer

@@ -4,6 +4,7 @@ import { Details } from '@Screens/Details/Details';
 import { Editor } from '@Screens/Editor/Editor';
 import { Settings } from '@Screens/Settings/Settings';
 import { Upcoming } from '@Screens/Upcoming/Upcoming';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 /** Leaves room between two loads for a frame and a tap. */
 const PAUSE_MS = 50;
@@ -12,6 +13,7 @@ const PAUSE_MS = 50;
 const LOADS = [
   () => Details,
   () => Editor,
+  () => KeyboardAwareScrollView,
   () => Sheet,
   () => Upcoming,
   () => Agenda,
