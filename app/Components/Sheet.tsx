@@ -9,10 +9,10 @@ import { useModalFocus } from '@Hooks/useModalFocus';
 import { themedStyles } from '@Hooks/useTheme';
 import { countOpenSheet } from '@Store/sheetStore';
 import { raiseShield } from '@Store/tapStore';
-import { type ReactNode, useEffect, useId, useLayoutEffect } from 'react';
-import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect, useId, useLayoutEffect, useMemo, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { Easing, FadeIn, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './Text';
@@ -27,7 +27,9 @@ interface Props {
   children: ReactNode;
 }
 
-const ANIMATION = { duration: MOTION.fadeMs };
+const ANIMATION = { duration: MOTION.fadeMs, easing: Easing.out(Easing.cubic) };
+const USUAL_HEIGHT = 320;
+const NO_OFFSET = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /**
  * A bottom sheet that is open for as long as it is mounted. It is not the library's modal, which
@@ -35,7 +37,15 @@ const ANIMATION = { duration: MOTION.fadeMs };
  */
 export function Sheet({ title, onDismiss, hasOwnGestures, children }: Props): ReactNode {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + SPACE.xl;
+  // Left to measure these itself, the library waits some ten frames before it moves. So the sheet
+  // sets off on estimates, which are corrected on the way.
+  const room = useSharedValue({
+    height: useWindowDimensions().height - topInset,
+    offset: NO_OFFSET,
+  });
+  const [height, setHeight] = useState(USUAL_HEIGHT);
+  const snapPoints = useMemo(() => [height], [height]);
   // The portal would otherwise reuse the views of the sheet that this one replaces.
   const id = useId();
   useEffect(() => countOpenSheet(), []);
@@ -55,16 +65,23 @@ export function Sheet({ title, onDismiss, hasOwnGestures, children }: Props): Re
             accessibilityLabel={null}
             enablePanDownToClose
             enableContentPanningGesture={!hasOwnGestures}
-            topInset={top + SPACE.xl}
+            enableDynamicSizing={false}
+            snapPoints={snapPoints}
+            containerLayoutState={room}
+            topInset={topInset}
             animationConfigs={ANIMATION}
             handleComponent={null}
             backgroundComponent={Background}
             onClose={onDismiss}
           >
             <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <Dialog title={title} onDismiss={onDismiss}>
-                {children}
-              </Dialog>
+              <View
+                onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || USUAL_HEIGHT)}
+              >
+                <Dialog title={title} onDismiss={onDismiss}>
+                  {children}
+                </Dialog>
+              </View>
             </BottomSheetScrollView>
           </BottomSheet>
         </GestureHandlerRootView>
