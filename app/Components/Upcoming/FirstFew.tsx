@@ -1,5 +1,5 @@
 import { previewOf } from '@Planner/lists/upcomingSelection';
-import { Fragment, type ReactNode, useMemo } from 'react';
+import { Fragment, memo, type ReactNode, useMemo } from 'react';
 import Animated, { LayoutAnimationConfig } from 'react-native-reanimated';
 
 import { ROW_ENTERS, ROW_LEAVES, ROW_MOVES } from './motion';
@@ -20,7 +20,12 @@ interface Props {
 }
 
 /** The top of the Upcoming list, as the Clock and the Agenda show it. */
-export function FirstFew({ upcoming, cardCount, isCompact, banner }: Props): ReactNode {
+export const FirstFew = memo(function FirstFew({
+  upcoming,
+  cardCount,
+  isCompact,
+  banner,
+}: Props): ReactNode {
   const preview = useMemo(() => previewOf(upcoming.rows, cardCount), [upcoming.rows, cardCount]);
   const { rows, controls, menu } = useListControls(preview, upcoming.rows);
   const look = isCompact ? 'compact' : 'cards';
@@ -39,4 +44,4 @@ export function FirstFew({ upcoming, cardCount, isCompact, banner }: Props): Rea
       {menu}
     </>
   );
-}
+});

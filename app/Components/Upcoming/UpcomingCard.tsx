@@ -4,6 +4,7 @@ import type { CardRow } from '@Planner/lists/upcomingRows';
 import type { Occurrence } from '@Planner/plan';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { CARD_INDENT, OccurrenceCard } from '../OccurrenceCard';
 import { Text } from '../Text';
@@ -36,6 +37,10 @@ interface Props {
   role?: CardRow['role'];
   controls: ListControls;
 }
+
+/** Any change to the plan makes every occurrence anew, though nearly all stay as they were. */
+const areAlike = ({ occurrence, ...one }: Props, { occurrence: next, ...other }: Props): boolean =>
+  shallow(occurrence, next) && shallow(one, other);
 
 /** An event with its actions, as a whole card or a compact row. */
 export const UpcomingCard = memo(function UpcomingCard(props: Props): ReactNode {
@@ -87,7 +92,7 @@ export const UpcomingCard = memo(function UpcomingCard(props: Props): ReactNode 
     </>
   );
   return <OccurrenceCard {...card} isNoteInFooter={isNoteInFooter} aside={menu} footer={footer} />;
-});
+}, areAlike);
 
 const styles = StyleSheet.create({
   noteLine: {

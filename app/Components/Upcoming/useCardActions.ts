@@ -14,7 +14,6 @@ import { moveQuickly, pushFrom, pushOthers, skipOccurrence } from '@Store/action
 import { useClock } from '@Store/clockStore';
 import { usePlanStore } from '@Store/planStore';
 import { highlightArc } from '@Store/selectionStore';
-import { useMemo } from 'react';
 import type { AccessibilityProps, GestureResponderEvent } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
@@ -38,11 +37,9 @@ const MOVES: Record<QuickMove, Pick<CardAction, 'label' | 'icon'>> = {
 
 /** Only a card with a clash follows the plan and the clock for this. */
 function usePushLabel(occurrence: Occurrence, mayClash: boolean): string | undefined {
-  const plan = usePlanStore((state) => (mayClash ? state.plan : null));
   const now = useClock(({ minute }) => (mayClash ? minute : 0));
-  return useMemo(
-    () => (plan ? pushFrom(plan, occurrence, now)?.label : undefined),
-    [plan, occurrence, now],
+  return usePlanStore(({ plan }) =>
+    mayClash ? pushFrom(plan, occurrence, now)?.label : undefined,
   );
 }
 

@@ -4,7 +4,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { keepMessageOff, setMessageRoom } from '@Store/messageRoomStore';
 import { onReveal } from '@Store/viewStore';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { ScrollView } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useClockLayout } from '../hooks/useClockLayout';
@@ -45,7 +45,8 @@ export function ClockScroll({ children }: { children: ReactNode }): ReactNode {
     <ScrollView
       ref={scroll}
       testID="clock-scroll"
-      scrollEnabled={!isDragging}
+      // A browser's touch surface holds the page itself, and a switch here would restyle all of it.
+      scrollEnabled={Platform.OS === 'web' || !isDragging}
       showsVerticalScrollIndicator={false}
       scrollEventThrottle={SCROLL_REPORT_MS}
       onScroll={({ nativeEvent }) => {

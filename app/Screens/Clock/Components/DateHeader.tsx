@@ -15,7 +15,7 @@ import {
 import type { Day } from '@Planner/time/days';
 import { useToday } from '@Store/clockStore';
 import { showDay } from '@Store/viewStore';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { DaySlide } from './DaySlide';
@@ -30,8 +30,13 @@ function relativeDay(day: Day, today: Day): string {
   return nearDayName(day, today) ?? (day > today ? `In ${days}` : `${days} ago`);
 }
 
-/** `toggle` sits between the date and the arrows. */
-export function DateHeader({ day, toggle }: { day: Day; toggle: ReactNode }): ReactNode {
+interface Props {
+  day: Day;
+  /** Sits between the date and the arrows. */
+  toggle: ReactNode;
+}
+
+export const DateHeader = memo(function DateHeader({ day, toggle }: Props): ReactNode {
   const today = useToday();
   const room = useColumnWidth() - ARROWS_WIDTH - (toggle ? TOGGLE_WIDTH : 0);
   const { fontScale } = useWindowDimensions();
@@ -73,7 +78,7 @@ export function DateHeader({ day, toggle }: { day: Day; toggle: ReactNode }): Re
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -9,7 +9,7 @@ import { formatCount, formatLongDate, formatWeekday, nearDayName } from '@Planne
 import type { Day } from '@Planner/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { usePlan } from '@Store/planStore';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HEADING_HEIGHT } from '../hooks/useClockLayout';
@@ -24,7 +24,7 @@ interface Props {
 /** The events of the day on the dial, when that is not today. */
 export const DayEvents = memo(function DayEvents({ day, today }: Props): ReactNode {
   const navigation = useNavigation();
-  const plan = usePlan();
+  const plan = useDeferredValue(usePlan());
   const all = useMemo(() => dayRows(plan, day), [plan, day]);
   const { rows, controls, menu } = useListControls(all);
   const when = formatLongDate(day, today);

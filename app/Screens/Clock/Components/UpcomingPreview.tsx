@@ -4,19 +4,21 @@ import { FirstFew } from '@Components/Upcoming/FirstFew';
 import { SeeAll, UpcomingBar } from '@Components/Upcoming/UpcomingBar';
 import { useUpcoming } from '@Components/Upcoming/useUpcoming';
 import { METRICS, SPACE } from '@Constants/Theme';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HEADING_HEIGHT, useClockLayout } from '../hooks/useClockLayout';
 
 const CARD_COUNT = 3;
+const BANNER = <ReminderBanner />;
 
 /** Upcoming on the Clock. It runs from now, so turning the dial's days does not draw it again. */
 export const UpcomingPreview = memo(function UpcomingPreview(props: {
   isUnderDial: boolean;
 }): ReactNode {
   const { isUnderDial } = props;
-  const upcoming = useUpcoming();
+  // The dial shows a change first.
+  const upcoming = useDeferredValue(useUpcoming());
   const { hasHeading, hasFullCards } = useClockLayout();
   const count = upcoming.occurrences.length;
   return (
@@ -38,7 +40,7 @@ export const UpcomingPreview = memo(function UpcomingPreview(props: {
         upcoming={upcoming}
         cardCount={CARD_COUNT}
         isCompact={!hasFullCards}
-        banner={isUnderDial && <ReminderBanner />}
+        banner={isUnderDial && BANNER}
       />
     </View>
   );
