@@ -1,6 +1,6 @@
+import { changePlan } from '@Store/actions/planActions';
 import { anEvent, aPlan } from '@test/plans';
 import { press, renderApp, settle } from '@test/renderApp';
-import { changePlan } from '@Store/actions/planActions';
 import { act, screen } from '@testing-library/react-native';
 
 // Jest's ScrollView is a stand-in that never clips, so this reads what the real one would be told.

@@ -12,13 +12,11 @@ import {
   type DayId,
   daySpan,
   durationOf,
-  MINUTES_PER_DAY,
   overlaps,
   type Span,
   toDay,
   toDayId,
   toMinute,
-  toMinuteOfDay,
   toSpan,
   toTimes,
   toWallClock,
@@ -26,7 +24,8 @@ import {
 } from '../time/days';
 import { spanInZone, ZONE_REACH_DAYS } from '../time/realTime';
 import { instantOf } from '../time/zones';
-import { hasRuleDay, type Rule, ruleDayFrom, ruleOf } from './ruleDays';
+import { type ExceptionIndex, plainOccurrenceOn, plainOccurrencesIn } from './plainOccurrences';
+import { hasRuleDay, ruleDayFrom, ruleOf } from './ruleDays';
 
 /** Names an occurrence for as long as its series keeps its days. */
 export const occurrenceKey = ({ eventId, originalStart }: OccurrenceRef): string =>
@@ -35,66 +34,13 @@ export const occurrenceKey = ({ eventId, originalStart }: OccurrenceRef): string
 export const isSameOccurrence = (a: OccurrenceRef, b: OccurrenceRef): boolean =>
   a.eventId === b.eventId && occurrenceKey(a) === occurrenceKey(b);
 
-/** An event with its times read once, from which each of its plain occurrences is made. */
-interface Template {
-  event: PlannerEvent;
-  /** Minutes from midnight. */
-  offset: number;
-  length: number;
-  /** 1 if it ends on the next date. */
-  endDays: number;
-  runsOvernight: boolean;
-  /** `THH:mm`. */
-  startText: string;
-  endText: string;
-}
-
-function templateOf(event: PlannerEvent): Template {
-  const { startAt, endAt } = event;
-  const offset = toMinuteOfDay(startAt);
-  const endOffset = toMinuteOfDay(endAt);
-  // An event lasts a day at most, so one that ends on another date ends on the next.
-  const endDays = endOffset > offset ? 0 : 1;
-  const length = endDays * MINUTES_PER_DAY + endOffset - offset;
-  return {
-    event,
-    offset,
-    length,
-    endDays,
-    runsOvernight: offset + length > MINUTES_PER_DAY,
-    startText: startAt.slice(10),
-    endText: endAt.slice(10),
-  };
-}
-
-function plainOccurrence(template: Template, ruleDay: Day, dayId: DayId): Occurrence {
-  const { event } = template;
-  const startAt = dayId + template.startText;
-  const startMinute = ruleDay * MINUTES_PER_DAY + template.offset;
-  return {
-    eventId: event.id,
-    originalStart: startAt,
-    title: event.title,
-    startAt,
-    endAt: (template.endDays ? toDayId(ruleDay + 1) : dayId) + template.endText,
-    startMinute,
-    endMinute: startMinute + template.length,
-    categoryId: event.categoryId,
-    color: event.color,
-    location: event.location,
-    notes: event.notes,
-    reminder: event.reminder,
-    recurrence: event.recurrence,
-  };
-}
-
 /** The occurrence on one of an event's rule days, with what it has of its own laid over the series. */
 export function occurrenceOn(
   event: PlannerEvent,
   ruleDay: Day,
   override: Partial<EventDetails> | null = null,
 ): Occurrence {
-  const plain = plainOccurrence(templateOf(event), ruleDay, toDayId(ruleDay));
+  const plain = plainOccurrenceOn(event, ruleDay);
   if (!override) return plain;
 
   const startAt = override.startAt ?? plain.startAt;
@@ -105,9 +51,7 @@ export function occurrenceOn(
   return { ...plain, ...override, ...times, ...toSpan(times) };
 }
 
-type ExceptionIndex = Map<string, Map<number, SeriesException>>;
-
-export function byEventAndRuleDay(exceptions: readonly SeriesException[]): ExceptionIndex {
+function byEventAndRuleDay(exceptions: readonly SeriesException[]): ExceptionIndex {
   const byEvent: ExceptionIndex = new Map();
   for (const exception of exceptions) {
     const byRuleDay = byEvent.get(exception.eventId) ?? new Map<number, SeriesException>();
@@ -137,41 +81,6 @@ export function shownOccurrence(
 /** Earlier first; on a tie, the longer. */
 export const byStart = (a: Span, b: Span): number =>
   a.startMinute - b.startMinute || b.endMinute - a.endMinute;
-
-/** The plain occurrences that overlap the days `first` to `last`, already by start. */
-function expandInOrder(
-  events: readonly PlannerEvent[],
-  exceptions: ExceptionIndex,
-  first: Day,
-  last: Day,
-): Occurrence[] {
-  const eve = first - 1;
-  const due: { template: Template; rule: Rule; day: Day; order: number }[] = [];
-  for (const event of events) {
-    const rule = ruleOf(event);
-    const day = ruleDayFrom(rule, eve);
-    if (day > last) continue;
-    const template = templateOf(event);
-    // As `byStart` orders them, in one number.
-    const order = template.offset * (MINUTES_PER_DAY + 1) - template.length;
-    due.push({ template, rule, day, order });
-  }
-  // Sorting the events by time of day costs far less than sorting their occurrences.
-  due.sort((a, b) => a.order - b.order);
-
-  const days: { id: DayId; occurrences: Occurrence[] }[] = [];
-  for (const { template, rule, day: firstDue } of due) {
-    const own = exceptions.get(template.event.id);
-    for (let day = firstDue; day <= last; day = ruleDayFrom(rule, day + 1)) {
-      if (own?.has(day) || (day === eve && !template.runsOvernight)) continue;
-      const { id, occurrences } = (days[day - eve] ??= { id: toDayId(day), occurrences: [] });
-      occurrences.push(plainOccurrence(template, day, id));
-    }
-  }
-  const found: Occurrence[] = [];
-  days.forEach(({ occurrences }) => found.push(...occurrences));
-  return found;
-}
 
 /** Whole, unclipped occurrences that overlap the days `from` up to `to` (excluded), by start. */
 export function occurrencesBetween(plan: Plan, from: DayId, to: DayId): Occurrence[] {
@@ -208,7 +117,7 @@ export function occurrencesBetween(plan: Plan, from: DayId, to: DayId): Occurren
     });
   });
 
-  const plain = expandInOrder(onDeviceClock, exceptions, first, last);
+  const plain = plainOccurrencesIn(onDeviceClock, exceptions, first, last);
   if (displaced.length === 0) return plain;
   const range = { startMinute: daySpan(first).startMinute, endMinute: daySpan(last).endMinute };
   return plain.concat(displaced.filter((one) => overlaps(one, range))).sort(byStart);
