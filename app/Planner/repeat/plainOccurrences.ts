@@ -1,5 +1,12 @@
 import type { Occurrence, PlannerEvent, SeriesException } from '../plan';
-import { type Day, type DayId, MINUTES_PER_DAY, toDayId, toMinuteOfDay } from '../time/days';
+import {
+  type Day,
+  type DayId,
+  type Minute,
+  MINUTES_PER_DAY,
+  toDayId,
+  toMinuteOfDay,
+} from '../time/days';
 import { type Rule, ruleDayFrom, ruleOf } from './ruleDays';
 
 // A plain occurrence is one with no exception, on the clock that its event is stored on.
@@ -13,9 +20,7 @@ interface Template {
   /** Minutes from midnight. */
   offset: number;
   length: number;
-  /** 1 if it ends on the next date. */
-  endDays: number;
-  runsOvernight: boolean;
+  endsOnNextDate: boolean;
   /** `THH:mm`. */
   startText: string;
   endText: string;
@@ -24,31 +29,42 @@ interface Template {
 function templateOf(event: PlannerEvent): Template {
   const { startAt, endAt } = event;
   const offset = toMinuteOfDay(startAt);
-  const endOffset = toMinuteOfDay(endAt);
+  const gap = toMinuteOfDay(endAt) - offset;
   // An event lasts a day at most, so one that ends on another date ends on the next.
-  const endDays = endOffset > offset ? 0 : 1;
-  const length = endDays * MINUTES_PER_DAY + endOffset - offset;
+  const endsOnNextDate = gap <= 0;
   return {
     event,
     offset,
-    length,
-    endDays,
-    runsOvernight: offset + length > MINUTES_PER_DAY,
+    length: endsOnNextDate ? gap + MINUTES_PER_DAY : gap,
+    endsOnNextDate,
     startText: startAt.slice(10),
     endText: endAt.slice(10),
   };
 }
 
-function fromTemplate(template: Template, ruleDay: Day, dayId: DayId): Occurrence {
+/** What all of a day's occurrences share. */
+interface DayFrame {
+  midnight: Minute;
+  id: DayId;
+  nextId: DayId;
+}
+
+const frameOf = (day: Day): DayFrame => ({
+  midnight: day * MINUTES_PER_DAY,
+  id: toDayId(day),
+  nextId: toDayId(day + 1),
+});
+
+function fromTemplate(template: Template, { midnight, id, nextId }: DayFrame): Occurrence {
   const { event } = template;
-  const startAt = dayId + template.startText;
-  const startMinute = ruleDay * MINUTES_PER_DAY + template.offset;
+  const startAt = id + template.startText;
+  const startMinute = midnight + template.offset;
   return {
     eventId: event.id,
     originalStart: startAt,
     title: event.title,
     startAt,
-    endAt: (template.endDays ? toDayId(ruleDay + 1) : dayId) + template.endText,
+    endAt: (template.endsOnNextDate ? nextId : id) + template.endText,
     startMinute,
     endMinute: startMinute + template.length,
     categoryId: event.categoryId,
@@ -61,7 +77,24 @@ function fromTemplate(template: Template, ruleDay: Day, dayId: DayId): Occurrenc
 }
 
 export const plainOccurrenceOn = (event: PlannerEvent, ruleDay: Day): Occurrence =>
-  fromTemplate(templateOf(event), ruleDay, toDayId(ruleDay));
+  fromTemplate(templateOf(event), frameOf(ruleDay));
+
+/** An event with its first rule day in a range. */
+interface Due {
+  template: Template;
+  rule: Rule;
+  day: Day;
+}
+
+/** As `byStart` orders them. Start, length and index make one number, so the sort needs no callback. */
+function byTimeOfDay(due: Due[]): Due[] {
+  const keys = due.map(
+    ({ template: { offset, length } }, index) =>
+      ((offset + 1) * MINUTES_PER_DAY - length) * due.length + index,
+  );
+  const sorted = new Float64Array(keys).sort();
+  return due.map((_, place) => due[(sorted[place] as number) % due.length] as Due);
+}
 
 /** The plain occurrences that overlap the days `first` to `last`, already by start. */
 export function plainOccurrencesIn(
@@ -71,26 +104,22 @@ export function plainOccurrencesIn(
   last: Day,
 ): Occurrence[] {
   const eve = first - 1;
-  const due: { template: Template; rule: Rule; day: Day; order: number }[] = [];
+  const due: Due[] = [];
   for (const event of events) {
     const rule = ruleOf(event);
     const day = ruleDayFrom(rule, eve);
-    if (day > last) continue;
-    const template = templateOf(event);
-    // As `byStart` orders them, in one number.
-    const order = template.offset * (MINUTES_PER_DAY + 1) - template.length;
-    due.push({ template, rule, day, order });
+    if (day <= last) due.push({ template: templateOf(event), rule, day });
   }
-  // Sorting the events by time of day costs far less than sorting their occurrences.
-  due.sort((a, b) => a.order - b.order);
 
-  const days: { id: DayId; occurrences: Occurrence[] }[] = [];
-  for (const { template, rule, day: firstDue } of due) {
+  const days: { frame: DayFrame; occurrences: Occurrence[] }[] = [];
+  // Sorting the events by time of day costs far less than sorting their occurrences.
+  for (const { template, rule, day: firstDue } of byTimeOfDay(due)) {
     const own = exceptions.get(template.event.id);
+    const reachesFirst = template.offset + template.length > MINUTES_PER_DAY;
     for (let day = firstDue; day <= last; day = ruleDayFrom(rule, day + 1)) {
-      if (own?.has(day) || (day === eve && !template.runsOvernight)) continue;
-      const { id, occurrences } = (days[day - eve] ??= { id: toDayId(day), occurrences: [] });
-      occurrences.push(fromTemplate(template, day, id));
+      if (own?.has(day) || (day === eve && !reachesFirst)) continue;
+      const { frame, occurrences } = (days[day - eve] ??= { frame: frameOf(day), occurrences: [] });
+      occurrences.push(fromTemplate(template, frame));
     }
   }
   const found: Occurrence[] = [];

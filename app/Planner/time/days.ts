@@ -1,5 +1,7 @@
 import moment from 'moment';
 
+import { dayInMonth } from './months';
+
 /** Whole days since 1970. */
 export type Day = number;
 /** Wall-clock minutes since 1970. */
@@ -32,7 +34,7 @@ const twoDigits = (text: string, at: number): number =>
 /** Takes a day id or a wall-clock time. */
 export function toDay(date: DayId): Day {
   const year = twoDigits(date, 0) * 100 + twoDigits(date, 2);
-  return Date.UTC(year, twoDigits(date, 5) - 1, twoDigits(date, 8)) / MS_PER_DAY;
+  return dayInMonth(year * 12 + twoDigits(date, 5) - 1, twoDigits(date, 8));
 }
 
 /** Formats days with moment, once each: a call is far too slow to make for every event. */

@@ -1,4 +1,4 @@
-import { type Day, MS_PER_DAY } from './days';
+import type { Day } from './days';
 
 export const MONTHS_PER_YEAR = 12;
 const FEBRUARY = 1;
@@ -16,16 +16,30 @@ export interface MonthDate {
   date: number;
 }
 
-export function toMonthDate(day: Day): MonthDate {
-  const utc = new Date(day * MS_PER_DAY);
-  return {
-    month: utc.getUTCFullYear() * MONTHS_PER_YEAR + utc.getUTCMonth(),
-    date: utc.getUTCDate(),
-  };
+/** 1 March of the year 0, from which `dayInMonth` counts. */
+const FIRST_MARCH: Day = -719_468;
+
+/**
+ * Years begin in March here, which puts a leap day last. Going through `Date` would add a fifth to
+ * the time that repeats take to expand.
+ */
+export function dayInMonth(month: Month, date: number): Day {
+  const year = ((month - 2) / 12) | 0;
+  const leapDays = (year >> 2) - ((year / 100) | 0) + ((year / 400) | 0);
+  const daysSinceMarch = ((153 * ((month - 2) % 12) + 2) / 5) | 0;
+  return FIRST_MARCH + year * 365 + leapDays + daysSinceMarch + date - 1;
 }
 
-export const dayInMonth = (month: Month, date: number): Day =>
-  Date.UTC(Math.floor(month / MONTHS_PER_YEAR), month % MONTHS_PER_YEAR, date) / MS_PER_DAY;
+const DAYS_PER_MONTH = 365.2425 / MONTHS_PER_YEAR;
+/** A little before the year 0, so that an estimate from it is never too early. */
+const ESTIMATE_FROM = dayInMonth(MONTHS_PER_YEAR, 1) - 370;
+
+export function toMonthDate(day: Day): MonthDate {
+  // Months of average length are only a few days out, so this is the right month or the next.
+  const month = ((day - ESTIMATE_FROM) / DAYS_PER_MONTH) | 0;
+  const date = day - dayInMonth(month, 0);
+  return date > 0 ? { month, date } : { month: month - 1, date: day - dayInMonth(month - 1, 0) };
+}
 
 export const monthHas = (month: Month, date: number): boolean =>
   date < LEAP_DATE || dayInMonth(month, date) < dayInMonth(month + 1, 1);
