@@ -44,8 +44,9 @@ export function App(): ReactNode {
                 <PortalProvider>
                   <BehindSheets>
                     <Routes onReady={SplashScreen.hide} />
+                    <MessageHost />
                     <AfterFirstFrame>
-                      <Latecomers />
+                      <Preloader />
                     </AfterFirstFrame>
                   </BehindSheets>
                   <PromptHost />
@@ -60,9 +61,9 @@ export function App(): ReactNode {
 }
 
 /** A component of its own, since merely naming an import runs its module. */
-function Latecomers(): ReactNode {
+function Preloader(): null {
   useEffect(() => preloadScreens(), []);
-  return <MessageHost />;
+  return null;
 }
 
 const styles = StyleSheet.create({
