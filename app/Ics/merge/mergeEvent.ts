@@ -40,19 +40,19 @@ function* identifier(arrival: Arrival, shape: Shape, { context }: ImportSetting)
 
   return (stamp, isApart) => {
     const same = stamp && find(stamp)[0]?.event;
-    const heir = [same, hasOneHead ? lead : undefined].find((one) => one && !taken.has(one));
-    if (heir) taken.add(heir);
-    const id = heir?.id ?? context.newId();
+    const replaced = [same, hasOneHead ? lead : undefined].find((one) => one && !taken.has(one));
+    if (replaced) taken.add(replaced);
+    const id = replaced?.id ?? context.newId();
     const seriesId = isApart ? id : (inherited ?? arrival.seriesId);
     const source = {
       ...arrival.source,
       ...(stamp && { instance: nameOfStamp(stamp) }),
       ...(shape.datesBefore && { datesBefore: shape.datesBefore }),
     };
-    const createdAt = heir?.createdAt ?? context.now;
+    const createdAt = replaced?.createdAt ?? context.now;
     return {
       identity: { id, icsUid: uid, ...(seriesId && { seriesId }), source, createdAt },
-      style: styleOf(heir ?? lead ?? NO_STYLE),
+      style: styleOf(replaced ?? lead ?? NO_STYLE),
     };
   };
 }
