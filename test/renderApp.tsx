@@ -1,4 +1,4 @@
-import { inZone } from '@Planner/plan';
+import { inZone } from '@Planner/records/records';
 import { readNow } from '@Services/deviceTime';
 import { storage } from '@Services/storage';
 import { useClock } from '@Store/clockStore';

@@ -1,7 +1,7 @@
 import { deleteOccurrence, editOccurrence, occurrencesBetween } from '../app/Planner';
 import { deleteScopesFor, scopesFor } from '../app/Planner/edit/scopes';
 import { wholeRepeatOf } from '../app/Planner/edit/wholeSeries';
-import { inZone } from '../app/Planner/plan';
+import { inZone } from '../app/Planner/records/records';
 import { deleteQuestion, editQuestion } from '../app/Planner/text/scopeText';
 import { addDays, toDay } from '../app/Planner/time/days';
 import { aContext, anEvent, aPlan } from './plans';

@@ -1,4 +1,5 @@
-import { type Context, inZone, type Plan } from '../Planner/plan';
+import type { Context, Plan } from '../Planner/plan';
+import { inZone } from '../Planner/records/records';
 import { toMinute } from '../Planner/time/days';
 import { CategoryBook } from './merge/categoryBook';
 import { type Family, groupIntoFamilies } from './merge/families';

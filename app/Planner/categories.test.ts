@@ -2,7 +2,7 @@ import { aContext, anEvent, aPlan, inCategory, repeat } from '@test/plans';
 
 import { countEventsByCategory, deleteCategory, saveCategory, UNCATEGORISED } from './categories';
 import { editOccurrence } from './edit/edits';
-import { inZone } from './plan';
+import { inZone } from './records/records';
 import { occurrencesBetween } from './repeat/occurrences';
 
 const plan = aPlan(

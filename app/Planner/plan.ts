@@ -111,15 +111,6 @@ export interface Plan {
 export const seriesIdOf = (event: PlannerEvent): string =>
   event.seriesId ?? event.icsUid ?? event.id;
 
-const hasZone = (record: { timeZone?: string }): boolean => record.timeZone !== undefined;
-
-/** The plan as a device in `timeZone` reads it: the same object, unless that makes a difference. */
-export function inZone(plan: Plan, timeZone: string): Plan {
-  if (plan.timeZone === timeZone) return plan;
-  const isAffected = hasZone(plan) || plan.events.some(hasZone) || plan.exceptions.some(hasZone);
-  return isAffected ? { ...plan, timeZone } : plan;
-}
-
 export interface OccurrenceRef {
   eventId: string;
   originalStart: WallClock;

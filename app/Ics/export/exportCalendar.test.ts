@@ -10,7 +10,8 @@ import { categoryOf, deleteCategory, saveCategory } from '../../Planner/categori
 import { deleteOccurrence, editOccurrence } from '../../Planner/edit/edits';
 import { onFirstDay } from '../../Planner/edit/events';
 import { scopesFor } from '../../Planner/edit/scopes';
-import { inZone, seriesIdOf } from '../../Planner/plan';
+import { seriesIdOf } from '../../Planner/plan';
+import { inZone } from '../../Planner/records/records';
 import { occurrencesBetween } from '../../Planner/repeat/occurrences';
 import { addDays, shiftSpan, toMinute, toTimes } from '../../Planner/time/days';
 import { importCalendar } from '../importCalendar';

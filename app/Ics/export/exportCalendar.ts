@@ -1,5 +1,6 @@
 import type { Series } from '../../Planner/edit/series';
-import { type Context, inZone, type Plan, type PlannerEvent, seriesIdOf } from '../../Planner/plan';
+import { type Context, type Plan, type PlannerEvent, seriesIdOf } from '../../Planner/plan';
+import { inZone } from '../../Planner/records/records';
 import { occurrencesBetween } from '../../Planner/repeat/occurrences';
 import { nextRuleDay } from '../../Planner/repeat/ruleDays';
 import { type DayId, toDay, toDayId, toMinute, toWallClock } from '../../Planner/time/days';

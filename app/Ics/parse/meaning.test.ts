@@ -2,7 +2,7 @@ import { vcalendar, vevent, vtimezone } from '@test/calendars';
 import { all, planOf, read, reasons, shown, starts, TUESDAY } from '@test/imports';
 import { aContext, aPlan } from '@test/plans';
 
-import { inZone } from '../../Planner/plan';
+import { inZone } from '../../Planner/records/records';
 import { importCalendar } from '../importCalendar';
 
 const YEAR = ['2027-01-01', '2028-01-01'];

@@ -1,4 +1,5 @@
-import { type Context, inZone, type OccurrenceRef, type Plan, type Scope } from '../plan';
+import type { Context, OccurrenceRef, Plan, Scope } from '../plan';
+import { inZone } from '../records/records';
 import { deletionOf, ruleDayOf } from '../repeat/exceptions';
 import { lastRuleDay, ruleDayFrom, ruleDaysIn, ruleOf } from '../repeat/ruleDays';
 import type { Day, Minute } from '../time/days';

@@ -1,11 +1,5 @@
-import {
-  type Context,
-  type EventDraft,
-  inZone,
-  type OccurrenceRef,
-  type Plan,
-  type Scope,
-} from '../plan';
+import type { Context, EventDraft, OccurrenceRef, Plan, Scope } from '../plan';
+import { inZone } from '../records/records';
 import { classifyEdit, isEmpty } from './classify';
 import { editAlone } from './editAlone';
 import { editSeries } from './editSeries';

@@ -1,4 +1,5 @@
-import { type Context, inZone, type OccurrenceRef, type Plan } from '../plan';
+import type { Context, OccurrenceRef, Plan } from '../plan';
+import { inZone } from '../records/records';
 import { occurrenceKey } from '../repeat/occurrences';
 import { type Span, toTimes } from '../time/days';
 import { editAlone } from './editAlone';

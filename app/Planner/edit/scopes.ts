@@ -1,12 +1,5 @@
-import {
-  type Context,
-  type EventDraft,
-  inZone,
-  type Occurrence,
-  type OccurrenceRef,
-  type Plan,
-  type Scope,
-} from '../plan';
+import type { Context, EventDraft, Occurrence, OccurrenceRef, Plan, Scope } from '../plan';
+import { inZone } from '../records/records';
 import { changesRepeat, classifyEdit, type SeriesEdit } from './classify';
 import { REPEAT_IS_SHARED } from './editAlone';
 import { editSeries } from './editSeries';

@@ -30,6 +30,11 @@ function stretchesOfException({ originalStart, override }: SeriesException): num
   return left === joined ? [left] : [left, joined];
 }
 
+const ZONED = 'zoned';
+const NO_KEYS: readonly string[] = [];
+const zoneKeys = ({ timeZone }: { timeZone?: string }): readonly string[] =>
+  timeZone === undefined ? NO_KEYS : [ZONED];
+
 const events = new Collection<PlannerEvent>();
 const eventsById = events.lookupBy(({ id }) => [id]);
 const eventsBySeries = events.lookupBy((event) => [seriesIdOf(event)]);
@@ -37,10 +42,22 @@ const seriesByStretch = events.lookupBy(stretchesOfSeries);
 const singlesByStretch = events.lookupBy(({ recurrence, startAt }) =>
   recurrence ? [] : [stretchOf(toDay(startAt), SHORT_STRETCH_DAYS)],
 );
+const zonedEvents = events.lookupBy(zoneKeys);
 
 const exceptions = new Collection<SeriesException>();
 const exceptionsByEvent = exceptions.lookupBy(({ eventId }) => [eventId]);
 const exceptionsByStretch = exceptions.lookupBy(stretchesOfException);
+const zonedExceptions = exceptions.lookupBy(zoneKeys);
+
+/** The plan as a device in `timeZone` reads it: the same object, unless that makes a difference. */
+export function inZone(plan: Plan, timeZone: string): Plan {
+  if (plan.timeZone === timeZone) return plan;
+  const isAffected =
+    plan.timeZone !== undefined ||
+    zonedEvents(plan.events, ZONED).length > 0 ||
+    zonedExceptions(plan.exceptions, ZONED).length > 0;
+  return isAffected ? { ...plan, timeZone } : plan;
+}
 
 export const eventById = (plan: Plan, id: string): PlannerEvent | undefined =>
   eventsById(plan.events, id)[0];

@@ -4,7 +4,7 @@ import { holdsFor } from '@test/properties';
 import { anySeries } from '@test/series';
 import fc from 'fast-check';
 
-import { inZone } from '../plan';
+import { inZone } from '../records/records';
 import { alertsToSchedule } from '../reminders';
 import { addDays, toDay, toDayId } from '../time/days';
 import { nextPlannedDay } from './nextPlannedDay';
