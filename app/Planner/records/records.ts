@@ -9,16 +9,19 @@ const LONG_STRETCH_DAYS = 128;
 /** A series that runs for longer is looked at for every range. */
 const MOST_LONG_STRETCHES = 8;
 const ANY_TIME = 'any';
+const ZONED = 'zoned';
+// Shared, since an index asks every record for its keys.
+const KEYS = { none: [], anyTime: [ANY_TIME], zoned: [ZONED] } as const;
 
 const stretchOf = (day: Day, length: number): number => Math.floor(day / length);
 
-function stretchesOfSeries(event: PlannerEvent): (number | string)[] {
-  if (!event.recurrence) return [];
-  if (event.recurrence.endType === 'never') return [ANY_TIME];
+function stretchesOfSeries(event: PlannerEvent): readonly (number | string)[] {
+  if (!event.recurrence) return KEYS.none;
+  if (event.recurrence.endType === 'never') return KEYS.anyTime;
   const { cadence, end } = ruleOf(event);
   const first = stretchOf(cadence.first, LONG_STRETCH_DAYS);
   const last = stretchOf(end, LONG_STRETCH_DAYS);
-  if (last - first >= MOST_LONG_STRETCHES) return [ANY_TIME];
+  if (last - first >= MOST_LONG_STRETCHES) return KEYS.anyTime;
   const stretches = [];
   for (let stretch = first; stretch <= last; stretch++) stretches.push(stretch);
   return stretches;
@@ -30,17 +33,15 @@ function stretchesOfException({ originalStart, override }: SeriesException): num
   return left === joined ? [left] : [left, joined];
 }
 
-const ZONED = 'zoned';
-const NO_KEYS: readonly string[] = [];
 const zoneKeys = ({ timeZone }: { timeZone?: string }): readonly string[] =>
-  timeZone === undefined ? NO_KEYS : [ZONED];
+  timeZone === undefined ? KEYS.none : KEYS.zoned;
 
 const events = new Collection<PlannerEvent>();
 const eventsById = events.lookupBy(({ id }) => [id]);
 const eventsBySeries = events.lookupBy((event) => [seriesIdOf(event)]);
 const seriesByStretch = events.lookupBy(stretchesOfSeries);
 const singlesByStretch = events.lookupBy(({ recurrence, startAt }) =>
-  recurrence ? [] : [stretchOf(toDay(startAt), SHORT_STRETCH_DAYS)],
+  recurrence ? KEYS.none : [stretchOf(toDay(startAt), SHORT_STRETCH_DAYS)],
 );
 const zonedEvents = events.lookupBy(zoneKeys);
 
