@@ -3,19 +3,17 @@ import murmurHash from 'imurmurhash';
 import {
   dayOf,
   type Minute,
-  minuteOfDay,
   MINUTES_PER_DAY,
   toWallClock,
   weekdayOf,
 } from '../../Planner/time/days';
-import { MONTHS_PER_YEAR, toMonthDate } from '../../Planner/time/months';
 import {
+  changeAt,
   type ClockChange,
   formatOffset,
   onsetOf,
   rulesNamed,
   startOfYear,
-  yearOf,
   type ZoneRules,
 } from '../../Planner/time/zoneRules';
 import { offsetsOf } from '../../Planner/time/zones';
@@ -47,17 +45,7 @@ function changesIn(zone: string, year: number): ClockChange[] {
       if (offsetAt(middle) === from) low = middle;
       else high = middle;
     }
-    const { month, date } = toMonthDate(dayOf(high + from));
-    const firstYear = yearOf(high + from);
-    const day = { month: (month % MONTHS_PER_YEAR) + 1, date, weekday: null };
-    changes.push({
-      firstYear,
-      lastYear: firstYear,
-      ...day,
-      time: minuteOfDay(high + from),
-      from,
-      to,
-    });
+    changes.push(changeAt(high + from, from, to));
   }
   return changes;
 }

@@ -3,6 +3,7 @@ import type { Series } from '../../Planner/edit/series';
 import type { Context, PlannerEvent } from '../../Planner/plan';
 import { ruleDayOf } from '../../Planner/repeat/exceptions';
 import { occurrencesBetween } from '../../Planner/repeat/occurrences';
+import { endingOf } from '../../Planner/repeat/ruleDays';
 import { addDays, type Day, type Minute, toMinute, toTimes } from '../../Planner/time/days';
 import { type Entry, UNTITLED } from '../parse/entries';
 import { isOverADay } from '../parse/timing';
@@ -37,7 +38,7 @@ export const likenessOf = ({ title, startAt, endAt, location, recurrence }: Like
   );
 
 export function likenessOfEntry({ title, location, timing, rules }: Entry, device: string): string {
-  const daily = { freq: 'daily', endType: 'never', until: null, count: null } as const;
+  const daily = { freq: 'daily', ...endingOf.never } as const;
   return likenessOf({
     title: title ?? UNTITLED,
     location: location ?? '',

@@ -2,7 +2,7 @@ import type { Series } from '../../Planner/edit/series';
 import type { EventDetails, PlannerEvent, Recurrence, SeriesException } from '../../Planner/plan';
 import { deletionOf, differences } from '../../Planner/repeat/exceptions';
 import { occurrenceOn } from '../../Planner/repeat/occurrences';
-import { firstDayOf, hasRuleDay } from '../../Planner/repeat/ruleDays';
+import { endingOf, firstDayOf, hasRuleDay } from '../../Planner/repeat/ruleDays';
 import {
   type Day,
   dayOf,
@@ -125,7 +125,7 @@ export function oneOff(
 
   const blockMinutes = MINUTES_PER_DAY - Number(timing.start.isDate);
   const first = { ...placed, endMinute: placed.startMinute + blockMinutes };
-  const daily: Recurrence = { freq: 'daily', endType: 'count', until: null, count };
+  const daily: Recurrence = { freq: 'daily', ...endingOf.count(count) };
   const event = eventOf(identity, content, first, daily, setting);
   const last = { ...placed, startMinute: placed.startMinute + (count - 1) * MINUTES_PER_DAY };
   const shorter = modification(event, dayOf(last.startMinute), content, last);

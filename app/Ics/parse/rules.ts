@@ -1,12 +1,11 @@
 import type { Frequency, Recurrence } from '../../Planner/plan';
-import { countRuleDaysBefore } from '../../Planner/repeat/ruleDays';
+import { countRuleDaysBefore, endingOf } from '../../Planner/repeat/ruleDays';
 import {
   dayOf,
   type Minute,
   minuteOfDay,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
-  toDayId,
   toWallClock,
   weekdayOf,
 } from '../../Planner/time/days';
@@ -107,16 +106,16 @@ function withEnding(
   lastMinute: Minute,
   start: Stamp,
 ): Recurrence {
-  const endless: Recurrence = { ...pattern, endType: 'never', until: null, count: null };
+  const endless: Recurrence = { ...pattern, ...endingOf.never };
 
-  const counted: Recurrence = count ? { ...endless, endType: 'count', count } : endless;
+  const counted: Recurrence = count ? { ...pattern, ...endingOf.count(count) } : endless;
   if (lastMinute === Infinity) return counted;
 
   const lastDay = dayOf(lastMinute - minuteOfDay(start.minute));
   const series = { startAt: toWallClock(start.minute), recurrence: endless };
   return count && count <= countRuleDaysBefore(series, lastDay + 1)
     ? counted
-    : { ...endless, endType: 'until', until: toDayId(lastDay) };
+    : { ...pattern, ...endingOf.until(lastDay) };
 }
 
 /** A rule counts by what it means, not by how it is spelled. Undefined if it cannot be read. */

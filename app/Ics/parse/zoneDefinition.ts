@@ -1,6 +1,7 @@
-import { dayOf, minuteOfDay, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../Planner/time/days';
-import { MONTHS_PER_YEAR, toMonthDate } from '../../Planner/time/months';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../Planner/time/days';
+import { MONTHS_PER_YEAR } from '../../Planner/time/months';
 import {
+  changeAt,
   type ClockChange,
   type Offset,
   onsetOf,
@@ -18,14 +19,6 @@ export function parseOffset(text: string): Offset | undefined {
     /^([+-])(\d\d?)(?:[:.]?([0-5]\d)(?:\d\d)?)?$/.exec(text) ?? [];
   if (!sign || Number(hours) > 14) return undefined;
   return (sign === '-' ? -1 : 1) * (Number(hours) * MINUTES_PER_HOUR + Number(minutes)) || 0;
-}
-
-function onceAt(written: string, from: Offset, to: Offset): ClockChange {
-  const { minute } = parseTime(written);
-  const { month, date } = toMonthDate(dayOf(minute));
-  const year = yearOf(minute);
-  const day = { month: (month % MONTHS_PER_YEAR) + 1, date, weekday: null };
-  return { firstYear: year, lastYear: year, ...day, time: minuteOfDay(minute), from, to };
 }
 
 const least = (part: unknown): number | undefined =>
@@ -66,11 +59,12 @@ function changesOf(observance: Block): ClockChange[] {
   const to = parseOffset(valueOf('tzoffsetto'));
   if (to === undefined) throw new Error('It has no offset.');
   const from = parseOffset(valueOf('tzoffsetfrom')) ?? to;
-  const first = onceAt(valueOf('dtstart') || '19700101', from, to);
+  const onceAt = (written: string): ClockChange => changeAt(parseTime(written).minute, from, to);
+  const first = onceAt(valueOf('dtstart') || '19700101');
   const listed = observance.lines
     .filter((line) => nameOf(line) === 'rdate')
     .flatMap((line) => tidy(parseLine(line)?.value ?? '').split(','))
-    .map((written) => onceAt(written, from, to));
+    .map(onceAt);
   return [valueOf('rrule') ? everyYear(valueOf('rrule'), first) : first, ...listed];
 }
 

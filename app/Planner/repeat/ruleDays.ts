@@ -58,7 +58,7 @@ export function nextRuleDay(event: Repeating, day: Day): Day | null {
   return ruleDay === Infinity ? null : ruleDay;
 }
 
-export const hasRuleDay = (event: Repeating, day: Day): boolean => nextRuleDay(event, day) === day;
+export const hasRuleDay = (event: Repeating, day: Day): boolean => isRuleDay(ruleOf(event), day);
 
 export const countRuleDaysBefore = ({ startAt, recurrence }: Repeating, day: Day): number =>
   recurrence ? cadenceOf(recurrence, toDay(startAt)).countBefore(day) : 0;

@@ -1,6 +1,7 @@
 import {
   dayOf,
   type Minute,
+  minuteOfDay,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   modulo,
@@ -40,6 +41,14 @@ export interface ZoneRules {
 
 export const yearOf = (minute: Minute): number =>
   Math.floor(toMonthDate(dayOf(minute)).month / MONTHS_PER_YEAR);
+
+/** A change that comes only once, at `minute` on the clock that it ends. */
+export function changeAt(minute: Minute, from: Offset, to: Offset): ClockChange {
+  const { month, date } = toMonthDate(dayOf(minute));
+  const year = yearOf(minute);
+  const day = { month: (month % MONTHS_PER_YEAR) + 1, date, weekday: null };
+  return { firstYear: year, lastYear: year, ...day, time: minuteOfDay(minute), from, to };
+}
 
 export const startOfYear = (year: number): Minute =>
   dayInMonth(year * MONTHS_PER_YEAR, 1) * MINUTES_PER_DAY;
