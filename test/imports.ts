@@ -1,5 +1,6 @@
 import { importCalendar } from '../app/Ics';
 import { occurrencesBetween } from '../app/Planner';
+import { categoryOf } from '../app/Planner/categories';
 import { vcalendar, vevent } from './calendars';
 import { aContext, aPlan } from './plans';
 
@@ -26,5 +27,22 @@ export const shown = (plan, ...range) =>
 
 export const starts = (plan, ...range) =>
   all(plan, ...range).map(({ startAt }) => startAt.slice(5));
+
+/** All that a user can see of each of a plan's `occurrences`, in a fixed order. */
+export const looksOf = (plan, occurrences) =>
+  occurrences
+    .map(({ startAt, endAt, title, location, notes, color, reminder, categoryId }) =>
+      JSON.stringify([
+        startAt,
+        endAt,
+        title,
+        location,
+        notes,
+        color,
+        reminder,
+        categoryOf(plan.categories, categoryId).name,
+      ]),
+    )
+    .sort();
 
 export const reasons = (remarks) => remarks.map(({ reason }) => reason);

@@ -1,12 +1,12 @@
 import { vtimezone } from '@test/calendars';
-import { planOf } from '@test/imports';
+import { looksOf, planOf } from '@test/imports';
 import { aContext, anEvent, aPlan, inCategory, repeat } from '@test/plans';
 import { SEED } from '@test/properties';
 import { anySeries, anySeriesWithDays } from '@test/series';
 import fc from 'fast-check';
 import ICAL from 'ical.js';
 
-import { categoryOf, deleteCategory, saveCategory } from '../../Planner/categories';
+import { deleteCategory, saveCategory } from '../../Planner/categories';
 import { deleteOccurrence, editOccurrence } from '../../Planner/edit/edits';
 import { onFirstDay } from '../../Planner/edit/events';
 import { scopesFor } from '../../Planner/edit/scopes';
@@ -36,21 +36,7 @@ const lineage = (plan) =>
       { icsUid, seriesId, source, recurrence },
     ]),
   );
-const looks = (plan) =>
-  all(plan)
-    .map(({ title, startAt, endAt, location, notes, color, reminder, categoryId }) =>
-      JSON.stringify([
-        startAt,
-        endAt,
-        title,
-        location,
-        notes,
-        color,
-        reminder,
-        categoryOf(plan.categories, categoryId).name,
-      ]),
-    )
-    .sort();
+const looks = (plan) => looksOf(plan, all(plan));
 const restore = (text, plan) => importCalendar(text, plan, aContext({ timeZone: 'Asia/Tokyo' }));
 
 const AWKWARD = [

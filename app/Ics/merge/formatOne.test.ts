@@ -3,11 +3,10 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import stored from '@test/fixtures/calendars/format-1.json';
-import { all, planOf, shown, starts } from '@test/imports';
+import { all, looksOf, planOf, shown, starts } from '@test/imports';
 import { aContext, aPlan } from '@test/plans';
 
 import { editOccurrence } from '../../Planner';
-import { categoryOf } from '../../Planner/categories';
 import { seriesIdOf } from '../../Planner/plan';
 import { importCalendar } from '../importCalendar';
 
@@ -21,21 +20,7 @@ const YEARS = ['2027-01-01', '2029-01-01'];
 // The fixtures hold ids that the usual context would make again.
 const context = aContext({ newId: randomUUID });
 const load = (lines, plan) => importCalendar([lines].flat().join('\r\n'), plan, context);
-const looks = (plan) =>
-  all(plan, ...YEARS)
-    .map(({ startAt, endAt, title, location, notes, color, reminder, categoryId }) =>
-      JSON.stringify([
-        startAt,
-        endAt,
-        title,
-        location,
-        notes,
-        color,
-        reminder,
-        categoryOf(plan.categories, categoryId).name,
-      ]),
-    )
-    .sort();
+const looks = (plan) => looksOf(plan, all(plan, ...YEARS));
 const walks = (plan) => all(plan).filter(({ title }) => title === 'Walk');
 
 test('its backup comes back whole, in an empty app and over itself', async () => {
